@@ -1,0 +1,68 @@
+const ESM_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@lingui',
+  '@messageformat',
+  '@formatjs',
+  'tinybase',
+  '@wuba',
+  'echarts',
+  'zrender',
+  '@shopify/flash-list',
+  'lucide-react-native',
+  'memoize-one',
+  '@zip.js',
+  'htmlparser2',
+  'entities',
+  'dom',
+];
+
+const babelTransform = require('jest-expo/ios/jest-preset').transform['\\.[jt]sx?$'];
+
+const sharedOptions = {
+  roots: ['<rootDir>/test', '<rootDir>/src'],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^@dev/(.*)$': '<rootDir>/dev/$1',
+    '^@test/(.*)$': '<rootDir>/test/$1',
+  },
+  transform: { '\\.mjs$': babelTransform, '\\.po$': '<rootDir>/test/poTransformer.js' },
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${ESM_PACKAGES.join('|')}))`,
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+};
+
+/** Domain, storage and importer tests (`*.test.ts`) run once, in plain Node. */
+const nodeProject = {
+  ...sharedOptions,
+  displayName: 'node',
+  testMatch: ['**/*.test.ts'],
+  testPathIgnorePatterns: ['<rootDir>/src/platform/'],
+  transform: { ...sharedOptions.transform, '\\.[jt]sx?$': babelTransform },
+};
+
+/** Screen tests (`*.test.tsx`) and adapter tests run on each platform's preset. */
+function createPlatformProject(platform) {
+  return {
+    ...sharedOptions,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['**/*.test.tsx', '<rootDir>/src/platform/**/*.test.ts'],
+    resolver: 'react-native-reanimated/jest/resolver',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
+  };
+}
+
+module.exports = {
+  testTimeout: 180_000,
+  passWithNoTests: false,
+  workerIdleMemoryLimit: '2GB',
+  projects: [nodeProject, ...['ios', 'android'].map(createPlatformProject)],
+};
