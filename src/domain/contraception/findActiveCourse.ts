@@ -1,0 +1,19 @@
+import type { LocalDate } from '@/domain/dates/localDate';
+
+import { type ContraceptionCourse, isHormonalMethod } from './contraception';
+
+/** The course in use on `date`. A course is no longer in use on its `endDate`. */
+export function findActiveCourse(
+  courses: readonly ContraceptionCourse[],
+  date: LocalDate,
+): ContraceptionCourse | undefined {
+  return courses.findLast(({ startDate, endDate }) => startDate <= date && (endDate === undefined || date < endDate));
+}
+
+export function findHormonalCourse(
+  courses: readonly ContraceptionCourse[],
+  date: LocalDate,
+): ContraceptionCourse | null {
+  const course = findActiveCourse(courses, date);
+  return course && isHormonalMethod(course.method) ? course : null;
+}

@@ -1,0 +1,88 @@
+import { getPackDay, type PackDay } from '@/domain/contraception/packSchedule';
+import { addDays, getDaysBetween, isDateInRange, listDates, type LocalDate } from '@/domain/dates/localDate';
+
+import type { Cycle, CycleAnalysis } from './cycleAnalysis';
+import { findCycle, getNaturalPhase } from './describeDay';
+
+export type WheelDayType = 'period' | 'predictedPeriod' | 'neutral' | 'fertile' | 'luteal' | 'hormones' | 'overdue';
+
+/** Both indexes are inclusive. */
+export type WheelSegment = { type: WheelDayType; startIndex: number; endIndex: number };
+
+export type Wheel = {
+  dayCount: number;
+  segments: WheelSegment[];
+  todayIndex: number;
+  /** The cycle day, or the pack day on a method that has packs. */
+  dayNumber: number;
+  ovulationIndex: number | null;
+};
+
+// Further overdue days would squeeze the phases until they are unreadable.
+const MAXIMUM_OVERDUE_DAY_COUNT = 10;
+
+function groupSegments(dayTypes: readonly WheelDayType[]): WheelSegment[] {
+  const segments: WheelSegment[] = [];
+  dayTypes.forEach((type, index) => {
+    const lastSegment = segments.at(-1);
+    if (lastSegment?.type === type) {
+      lastSegment.endIndex = index;
+    } else {
+      segments.push({ type, startIndex: index, endIndex: index });
+    }
+  });
+  return segments;
+}
+
+function getCycleDayType(cycle: Cycle, date: LocalDate): WheelDayType {
+  const phase = getNaturalPhase(cycle, date);
+  if (phase === 'period') {
+    return date <= cycle.period.lastBleedingDate ? 'period' : 'predictedPeriod';
+  }
+  return phase === 'fertile' || phase === 'luteal' ? phase : 'neutral';
+}
+
+function buildPackWheel({ cycles, predictions }: CycleAnalysis, packDay: PackDay): Wheel {
+  const { packStartDate, activeDayCount, breakDayCount, dayNumber } = packDay;
+  const dayCount = activeDayCount + breakDayCount;
+  const dates = listDates({ startDate: packStartDate, endDate: addDays(packStartDate, dayCount - 1) });
+  const dayTypes = dates.map((date, index): WheelDayType => {
+    const cycle = findCycle(cycles, date);
+    if (cycle && date <= cycle.period.expectedEndDate) return getCycleDayType(cycle, date);
+    if (predictions[0] && isDateInRange(date, predictions[0])) return 'predictedPeriod';
+    return index < activeDayCount ? 'hormones' : 'neutral';
+  });
+  return { dayCount, segments: groupSegments(dayTypes), todayIndex: dayNumber - 1, dayNumber, ovulationIndex: null };
+}
+
+function buildCycleWheel(analysis: CycleAnalysis, cycle: Cycle, today: LocalDate): Wheel {
+  const { startDate, ovulation, fertileWindow } = cycle;
+  const nextStartDate = analysis.predictions[0]?.startDate ?? addDays(startDate, Math.round(analysis.usualLengthDays));
+  const overdueDayCount = Math.min(MAXIMUM_OVERDUE_DAY_COUNT, Math.max(0, getDaysBetween(nextStartDate, today) + 1));
+  const dayTypes = [
+    ...listDates({ startDate, endDate: addDays(nextStartDate, -1) }).map((date) => getCycleDayType(cycle, date)),
+    ...Array<WheelDayType>(overdueDayCount).fill(analysis.status === 'current' ? 'neutral' : 'overdue'),
+  ];
+  const dayNumber = getDaysBetween(startDate, today) + 1;
+  return {
+    dayCount: dayTypes.length,
+    segments: groupSegments(dayTypes),
+    todayIndex: Math.min(dayNumber, dayTypes.length) - 1,
+    dayNumber,
+    ovulationIndex:
+      ovulation && fertileWindow && ovulation.date >= startDate ? getDaysBetween(startDate, ovulation.date) : null,
+  };
+}
+
+/** Null when there is no current cycle or pack to draw. */
+export function buildWheel(analysis: CycleAnalysis, today: LocalDate): Wheel | null {
+  if (analysis.status === 'paused') {
+    return null;
+  }
+  const packDay = analysis.hormonalCourse && getPackDay(analysis.hormonalCourse, today);
+  if (packDay) {
+    return buildPackWheel(analysis, packDay);
+  }
+  const cycle = analysis.cycles.at(-1);
+  return cycle ? buildCycleWheel(analysis, cycle, today) : null;
+}

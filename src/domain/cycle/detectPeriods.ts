@@ -1,0 +1,123 @@
+import { findActiveCourse } from '@/domain/contraception/findActiveCourse';
+import { getPackDay, hasScheduledBreak } from '@/domain/contraception/packSchedule';
+import { type DateRange, type LocalDate, toEpochDay } from '@/domain/dates/localDate';
+import { type DayLog, isBleedingFlow } from '@/domain/dayLog/dayLog';
+
+import type { CycleHistory } from './cycleAnalysis';
+import { getBleedingContext } from './getBleedingContext';
+import type { Interruption } from './listInterruptions';
+
+const MAXIMUM_PERIOD_GAP_DAYS = 2;
+const MINIMUM_GAP_BEFORE_START_DAYS = 2;
+export const MINIMUM_START_INTERVAL_DAYS = 10;
+const UNSPLIT_PERIOD_DAYS = 7;
+
+/** `startDay` and `lastBleedingDay` are the epoch days of the corresponding dates. */
+export type LoggedPeriod = {
+  startDate: LocalDate;
+  startDay: number;
+  lastBleedingDate: LocalDate;
+  lastBleedingDay: number;
+  isStartFlowUnspecified: boolean;
+  /** The first day after `lastBleedingDate` with the flow `none`. */
+  firstFlowFreeDate: LocalDate | null;
+};
+
+type PeriodDetection = {
+  periods: LoggedPeriod[];
+  unconfirmedBleeding: DateRange | null;
+  lastBleedingDate: LocalDate | null;
+};
+
+/** Groups the bleeding days up to `today` into periods, oldest first. */
+export function detectPeriods(
+  history: CycleHistory,
+  interruptions: readonly Interruption[],
+  today: LocalDate,
+): PeriodDetection {
+  const detection: PeriodDetection = { periods: [], unconfirmedBleeding: null, lastBleedingDate: null };
+  let period: LoggedPeriod | undefined;
+  let previousBleedingDay = -Infinity;
+  let loggedGapDayCount = 0;
+
+  for (const dayLog of history.dayLogs) {
+    const { date, flow, periodOverride } = dayLog;
+    if (flow === undefined || date > today) {
+      continue;
+    }
+    if (
+      !isBleedingFlow(flow) ||
+      periodOverride === 'notPeriod' ||
+      getBleedingContext(date, history.profile, interruptions)
+    ) {
+      loggedGapDayCount += 1;
+      if (flow === 'none' && period) {
+        period.firstFlowFreeDate ??= date;
+      }
+      continue;
+    }
+
+    const day = toEpochDay(date);
+    const gapDayCount = day - previousBleedingDay - 1;
+    const isMarkedAsStart = periodOverride === 'newPeriod';
+    if (!isMarkedAsStart && isConfirmationRequired(date, period, interruptions)) {
+      const range = (detection.unconfirmedBleeding ??= { startDate: date, endDate: date });
+      if (range.endDate === detection.lastBleedingDate && gapDayCount <= MAXIMUM_PERIOD_GAP_DAYS) {
+        range.endDate = date;
+      }
+    } else if (isMarkedAsStart || (isStartSpacingMet(period, day, gapDayCount) && !isBreakthrough(date, history))) {
+      period = createPeriod(dayLog, day);
+      detection.periods.push(period);
+      detection.unconfirmedBleeding = null;
+      loggedGapDayCount = 0;
+    } else if (period && isContinuation(period, day, loggedGapDayCount)) {
+      period.lastBleedingDate = date;
+      period.lastBleedingDay = day;
+      period.firstFlowFreeDate = null;
+      loggedGapDayCount = 0;
+    }
+    previousBleedingDay = day;
+    detection.lastBleedingDate = date;
+  }
+  return detection;
+}
+
+function createPeriod({ date, flow }: DayLog, day: number): LoggedPeriod {
+  return {
+    startDate: date,
+    startDay: day,
+    lastBleedingDate: date,
+    lastBleedingDay: day,
+    isStartFlowUnspecified: flow === 'unspecified',
+    firstFlowFreeDate: null,
+  };
+}
+
+function isStartSpacingMet(period: LoggedPeriod | undefined, day: number, gapDayCount: number): boolean {
+  return (
+    gapDayCount >= MINIMUM_GAP_BEFORE_START_DAYS && (!period || day - period.startDay >= MINIMUM_START_INTERVAL_DAYS)
+  );
+}
+
+function isContinuation(period: LoggedPeriod, day: number, loggedGapDayCount: number): boolean {
+  const isWithinUnsplitDays = day - period.startDay < UNSPLIT_PERIOD_DAYS;
+  const gapDayCount = isWithinUnsplitDays ? loggedGapDayCount : day - period.lastBleedingDay - 1;
+  return gapDayCount <= MAXIMUM_PERIOD_GAP_DAYS;
+}
+
+/** The first period after a pregnancy is the one that the user confirms. */
+function isConfirmationRequired(
+  date: LocalDate,
+  period: LoggedPeriod | undefined,
+  interruptions: readonly Interruption[],
+): boolean {
+  return interruptions.some(
+    ({ type, endDate }) => type !== 'hormones' && endDate < date && (!period || period.startDate <= endDate),
+  );
+}
+
+/** A course commonly starts on the first day of a natural period, so its `startDate` is exempt. */
+function isBreakthrough(date: LocalDate, history: CycleHistory): boolean {
+  const course = findActiveCourse(history.contraceptionCourses, date);
+  return !!course && hasScheduledBreak(course) && date > course.startDate && !getPackDay(course, date)?.isBreak;
+}

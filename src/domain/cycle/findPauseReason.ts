@@ -1,0 +1,29 @@
+import { isDateInRange, type LocalDate } from '@/domain/dates/localDate';
+import type { Profile } from '@/domain/profile/profile';
+
+import type { Cycle, PauseReason } from './cycleAnalysis';
+import { type Interruption, OPEN_END_DATE } from './listInterruptions';
+
+type PauseInput = {
+  profile: Profile;
+  interruptions: readonly Interruption[];
+  currentCycle: Cycle | undefined;
+  isOnHormones: boolean;
+  today: LocalDate;
+};
+
+/** Why there are no predictions today, or null when predictions apply. */
+export function findPauseReason(input: PauseInput): PauseReason | null {
+  const { profile, interruptions, currentCycle, isOnHormones, today } = input;
+  const isPregnant = interruptions.some(({ type, endDate }) => type === 'pregnancy' && endDate === OPEN_END_DATE);
+  if (isPregnant || profile.mode === 'pregnancy') return 'pregnancy';
+  if (interruptions.some((pause) => pause.type === 'postpartum' && isDateInRange(today, pause))) return 'postpartum';
+  if (profile.menopauseMarkerDate !== undefined) return 'menopause';
+  if (isOnHormones) return null;
+
+  const interruptionsSincePeriod = interruptions.filter(
+    ({ endDate }) => !currentCycle || currentCycle.startDate <= endDate,
+  );
+  if (interruptionsSincePeriod.length === 0) return null;
+  return interruptionsSincePeriod.some(({ type }) => type !== 'hormones') ? 'afterPregnancy' : 'afterHormones';
+}

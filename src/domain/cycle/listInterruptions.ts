@@ -1,0 +1,36 @@
+import { isHormonalMethod } from '@/domain/contraception/contraception';
+import { addDays, type DateRange, getEarlierDate, type LocalDate } from '@/domain/dates/localDate';
+
+import type { CycleHistory, InterruptionType } from './cycleAnalysis';
+
+/** A span without natural cycles. An ongoing one has `OPEN_END_DATE` as its `endDate`. */
+export type Interruption = DateRange & { type: InterruptionType };
+
+export const OPEN_END_DATE = '9999-12-31' as LocalDate;
+export const POSTPARTUM_PAUSE_DAYS = 42;
+
+// Gestational days 0 to 13 precede conception, and a scan can place day 0 before the last real period.
+const CONCEPTION_GESTATIONAL_DAY = 14;
+
+/** The interruptions that started on or before `today`, pregnancies first. */
+export function listInterruptions(history: CycleHistory, today: LocalDate): Interruption[] {
+  const pregnancies = history.pregnancies
+    .filter((pregnancy) => pregnancy.gestationalStartDate <= today)
+    .map(({ gestationalStartDate, endDate = OPEN_END_DATE }): Interruption => {
+      const conceptionDate = addDays(gestationalStartDate, CONCEPTION_GESTATIONAL_DAY);
+      return { type: 'pregnancy', startDate: getEarlierDate(conceptionDate, endDate), endDate };
+    });
+  const birthDates = [
+    ...history.pregnancies.flatMap(({ hasEndedInBirth, endDate }) => (hasEndedInBirth && endDate ? [endDate] : [])),
+    ...history.babies.map((baby) => baby.birthDate),
+  ];
+  const postpartumPauses = birthDates.map((startDate): Interruption => ({
+    type: 'postpartum',
+    startDate,
+    endDate: addDays(startDate, POSTPARTUM_PAUSE_DAYS),
+  }));
+  const hormonalCourses = history.contraceptionCourses
+    .filter((course) => isHormonalMethod(course.method))
+    .map(({ startDate, endDate = OPEN_END_DATE }): Interruption => ({ type: 'hormones', startDate, endDate }));
+  return [...pregnancies, ...[...postpartumPauses, ...hormonalCourses].filter(({ startDate }) => startDate <= today)];
+}

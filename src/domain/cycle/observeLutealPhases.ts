@@ -1,0 +1,43 @@
+import { sliceByDateRange } from '@/domain/collections/binarySearch';
+import { getDaysBetween, type LocalDate } from '@/domain/dates/localDate';
+import { observeCompletedCycleOvulation } from '@/domain/ovulation/observeOvulation';
+import type { Ovulation } from '@/domain/ovulation/ovulation';
+import { LUTEAL_LENGTH_LIMITS } from '@/domain/profile/profile';
+import { getMean } from '@/domain/statistics/descriptiveStatistics';
+
+import type { Cycle, CycleHistory } from './cycleAnalysis';
+
+const OBSERVED_CYCLE_COUNT = 12;
+const LUTEAL_SAMPLE_COUNT = 6;
+
+export type LutealObservation = {
+  ovulationByStartDate: Map<LocalDate, Ovulation>;
+  lutealLengthDays: number;
+  observedLutealCount: number;
+};
+
+/** Finds observed ovulations in the last 12 completed cycles, and the luteal length that they imply. */
+export function observeLutealPhases(cycles: readonly Cycle[], { dayLogs, profile }: CycleHistory): LutealObservation {
+  const ovulationByStartDate = new Map<LocalDate, Ovulation>();
+  const lengths: number[] = [];
+  for (const { startDate, endDate, exclusionReason } of cycles.slice(-OBSERVED_CYCLE_COUNT - 1)) {
+    if (endDate === null || exclusionReason === 'hormones') {
+      continue;
+    }
+    const ovulation = observeCompletedCycleOvulation(sliceByDateRange(dayLogs, { startDate, endDate }));
+    if (ovulation) {
+      ovulationByStartDate.set(startDate, ovulation);
+    }
+    if (ovulation && exclusionReason !== 'excludedByUser' && exclusionReason !== 'pregnancy') {
+      lengths.push(getDaysBetween(ovulation.date, endDate) + 1);
+    }
+  }
+  const samples = lengths
+    .filter((lengthDays) => lengthDays >= LUTEAL_LENGTH_LIMITS.minimum && lengthDays <= LUTEAL_LENGTH_LIMITS.maximum)
+    .slice(-LUTEAL_SAMPLE_COUNT);
+  return {
+    ovulationByStartDate,
+    lutealLengthDays: Math.round(getMean([profile.lutealLengthDays, ...samples])),
+    observedLutealCount: samples.length,
+  };
+}
