@@ -1,0 +1,5 @@
+import type { PregnancyServices } from '@/services/PregnancyServices';
+
+export function createPregnancyServices(): PregnancyServices {
+  return {};
+}

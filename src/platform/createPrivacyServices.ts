@@ -1,0 +1,5 @@
+import type { PrivacyServices } from '@/services/PrivacyServices';
+
+export function createPrivacyServices(): PrivacyServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ReminderServices } from '@/services/ReminderServices';
+
+export function createReminderServices(): ReminderServices {
+  return {};
+}

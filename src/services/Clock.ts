@@ -1,0 +1,9 @@
+import type { Instant } from '@/domain/dates/instant';
+
+export interface Clock {
+  getNow(): Instant;
+  /** An IANA name such as `Europe/Berlin`. It can change while the app is in the background. */
+  getTimeZone(): string;
+  /** Returns a function that cancels the timeout. */
+  setTimeout(callback: () => void, delayMilliseconds: number): () => void;
+}

@@ -1,0 +1,4 @@
+export interface FileSharer {
+  /** Opens the system share sheet and resolves when it closes. Neither platform reports whether the user cancelled. */
+  shareFile(file: { uri: string; mimeType: string }): Promise<void>;
+}

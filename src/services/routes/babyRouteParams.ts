@@ -1,0 +1,5 @@
+import type { LocalDate } from '@/domain/dates/localDate';
+
+export type BabyRouteParams = {
+  BabySetup: { birthDate?: LocalDate; babyCount?: number } | undefined;
+};

@@ -1,0 +1,3 @@
+export type ContraceptionRouteParams = {
+  Contraception: undefined;
+};

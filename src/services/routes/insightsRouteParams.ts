@@ -1,0 +1,5 @@
+export type InsightsRouteParams = {
+  Forecast: undefined;
+  TrackRecord: undefined;
+  CycleHistory: undefined;
+};

@@ -1,0 +1,3 @@
+export type LifeStageRouteParams = {
+  ModeSwitch: undefined;
+};

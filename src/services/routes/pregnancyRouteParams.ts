@@ -1,0 +1,5 @@
+export type PregnancyRouteParams = {
+  PregnancySetup: undefined;
+  EndPregnancy: undefined;
+  WarningSigns: undefined;
+};

@@ -1,0 +1,4 @@
+export type PremiumRouteParams = {
+  Premium: undefined;
+  DoctorReport: undefined;
+};

@@ -1,0 +1,4 @@
+export type PrivacyRouteParams = {
+  Restore: undefined;
+  DeleteData: undefined;
+};

@@ -1,0 +1,3 @@
+export type TransferRouteParams = {
+  Import: undefined;
+};
