@@ -1,0 +1,91 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Icon, type IconComponent } from './Icon';
+import { Row } from './layout';
+import type { Option } from './option';
+import { Selectable } from './Selectable';
+import { Text } from './Text';
+import { MINIMUM_TOUCH_SIZE } from './theme/metrics';
+import { useTheme } from './theme/ThemeContext';
+import type { PressHandler } from './Touchable';
+
+type ChipProps = {
+  label: string;
+  spokenLabel?: string;
+  isSelected: boolean;
+  onPress: PressHandler;
+  icon?: IconComponent;
+  role?: 'checkbox' | 'radio';
+};
+
+export function Chip({ label, spokenLabel, isSelected, onPress, icon, role = 'checkbox' }: ChipProps): ReactElement {
+  const { colors } = useTheme();
+  const foreground = isSelected ? 'onAccent' : 'text';
+  const visibleIcon = isSelected ? Check : icon;
+  const colorStyle = {
+    backgroundColor: isSelected ? colors.accent : colors.surface,
+    borderColor: isSelected ? colors.accent : colors.border,
+  };
+  return (
+    <Selectable
+      label={spokenLabel ?? label}
+      role={role}
+      isSelected={isSelected}
+      onPress={onPress}
+      style={[styles.chip, colorStyle]}
+    >
+      {visibleIcon && <Icon icon={visibleIcon} size={17} color={foreground} />}
+      <Text variant="bodyStrong" color={foreground}>
+        {label}
+      </Text>
+    </Selectable>
+  );
+}
+
+type ChipGroupProps<Value> = {
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value | undefined;
+  /** Receives `undefined` when the selected chip is pressed again. */
+  onChange: (value: Value | undefined) => unknown;
+};
+
+/** An optional single choice. */
+export function ChipGroup<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChipGroupProps<Value>): ReactElement {
+  return (
+    <Row isWrapping gap={8} role="radiogroup" aria-label={label}>
+      {options.map((option) => (
+        <Chip
+          key={option.value}
+          role="radio"
+          label={option.label}
+          spokenLabel={option.spokenLabel}
+          icon={option.icon}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value === value ? undefined : option.value)}
+        />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    minHeight: MINIMUM_TOUCH_SIZE,
+    minWidth: MINIMUM_TOUCH_SIZE,
+    paddingHorizontal: 14,
+    borderRadius: MINIMUM_TOUCH_SIZE / 2,
+    borderWidth: 1,
+  },
+});

@@ -1,0 +1,65 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useCardStyle } from './Card';
+import { Icon } from './Icon';
+import { Column } from './layout';
+import { RowContent } from './ListRow';
+import type { Option } from './option';
+import { Selectable } from './Selectable';
+import { useTheme } from './theme/ThemeContext';
+import { joinLabels } from './Touchable';
+
+export function CheckIndicator({ isChecked }: { isChecked: boolean }): ReactElement {
+  const { colors } = useTheme();
+  const colorStyle = isChecked
+    ? { backgroundColor: colors.accent }
+    : { borderWidth: 1.5, borderColor: colors.textMuted, opacity: 0.5 };
+  return (
+    <View style={[styles.indicator, colorStyle]}>{isChecked && <Icon icon={Check} size={15} color="onAccent" />}</View>
+  );
+}
+
+type ChoiceListProps<Value> = {
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value | undefined;
+  onChange: (value: Value) => unknown;
+};
+
+/** A single choice among full-width cards. */
+export function ChoiceList<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceListProps<Value>): ReactElement {
+  const { colors } = useTheme();
+  const cardStyle = useCardStyle();
+  return (
+    <Column gap={10} role="radiogroup" aria-label={label}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Selectable
+            key={option.value}
+            role="radio"
+            label={option.spokenLabel ?? joinLabels(option.label, option.description)}
+            isSelected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[cardStyle, styles.card, { borderColor: isSelected ? colors.accent : colors.surface }]}
+          >
+            <RowContent title={option.label} subtitle={option.description} icon={option.icon} tone={option.tone} />
+            <CheckIndicator isChecked={isSelected} />
+          </Selectable>
+        );
+      })}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 14, borderWidth: 2 },
+  indicator: { width: 22, height: 22, borderRadius: 11, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,61 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon, type IconComponent, IconTile } from './Icon';
+import { Column, Row } from './layout';
+import { useRowStyle } from './ListGroup';
+import { Text } from './Text';
+import type { Tone } from './theme/palette';
+import { joinLabels, type PressHandler, Touchable } from './Touchable';
+import { useIsCompact } from './useIsCompact';
+
+export type RowContentProps = { title: string; subtitle?: string; value?: string; icon?: IconComponent; tone?: Tone };
+
+export function RowContent({ title, subtitle, value, icon, tone }: RowContentProps): ReactElement {
+  const isCompact = useIsCompact();
+  return (
+    <>
+      {icon && <IconTile icon={icon} tone={tone} size={isCompact ? 36 : 44} />}
+      <Column gap={1} isFlexible>
+        <Row isWrapping justify="space-between" gap={8} style={{ rowGap: 0 }}>
+          <Text variant="label">{title}</Text>
+          {value !== undefined && <Text color="textMuted">{value}</Text>}
+        </Row>
+        {subtitle !== undefined && (
+          <Text variant="caption" color="textMuted">
+            {subtitle}
+          </Text>
+        )}
+      </Column>
+    </>
+  );
+}
+
+type ListRowProps = RowContentProps & {
+  onPress?: PressHandler;
+  /** Replaces the chevron. It may contain a control only when the row has no `onPress`. */
+  trailing?: ReactNode;
+};
+
+export function ListRow({ onPress, trailing, ...content }: ListRowProps): ReactElement {
+  const rowStyle = useRowStyle();
+  if (!onPress) {
+    return (
+      <View style={rowStyle}>
+        <RowContent {...content} />
+        {trailing}
+      </View>
+    );
+  }
+  return (
+    <Touchable
+      label={joinLabels(content.title, content.value, content.subtitle)}
+      onPress={() => onPress()}
+      style={rowStyle}
+    >
+      <RowContent {...content} />
+      {trailing ?? <Icon icon={ChevronRight} color="textMuted" />}
+    </Touchable>
+  );
+}

@@ -1,0 +1,27 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+
+import { Column, Row } from './layout';
+import { Text } from './Text';
+
+type SectionProps = PropsWithChildren<{ title: string; subtitle?: string; accessory?: ReactNode }>;
+
+export function Section({ title, subtitle, accessory, children }: SectionProps): ReactElement {
+  return (
+    <Column gap={10} style={{ marginTop: 8 }}>
+      <Row justify="space-between">
+        <Column gap={2} isFlexible>
+          <Text variant="heading" role="heading">
+            {title}
+          </Text>
+          {subtitle !== undefined && (
+            <Text variant="caption" color="textMuted">
+              {subtitle}
+            </Text>
+          )}
+        </Column>
+        {accessory}
+      </Row>
+      {children}
+    </Column>
+  );
+}

@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Option } from './option';
+import { Selectable } from './Selectable';
+import { Text } from './Text';
+import { MINIMUM_TOUCH_SIZE } from './theme/metrics';
+import { useTheme } from './theme/ThemeContext';
+
+type SegmentedControlProps<Value> = {
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value | undefined;
+  onChange: (value: Value) => unknown;
+};
+
+export function SegmentedControl<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactElement {
+  const { colors, isDark } = useTheme();
+  const selectedStyle = {
+    backgroundColor: isDark ? colors.accent : colors.surface,
+    boxShadow: '0 1px 4px rgba(42, 30, 38, 0.16)',
+  };
+  const selectedColor = isDark ? 'onAccent' : 'text';
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: colors.surfaceMuted }]}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Selectable
+            key={option.value}
+            role="radio"
+            label={option.spokenLabel ?? option.label}
+            isSelected={isSelected}
+            onPress={() => onChange(option.value)}
+            containerStyle={styles.segment}
+            style={styles.target}
+          >
+            <View style={[styles.thumb, isSelected && selectedStyle]}>
+              <Text
+                variant="captionStrong"
+                color={isSelected ? selectedColor : 'textMuted'}
+                align="center"
+                style={styles.label}
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Selectable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: MINIMUM_TOUCH_SIZE / 2 },
+  segment: { flexGrow: 1 },
+  target: { minHeight: MINIMUM_TOUCH_SIZE, minWidth: MINIMUM_TOUCH_SIZE, padding: 3 },
+  thumb: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 10, borderRadius: 19 },
+  label: { fontSize: 14 },
+});

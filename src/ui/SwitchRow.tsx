@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
+import { useRowStyle } from './ListGroup';
+import { RowContent, type RowContentProps } from './ListRow';
+import { useTheme } from './theme/ThemeContext';
+import { Touchable } from './Touchable';
+
+const THUMB_TRAVEL = 20;
+
+type SwitchRowProps = Omit<RowContentProps, 'value'> & {
+  isOn: boolean;
+  onChange: (isOn: boolean) => unknown;
+  isDisabled?: boolean;
+};
+
+/** The whole row is the switch, so it has one spoken label and a large touch target. */
+export function SwitchRow({ isOn, onChange, isDisabled, ...content }: SwitchRowProps): ReactElement {
+  const { colors } = useTheme();
+  const rowStyle = useRowStyle();
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 150 }) }],
+  }));
+  return (
+    <Touchable
+      role="switch"
+      label={content.title}
+      accessibilityHint={content.subtitle}
+      aria-checked={isOn}
+      disabled={isDisabled}
+      onPress={() => onChange(!isOn)}
+      style={rowStyle}
+    >
+      <RowContent {...content} />
+      <View style={[styles.track, { backgroundColor: isOn ? colors.accent : colors.border }]}>
+        <Animated.View
+          style={[styles.thumb, { backgroundColor: isOn ? colors.onAccent : colors.textMuted }, thumbStyle]}
+        />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { width: 50, height: 30, borderRadius: 15, padding: 4 },
+  thumb: { width: 22, height: 22, borderRadius: 11 },
+});

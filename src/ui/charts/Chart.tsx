@@ -1,0 +1,47 @@
+import type { EChartsOption } from 'echarts';
+import { type ReactElement, Suspense } from 'react';
+import { View } from 'react-native';
+
+import { useServices } from '@/services/ServicesContext';
+import type { Palette } from '@/ui/theme/palette';
+import { useTheme } from '@/ui/theme/ThemeContext';
+import { FONT_FAMILIES } from '@/ui/theme/typography';
+import { useMeasuredWidth } from '@/ui/useMeasuredWidth';
+
+type ChartProps = {
+  /** What the chart shows, in full words, for screen readers. */
+  label: string;
+  /** May use line, bar and scatter series, mark lines and mark areas. */
+  option: EChartsOption;
+  height: number;
+};
+
+function createChartTheme(colors: Palette): object {
+  const textStyle = { fontFamily: FONT_FAMILIES.regular, fontSize: 12, color: colors.textMuted };
+  const axis = {
+    axisLine: { show: false },
+    axisTick: { show: false },
+    axisLabel: textStyle,
+    splitLine: { lineStyle: { color: colors.border } },
+  };
+  return {
+    color: [colors.accent, colors.fertile, colors.period, colors.warning],
+    textStyle,
+    categoryAxis: axis,
+    valueAxis: axis,
+  };
+}
+
+/** An ECharts chart in the current theme. It ignores touches; a caller lays its own controls over it. */
+export function Chart({ label, option, height }: ChartProps): ReactElement {
+  const { ChartSurface } = useServices();
+  const { colors } = useTheme();
+  const [width, handleLayout] = useMeasuredWidth();
+  return (
+    <View accessible role="img" aria-label={label} onLayout={handleLayout} style={{ height, pointerEvents: 'none' }}>
+      <Suspense>
+        <ChartSurface option={option} theme={createChartTheme(colors)} width={width} height={height} />
+      </Suspense>
+    </View>
+  );
+}

@@ -1,0 +1,59 @@
+import { useLingui } from '@lingui/react/macro';
+import { type ReactElement, useState } from 'react';
+
+import { type DayLogDraft, getDraftTemperature } from '@/domain/dayLog/dayLogDraft';
+import { FEVER_MILLICELSIUS, isReadingDisturbed } from '@/domain/ovulation/findTemperatureRise';
+import { fromMillicelsius } from '@/domain/units/temperature';
+import { UNIT_SYMBOLS } from '@/i18n/createNumberFormats';
+import { getTemperatureError } from '@/i18n/getTemperatureError';
+import { useFormats } from '@/i18n/LocaleProvider';
+import { SwitchRow } from '@/ui/SwitchRow';
+import { TextField } from '@/ui/TextField';
+
+export type DraftFieldsProps = {
+  draft: DayLogDraft;
+  onChange: (fields: Partial<DayLogDraft>) => void;
+  /** True after a rejected save, when errors show even in a focused field. */
+  isSubmitted: boolean;
+};
+
+export function TemperatureFields({ draft, onChange, isSubmitted }: DraftFieldsProps): ReactElement {
+  const { t, i18n } = useLingui();
+  const formats = useFormats();
+  const [isFocused, setIsFocused] = useState(false);
+  const { temperatureUnit, formatNumber } = formats;
+  const millicelsius = getDraftTemperature(draft);
+  const hasReading = typeof millicelsius === 'number';
+  const isFever = hasReading && millicelsius >= FEVER_MILLICELSIUS;
+  return (
+    <>
+      <TextField
+        label={t`Waking temperature`}
+        inputMode="decimal"
+        maxLength={10}
+        suffix={UNIT_SYMBOLS[temperatureUnit]}
+        value={
+          draft.temperatureText ??
+          (hasReading ? formatNumber(fromMillicelsius(millicelsius, temperatureUnit), 2, 1) : '')
+        }
+        error={millicelsius === null && (isSubmitted || !isFocused) ? i18n._(getTemperatureError(formats)) : undefined}
+        onChangeText={(temperatureText) => onChange({ temperatureText })}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+      />
+      {hasReading && (
+        <SwitchRow
+          title={t`Disturbed reading`}
+          subtitle={
+            isFever
+              ? t`A fever never counts toward ovulation.`
+              : t`Illness, alcohol, poor sleep or an unusual time. It won’t count toward ovulation.`
+          }
+          isOn={isReadingDisturbed(millicelsius, draft.isTemperatureDisturbed)}
+          isDisabled={isFever}
+          onChange={(isTemperatureDisturbed) => onChange({ isTemperatureDisturbed })}
+        />
+      )}
+    </>
+  );
+}

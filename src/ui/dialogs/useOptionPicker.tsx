@@ -1,0 +1,22 @@
+import { ChoiceList } from '@/ui/ChoiceList';
+import type { Option } from '@/ui/option';
+import { Sheet } from '@/ui/screen/Sheet';
+import { Text } from '@/ui/Text';
+
+import { useDialog } from './useDialog';
+
+type OptionRequest<Value> = { title: string; message?: string; options: readonly Option<Value>[]; value?: Value };
+
+/** Resolves to `undefined` when the user dismisses the sheet. */
+type PickOption = <Value extends string | number>(request: OptionRequest<Value>) => Promise<Value | undefined>;
+
+export function useOptionPicker(): PickOption {
+  const showDialog = useDialog();
+  return ({ title, message, options, value }) =>
+    showDialog((closeDialog) => (
+      <Sheet title={title}>
+        {message !== undefined && <Text color="textMuted">{message}</Text>}
+        <ChoiceList label={title} options={options} value={value} onChange={closeDialog} />
+      </Sheet>
+    ));
+}
