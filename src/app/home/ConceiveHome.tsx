@@ -1,0 +1,3 @@
+export function ConceiveHome(): null {
+  return null;
+}

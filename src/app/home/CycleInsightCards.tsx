@@ -1,0 +1,3 @@
+export function CycleInsightCards(): null {
+  return null;
+}

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+
+import { AdBanner } from '@/features/ads/AdBanner';
+import { BackupSuggestion } from '@/features/backup/BackupSuggestion';
+import { WarningSignsRow } from '@/features/pregnancy/WarningSignsRow';
+
+/** The last rows of Home in every mode. Each decides for itself whether it applies. */
+export function HomeFooter(): ReactElement {
+  return (
+    <>
+      <WarningSignsRow />
+      <BackupSuggestion />
+      <AdBanner />
+    </>
+  );
+}

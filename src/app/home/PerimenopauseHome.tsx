@@ -1,0 +1,3 @@
+export function PerimenopauseHome(): null {
+  return null;
+}

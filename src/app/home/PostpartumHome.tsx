@@ -1,0 +1,3 @@
+export function PostpartumHome(): null {
+  return null;
+}

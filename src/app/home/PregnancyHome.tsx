@@ -1,0 +1,3 @@
+export function PregnancyHome(): null {
+  return null;
+}

@@ -1,0 +1,72 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { LockGuard } from '@/features/lock/LockGuard';
+import { WelcomeScreen } from '@/features/profile/WelcomeScreen';
+import { RecoveryScreen } from '@/features/recovery/RecoveryScreen';
+import { SaveFailureBanner } from '@/features/recovery/SaveFailureBanner';
+import type { RouteName, RouteParams } from '@/services/routes/routeTypes';
+import { useProfile } from '@/storage/readHooks';
+import { useDatabaseState } from '@/storage/StoreProvider';
+import { RouteFrameContext } from '@/ui/screen/Screen';
+
+import { PRESENTATION_OPTIONS, type RouteDefinition } from './routeDefinitions';
+import { BABY_ROUTES } from './routes/babyRoutes';
+import { CONTRACEPTION_ROUTES } from './routes/contraceptionRoutes';
+import { CORE_ROUTES } from './routes/coreRoutes';
+import { INSIGHTS_ROUTES } from './routes/insightsRoutes';
+import { LIFE_STAGE_ROUTES } from './routes/lifeStageRoutes';
+import { PREGNANCY_ROUTES } from './routes/pregnancyRoutes';
+import { PREMIUM_ROUTES } from './routes/premiumRoutes';
+import { PRIVACY_ROUTES } from './routes/privacyRoutes';
+import { TRANSFER_ROUTES } from './routes/transferRoutes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RouteParams>();
+
+const ROUTE_ENTRIES = Object.entries({
+  ...CORE_ROUTES,
+  ...INSIGHTS_ROUTES,
+  ...PRIVACY_ROUTES,
+  ...CONTRACEPTION_ROUTES,
+  ...LIFE_STAGE_ROUTES,
+  ...PREGNANCY_ROUTES,
+  ...BABY_ROUTES,
+  ...PREMIUM_ROUTES,
+  ...TRANSFER_ROUTES,
+}) as [RouteName, RouteDefinition<RouteName>][];
+
+const ROOT_SCREENS = { Recovery: RecoveryScreen, Welcome: WelcomeScreen, Tabs: TabNavigator };
+
+export function RootNavigator(): ReactElement {
+  const { unreadableReason } = useDatabaseState();
+  const readableRootName = useProfile().isOnboarded ? 'Tabs' : 'Welcome';
+  const rootName = unreadableReason ? 'Recovery' : readableRootName;
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ options, children }) => (
+        <LockGuard>
+          <RouteFrame isModal={options.presentation === 'modal'}>{children}</RouteFrame>
+        </LockGuard>
+      )}
+    >
+      <Stack.Screen name={rootName} component={ROOT_SCREENS[rootName]} />
+      {/* A change of root screen changes the key, which closes every route above it. */}
+      <Stack.Group navigationKey={rootName}>
+        {ROUTE_ENTRIES.map(([name, { getComponent, presentation = 'card' }]) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            getComponent={getComponent}
+            options={PRESENTATION_OPTIONS[presentation]}
+          />
+        ))}
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+}
+
+function RouteFrame({ isModal, children }: { isModal: boolean; children: ReactElement }): ReactElement {
+  return <RouteFrameContext value={{ isModal, banner: <SaveFailureBanner /> }}>{children}</RouteFrameContext>;
+}

@@ -1,0 +1,3 @@
+export function CalendarSynchronizer(): null {
+  return null;
+}

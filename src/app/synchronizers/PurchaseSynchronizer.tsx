@@ -1,0 +1,3 @@
+export function PurchaseSynchronizer(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BabyInsights(): null {
+  return null;
+}

@@ -1,0 +1,11 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/ui/Button';
+import type { OnboardingStepProps } from '@/ui/screen/OnboardingStepProps';
+import { Screen } from '@/ui/screen/Screen';
+
+export function BabyOnboardingStep({ header, onContinue }: OnboardingStepProps): ReactElement {
+  const { t } = useLingui();
+  return <Screen header={header} footer={<Button label={t`Continue`} onPress={onContinue} />} />;
+}

@@ -1,0 +1,3 @@
+export function BabySettingsRow(): null {
+  return null;
+}

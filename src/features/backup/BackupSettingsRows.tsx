@@ -1,0 +1,3 @@
+export function BackupSettingsRows(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CalendarSyncSettingsRow(): null {
+  return null;
+}

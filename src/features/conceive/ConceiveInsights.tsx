@@ -1,0 +1,3 @@
+export function ConceiveInsights(): null {
+  return null;
+}

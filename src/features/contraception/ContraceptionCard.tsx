@@ -1,0 +1,3 @@
+export function ContraceptionCard(): null {
+  return null;
+}

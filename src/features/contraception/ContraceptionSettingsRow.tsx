@@ -1,0 +1,3 @@
+export function ContraceptionSettingsRow(): null {
+  return null;
+}

@@ -1,0 +1,72 @@
+import { useLingui } from '@lingui/react/macro';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Wheel } from '@/domain/cycle/buildWheel';
+import { useToday } from '@/services/TodayProvider';
+import { Text } from '@/ui/Text';
+import { COMPACT_FONT_SCALE } from '@/ui/theme/metrics';
+import { joinLabels, Touchable } from '@/ui/Touchable';
+import { useIsCompact } from '@/ui/useIsCompact';
+
+import { ConfidenceBadge } from './ConfidenceBadge';
+import { useWheelText } from './useWheelText';
+import { WHEEL_SIZE, WheelRing } from './WheelRing';
+
+const MAXIMUM_LARGE_FIGURE_LENGTH = 7;
+
+export function CycleWheel({ wheel }: { wheel: Wheel }): ReactElement {
+  const { t } = useLingui();
+  const navigation = useNavigation();
+  const today = useToday();
+  const isCompact = useIsCompact();
+  const { lead, figure, detail } = useWheelText(wheel);
+  const { dayNumber } = wheel;
+  return (
+    <View style={styles.frame}>
+      <Touchable
+        label={joinLabels(t`Cycle wheel, day ${dayNumber}`, `${lead} ${figure}`, detail)}
+        accessibilityHint={t`Opens today’s log`}
+        onPress={() => navigation.navigate('DayLog', { date: today })}
+        style={styles.target}
+      >
+        <WheelRing wheel={wheel} />
+        <View style={styles.center}>
+          <Text
+            color="textMuted"
+            align="center"
+            variant={isCompact ? 'caption' : 'body'}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            style={styles.lead}
+          >
+            {lead}
+          </Text>
+          <Text
+            variant="display"
+            align="center"
+            allowFontScaling={false}
+            style={(isCompact || figure.length > MAXIMUM_LARGE_FIGURE_LENGTH) && styles.smallFigure}
+          >
+            {figure}
+          </Text>
+          <Text color="textMuted" align="center" variant="caption" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+            {detail}
+          </Text>
+        </View>
+      </Touchable>
+      <View style={styles.badge}>
+        <ConfidenceBadge />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { width: '100%', maxWidth: WHEEL_SIZE, alignSelf: 'center', marginVertical: -4 },
+  target: { aspectRatio: 1 },
+  center: { position: 'absolute', left: '16%', right: '16%', bottom: '39%' },
+  lead: { paddingHorizontal: 24 },
+  smallFigure: { fontSize: 40, lineHeight: 48 },
+  badge: { position: 'absolute', top: '61%', alignSelf: 'center' },
+});

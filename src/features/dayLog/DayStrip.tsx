@@ -1,0 +1,89 @@
+import { useLingui } from '@lingui/react/macro';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { addDays, DAYS_PER_WEEK, getEarlierDate, listDates, type LocalDate } from '@/domain/dates/localDate';
+import { getDayOfMonth } from '@/domain/dates/months';
+import { isBleedingFlow } from '@/domain/dayLog/dayLog';
+import type { DayLogDraft } from '@/domain/dayLog/dayLogDraft';
+import { useFormats } from '@/i18n/LocaleProvider';
+import { useToday } from '@/services/TodayProvider';
+import { useRecord } from '@/storage/readHooks';
+import { Row } from '@/ui/layout';
+import { SwipeArea } from '@/ui/SwipeArea';
+import { Text } from '@/ui/Text';
+import { COMPACT_FONT_SCALE, CONTROL_RADIUS } from '@/ui/theme/metrics';
+import { useTheme } from '@/ui/theme/ThemeContext';
+import { joinLabels, Touchable } from '@/ui/Touchable';
+
+const DAYS_AFTER_INITIAL_DATE = 3;
+
+type StripDayProps = { date: LocalDate; draft: DayLogDraft | undefined; isSelected: boolean; onPress: () => void };
+
+function StripDay({ date, draft, isSelected, onPress }: StripDayProps): ReactElement {
+  const { t } = useLingui();
+  const { colors } = useTheme();
+  const { formatDate, formatDateTitle } = useFormats();
+  const storedDayLog = useRecord('dayLogs', date);
+  const dayLog = draft ?? storedDayLog;
+  const dotColor = isBleedingFlow(dayLog?.flow) ? colors.period : colors.textMuted;
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      label={joinLabels(formatDate(date, 'longWithWeekday'), dayLog && t`Has a log`)}
+      onPress={onPress}
+      style={[styles.day, isSelected && { backgroundColor: colors.text }]}
+    >
+      <Text
+        variant="footnote"
+        color={isSelected ? 'background' : 'textMuted'}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      >
+        {formatDateTitle(date, 'weekdayNarrow')}
+      </Text>
+      <Text variant="label" color={isSelected ? 'background' : 'text'} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+        {getDayOfMonth(date)}
+      </Text>
+      <View style={[styles.dot, dayLog && { backgroundColor: isSelected ? colors.background : dotColor }]} />
+    </Touchable>
+  );
+}
+
+type DayStripProps = {
+  selectedDate: LocalDate;
+  drafts: Record<LocalDate, DayLogDraft>;
+  onSelect: (date: LocalDate) => void;
+};
+
+/** Seven days that end no later than today. Swiping moves by a week. */
+export function DayStrip({ selectedDate, drafts, onSelect }: DayStripProps): ReactElement {
+  const today = useToday();
+  const [endDate, setEndDate] = useState(() => getEarlierDate(addDays(selectedDate, DAYS_AFTER_INITIAL_DATE), today));
+
+  function moveWeek(step: number): void {
+    setEndDate(getEarlierDate(addDays(endDate, step * DAYS_PER_WEEK), today));
+    onSelect(getEarlierDate(addDays(selectedDate, step * DAYS_PER_WEEK), today));
+  }
+
+  return (
+    <SwipeArea onSwipe={moveWeek}>
+      <Row gap={0} role="tablist">
+        {listDates({ startDate: addDays(endDate, 1 - DAYS_PER_WEEK), endDate }).map((date) => (
+          <StripDay
+            key={date}
+            date={date}
+            draft={drafts[date]}
+            isSelected={date === selectedDate}
+            onPress={() => onSelect(date)}
+          />
+        ))}
+      </Row>
+    </SwipeArea>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 8, paddingBottom: 6, borderRadius: CONTROL_RADIUS },
+  dot: { width: 5, height: 5, borderRadius: 3 },
+});

@@ -1,0 +1,3 @@
+export function DoctorReportSettingsRow(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function HealthNotices(): null {
+  return null;
+}

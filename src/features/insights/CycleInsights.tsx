@@ -1,0 +1,3 @@
+export function CycleInsights(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ModeChip(): null {
+  return null;
+}

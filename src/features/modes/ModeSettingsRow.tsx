@@ -1,0 +1,3 @@
+export function ModeSettingsRow(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PositiveTestOffer(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PerimenopauseInsights(): null {
+  return null;
+}

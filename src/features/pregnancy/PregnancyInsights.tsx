@@ -1,0 +1,3 @@
+export function PregnancyInsights(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PregnancySettingsRow(): null {
+  return null;
+}

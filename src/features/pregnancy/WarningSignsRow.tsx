@@ -1,0 +1,3 @@
+export function WarningSignsRow(): null {
+  return null;
+}

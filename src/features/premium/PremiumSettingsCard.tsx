@@ -1,0 +1,3 @@
+export function PremiumSettingsCard(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DeleteDataSettingsRow(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PrivacySettingsRows(): null {
+  return null;
+}

@@ -1,0 +1,24 @@
+import { useLingui } from '@lingui/react/macro';
+
+import { LANGUAGES } from '@/domain/profile/profile';
+import { LANGUAGE_NAMES } from '@/i18n/languages';
+import { useFormats } from '@/i18n/LocaleProvider';
+import { usePatchSettings } from '@/storage/usePatchSettings';
+import { useOptionPicker } from '@/ui/dialogs/useOptionPicker';
+
+const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
+
+export function useLanguagePicker(): { languageName: string; pickLanguage: () => Promise<void> } {
+  const { t } = useLingui();
+  const currentLanguage = useFormats().language;
+  const pickOption = useOptionPicker();
+  const patchProfile = usePatchSettings('profile');
+
+  async function pickLanguage(): Promise<void> {
+    const language = await pickOption({ title: t`Language`, options: LANGUAGE_OPTIONS, value: currentLanguage });
+    if (language !== undefined) {
+      await patchProfile({ language });
+    }
+  }
+  return { languageName: LANGUAGE_NAMES[currentLanguage], pickLanguage };
+}

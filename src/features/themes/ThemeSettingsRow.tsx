@@ -1,0 +1,3 @@
+export function ThemeSettingsRow(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TransferSettingsRows(): null {
+  return null;
+}
