@@ -1,0 +1,39 @@
+import type { Instant } from '@/domain/dates/instant';
+import type { Clock } from '@/services/Clock';
+
+type Timeout = { remainingMilliseconds: number; callback: () => void };
+
+/** Stands still until it is advanced. Assigning `now` or `timeZone` models a change in the system settings. */
+export class FakeClock implements Clock {
+  private readonly timeouts = new Set<Timeout>();
+
+  constructor(
+    public now: Instant,
+    public timeZone: string,
+  ) {}
+
+  getNow(): Instant {
+    return this.now;
+  }
+
+  getTimeZone(): string {
+    return this.timeZone;
+  }
+
+  setTimeout(callback: () => void, delayMilliseconds: number): () => void {
+    const timeout = { remainingMilliseconds: delayMilliseconds, callback };
+    this.timeouts.add(timeout);
+    return () => this.timeouts.delete(timeout);
+  }
+
+  /** Jumps forward, then runs each expired timeout once. */
+  advanceTime(durationMilliseconds: number): void {
+    this.now += durationMilliseconds;
+    for (const timeout of [...this.timeouts]) {
+      timeout.remainingMilliseconds -= durationMilliseconds;
+      if (timeout.remainingMilliseconds <= 0 && this.timeouts.delete(timeout)) {
+        timeout.callback();
+      }
+    }
+  }
+}

@@ -1,0 +1,29 @@
+export type DiskContent = Map<string, unknown>;
+
+/** The state of the fakes that outlives a restart. Values must be structured-cloneable. */
+export class FakeDisk {
+  /** While true, `writeValue` rejects. */
+  isFull = false;
+
+  constructor(
+    private readonly content: DiskContent = new Map(),
+    private readonly persistContent?: (content: DiskContent) => Promise<void>,
+  ) {}
+
+  readValue<Value>(key: string): Value | undefined {
+    return this.content.get(key) as Value | undefined;
+  }
+
+  async writeValue(key: string, value: unknown): Promise<void> {
+    if (this.isFull) {
+      throw new Error(`database or disk is full; key is ${key}`);
+    }
+    this.content.set(key, value);
+    await this.persistContent?.(this.content);
+  }
+
+  async deleteValue(key: string): Promise<void> {
+    this.content.delete(key);
+    await this.persistContent?.(this.content);
+  }
+}

@@ -1,0 +1,7 @@
+import type { FakeEnvironment } from './FakeEnvironment';
+
+export type FakeReminderServices = object;
+
+export function createFakeReminderServices(_environment: FakeEnvironment): FakeReminderServices {
+  return {};
+}

@@ -1,0 +1,48 @@
+import { existsSync, rmSync } from 'node:fs';
+
+import Database from 'better-sqlite3-multiple-ciphers';
+
+import type { SqlDatabaseFile } from '@/services/SqlDatabase';
+
+/** A real SQLCipher 4 file. `onStatement` runs before each SQL statement, and can throw to inject a failure. */
+export function createNodeSqlFile(filePath: string, onStatement?: (sql: string) => void): SqlDatabaseFile {
+  return {
+    isPresent: () => existsSync(filePath),
+    async openConnection() {
+      const database = new Database(filePath);
+      database.exec("PRAGMA cipher = 'sqlcipher'; PRAGMA legacy = 4");
+
+      async function executeScript(sql: string): Promise<void> {
+        onStatement?.(sql);
+        database.exec(sql);
+      }
+
+      return {
+        executeScript,
+        async runStatement(sql, parameters) {
+          onStatement?.(sql);
+          database.prepare(sql).run(parameters);
+        },
+        async getRows<Row>(sql: string, parameters: unknown[] = []) {
+          onStatement?.(sql);
+          return database.prepare(sql).all(parameters) as Row[];
+        },
+        async runTransaction(task) {
+          await executeScript('BEGIN');
+          try {
+            await task();
+            await executeScript('COMMIT');
+          } finally {
+            if (database.inTransaction) {
+              database.exec('ROLLBACK');
+            }
+          }
+        },
+        closeConnection: async () => void database.close(),
+      };
+    },
+    async deleteFile() {
+      [filePath, `${filePath}-journal`].forEach((path) => rmSync(path, { force: true }));
+    },
+  };
+}

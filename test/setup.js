@@ -1,0 +1,20 @@
+const { format } = require('node:util');
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+require('react-native-reanimated').setUpTests();
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 15_000 });
+
+let consoleErrorSpy;
+
+beforeEach(() => {
+  consoleErrorSpy = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+});
+
+afterEach(() => {
+  const messages = consoleErrorSpy.mock.calls.map((parameters) => format(...parameters));
+  consoleErrorSpy.mockRestore();
+  if (messages.length > 0) {
+    throw new Error(`console.error was called ${messages.length} times; the first message is:\n${messages[0]}`);
+  }
+});
