@@ -1,0 +1,58 @@
+import { type Instant, MILLISECONDS_PER_MINUTE } from '@/domain/dates/instant';
+
+import type { KickSession } from './pregnancy';
+
+export const TARGET_KICK_COUNT = 10;
+
+const TIME_LIMIT_MILLISECONDS = 120 * MILLISECONDS_PER_MINUTE;
+
+export type KickSessionState = {
+  /** `timedOut` means fewer than 10 kicks at 120 minutes; `stopped` means that the user ended the session earlier. */
+  status: 'running' | 'completed' | 'timedOut' | 'stopped';
+  kickCount: number;
+  elapsedMilliseconds: number;
+  /** True from the time limit until the user acknowledges the advice to call. */
+  isAdviceDue: boolean;
+};
+
+function findSessionEnd(session: KickSession, now: Instant): { status: KickSessionState['status']; endedAt: Instant } {
+  const targetReachedAt = session.kickInstants[TARGET_KICK_COUNT - 1];
+  if (targetReachedAt !== undefined) {
+    return { status: 'completed', endedAt: targetReachedAt };
+  }
+  if (session.stoppedAt !== undefined) {
+    return { status: 'stopped', endedAt: session.stoppedAt };
+  }
+  const timesOutAt = session.startedAt + TIME_LIMIT_MILLISECONDS;
+  // An acknowledged session stays ended when the device clock is set back.
+  return now >= timesOutAt || session.isAdviceAcknowledged
+    ? { status: 'timedOut', endedAt: timesOutAt }
+    : { status: 'running', endedAt: now };
+}
+
+export function getKickSessionState(session: KickSession, now: Instant): KickSessionState {
+  const { status, endedAt } = findSessionEnd(session, now);
+  return {
+    status,
+    kickCount: session.kickInstants.length,
+    elapsedMilliseconds: Math.max(0, endedAt - session.startedAt),
+    isAdviceDue: status === 'timedOut' && !session.isAdviceAcknowledged,
+  };
+}
+
+/** When the safety notification is due. Null once the session is completed, stopped or acknowledged. */
+export function getKickAdviceInstant(session: KickSession): Instant | null {
+  const timesOutAt = session.startedAt + TIME_LIMIT_MILLISECONDS;
+  return getKickSessionState(session, timesOutAt).isAdviceDue ? timesOutAt : null;
+}
+
+/** Returns `session` unchanged unless it is running at `now`. */
+export function addKick(session: KickSession, now: Instant): KickSession {
+  return getKickSessionState(session, now).status === 'running'
+    ? { ...session, kickInstants: [...session.kickInstants, now] }
+    : session;
+}
+
+export function removeKick(session: KickSession, kickIndex: number): KickSession {
+  return { ...session, kickInstants: session.kickInstants.filter((_, index) => index !== kickIndex) };
+}
