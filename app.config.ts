@@ -29,6 +29,8 @@ const config: ExpoConfig = {
   locales: Object.fromEntries(Object.entries(permissionPrompts).map(([language, ios]) => [language, { ios }])),
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    // Lets dose and safety reminders pass a Focus.
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     infoPlist: { ...permissionPrompts.en, CFBundleAllowMixedLocalizations: true },
   },
   android: {
@@ -48,6 +50,10 @@ const config: ExpoConfig = {
     ['expo-calendar', { remindersPermission: false }],
     ['expo-localization', { supportedLocales: Object.keys(permissionPrompts) }],
     'expo-iap',
+    [
+      'react-native-notify-kit',
+      { android: { icons: [{ name: 'notification_icon', path: './assets/notification-icon.png', type: 'small' }] } },
+    ],
     [
       'expo-splash-screen',
       {
