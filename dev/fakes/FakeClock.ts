@@ -6,6 +6,7 @@ type Timeout = { remainingMilliseconds: number; callback: () => void };
 /** Stands still until it is advanced. Assigning `now` or `timeZone` models a change in the system settings. */
 export class FakeClock implements Clock {
   private readonly timeouts = new Set<Timeout>();
+  private uptimeMilliseconds = 0;
 
   constructor(
     public now: Instant,
@@ -14,6 +15,10 @@ export class FakeClock implements Clock {
 
   getNow(): Instant {
     return this.now;
+  }
+
+  getUptimeMilliseconds(): number {
+    return this.uptimeMilliseconds;
   }
 
   getTimeZone(): string {
@@ -29,6 +34,7 @@ export class FakeClock implements Clock {
   /** Jumps forward, then runs each expired timeout once. */
   advanceTime(durationMilliseconds: number): void {
     this.now += durationMilliseconds;
+    this.uptimeMilliseconds += durationMilliseconds;
     for (const timeout of [...this.timeouts]) {
       timeout.remainingMilliseconds -= durationMilliseconds;
       if (timeout.remainingMilliseconds <= 0 && this.timeouts.delete(timeout)) {

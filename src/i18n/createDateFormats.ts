@@ -26,6 +26,9 @@ const DATE_STYLES = {
   weekdayNarrow: { weekday: 'narrow' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
+// German writes a period after each day number of a range.
+const DAY_NUMBER_PATTERN = /\d+(\.?)/;
+
 export type DateStyle = keyof typeof DATE_STYLES;
 
 export type DateFormats = {
@@ -68,7 +71,7 @@ export function createDateFormats(localeTag: string, { hourCycle }: RegionalPref
       return endText;
     }
     return toMonthIndex(startDate) === toMonthIndex(endDate)
-      ? endText.replace(/\d+/, `${formatDate(startDate, 'day')}–${getDayOfMonth(endDate)}`)
+      ? endText.replace(DAY_NUMBER_PATTERN, `${getDayOfMonth(startDate)}$1–$&`)
       : `${formatDate(startDate, 'short')} – ${endText}`;
   }
 

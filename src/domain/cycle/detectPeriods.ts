@@ -1,6 +1,6 @@
 import { findActiveCourse } from '@/domain/contraception/findActiveCourse';
 import { getPackDay, hasScheduledBreak } from '@/domain/contraception/packSchedule';
-import { type DateRange, type LocalDate, toEpochDay } from '@/domain/dates/localDate';
+import { type DateRange, getDaysBetween, type LocalDate, toEpochDay } from '@/domain/dates/localDate';
 import { type DayLog, isBleedingFlow } from '@/domain/dayLog/dayLog';
 
 import type { CycleHistory } from './cycleAnalysis';
@@ -45,11 +45,7 @@ export function detectPeriods(
     if (flow === undefined || date > today) {
       continue;
     }
-    if (
-      !isBleedingFlow(flow) ||
-      periodOverride === 'notPeriod' ||
-      getBleedingContext(date, history.profile, interruptions)
-    ) {
+    if (!isBleedingFlow(flow) || periodOverride === 'notPeriod') {
       loggedGapDayCount += 1;
       if (flow === 'none' && period) {
         period.firstFlowFreeDate ??= date;
@@ -59,12 +55,14 @@ export function detectPeriods(
 
     const day = toEpochDay(date);
     const gapDayCount = day - previousBleedingDay - 1;
+    previousBleedingDay = day;
+    if (getBleedingContext(date, history.profile, interruptions) !== null) {
+      continue;
+    }
+
     const isMarkedAsStart = periodOverride === 'newPeriod';
     if (!isMarkedAsStart && isConfirmationRequired(date, period, interruptions)) {
-      const range = (detection.unconfirmedBleeding ??= { startDate: date, endDate: date });
-      if (range.endDate === detection.lastBleedingDate && gapDayCount <= MAXIMUM_PERIOD_GAP_DAYS) {
-        range.endDate = date;
-      }
+      detection.unconfirmedBleeding = addUnconfirmedDay(detection.unconfirmedBleeding, date, gapDayCount);
     } else if (isMarkedAsStart || (isStartSpacingMet(period, day, gapDayCount) && !isBreakthrough(date, history))) {
       period = createPeriod(dayLog, day);
       detection.periods.push(period);
@@ -76,10 +74,17 @@ export function detectPeriods(
       period.firstFlowFreeDate = null;
       loggedGapDayCount = 0;
     }
-    previousBleedingDay = day;
     detection.lastBleedingDate = date;
   }
   return detection;
+}
+
+/** Tracks only the earliest episode. Bleeding that continues from the pregnancy starts none. */
+function addUnconfirmedDay(episode: DateRange | null, date: LocalDate, gapDayCount: number): DateRange | null {
+  if (episode === null) {
+    return gapDayCount >= MINIMUM_GAP_BEFORE_START_DAYS ? { startDate: date, endDate: date } : null;
+  }
+  return getDaysBetween(episode.endDate, date) - 1 <= MAXIMUM_PERIOD_GAP_DAYS ? { ...episode, endDate: date } : episode;
 }
 
 function createPeriod({ date, flow }: DayLog, day: number): LoggedPeriod {

@@ -4,7 +4,7 @@ export const RECENT_CYCLE_COUNT = 6;
 export const MARGIN_CYCLE_COUNT = 12;
 export const MAXIMUM_REGULAR_DEVIATION_DAYS = 4;
 
-const MINIMUM_CYCLE_COUNT_FOR_MEDIAN = 2;
+export const MINIMUM_CYCLE_COUNT_FOR_MEDIAN = 2;
 const PRIOR_DEVIATION_DAYS = 2.5;
 const PRIOR_CYCLE_COUNT = 2;
 // Scales a standard error to an interval that contains about 8 in 10 starts.

@@ -12,6 +12,18 @@ export const POSTPARTUM_PAUSE_DAYS = 42;
 // Gestational days 0 to 13 precede conception, and a scan can place day 0 before the last real period.
 const CONCEPTION_GESTATIONAL_DAY = 14;
 
+export function listBirthDates({
+  profile,
+  pregnancies,
+  babies,
+}: Pick<CycleHistory, 'profile' | 'pregnancies' | 'babies'>): LocalDate[] {
+  return [
+    ...pregnancies.flatMap(({ hasEndedInBirth, endDate }) => (hasEndedInBirth && endDate ? [endDate] : [])),
+    ...babies.map((baby) => baby.birthDate),
+    ...(profile.reportedBirthDate ? [profile.reportedBirthDate] : []),
+  ];
+}
+
 /** The interruptions that started on or before `today`, pregnancies first. */
 export function listInterruptions(history: CycleHistory, today: LocalDate): Interruption[] {
   const pregnancies = history.pregnancies
@@ -20,11 +32,7 @@ export function listInterruptions(history: CycleHistory, today: LocalDate): Inte
       const conceptionDate = addDays(gestationalStartDate, CONCEPTION_GESTATIONAL_DAY);
       return { type: 'pregnancy', startDate: getEarlierDate(conceptionDate, endDate), endDate };
     });
-  const birthDates = [
-    ...history.pregnancies.flatMap(({ hasEndedInBirth, endDate }) => (hasEndedInBirth && endDate ? [endDate] : [])),
-    ...history.babies.map((baby) => baby.birthDate),
-  ];
-  const postpartumPauses = birthDates.map((startDate): Interruption => ({
+  const postpartumPauses = listBirthDates(history).map((startDate): Interruption => ({
     type: 'postpartum',
     startDate,
     endDate: addDays(startDate, POSTPARTUM_PAUSE_DAYS),

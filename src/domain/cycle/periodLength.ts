@@ -5,7 +5,7 @@ import type { Period } from './cycleAnalysis';
 import type { LoggedPeriod } from './detectPeriods';
 
 const RECENT_PERIOD_COUNT = 6;
-const MINIMUM_RECORDED_PERIOD_COUNT = 2;
+export const MINIMUM_RECORDED_PERIOD_COUNT = 2;
 const DAYS_UNTIL_IMPLICIT_END = 2;
 
 function getFirstFlowFreeDay({ firstFlowFreeDate }: LoggedPeriod): number {

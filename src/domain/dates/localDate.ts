@@ -14,17 +14,31 @@ export const DAYS_PER_WEEK = 7;
 // Epoch day 0, 1970-01-01, was a Thursday.
 const EPOCH_WEEKDAY_INDEX = 4;
 
+// Each analysis converts the same dates again, and conversion through Date would dominate its time.
+const epochDayByDate = new Map<LocalDate, number>();
+const dateByEpochDay = new Map<number, LocalDate>();
+
 /** Returns null unless `text` is an existing date in `YYYY-MM-DD` form. */
 export function parseLocalDate(text: string): LocalDate | null {
   return localDateSchema.safeParse(text).data ?? null;
 }
 
 export function toEpochDay(date: LocalDate): number {
-  return Date.parse(date) / MILLISECONDS_PER_DAY;
+  let epochDay = epochDayByDate.get(date);
+  if (epochDay === undefined) {
+    epochDay = Date.parse(date) / MILLISECONDS_PER_DAY;
+    epochDayByDate.set(date, epochDay);
+  }
+  return epochDay;
 }
 
 export function fromEpochDay(epochDay: number): LocalDate {
-  return new Date(epochDay * MILLISECONDS_PER_DAY).toISOString().slice(0, 10) as LocalDate;
+  let date = dateByEpochDay.get(epochDay);
+  if (date === undefined) {
+    date = new Date(epochDay * MILLISECONDS_PER_DAY).toISOString().slice(0, 10) as LocalDate;
+    dateByEpochDay.set(epochDay, date);
+  }
+  return date;
 }
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {

@@ -33,6 +33,8 @@ export const profileSchema = regionalPreferencesSchema.partial().extend({
   lutealLengthDays: z.int().min(LUTEAL_LENGTH_LIMITS.minimum).max(LUTEAL_LENGTH_LIMITS.maximum).default(14),
   isFertileWindowHidden: z.boolean().default(false),
   isDiscreet: z.boolean().default(true),
+  /** The date of a birth that the user reported without creating a baby profile. */
+  reportedBirthDate: localDateSchema.optional(),
   /** The 365th day without bleeding, stored once the user has confirmed it. */
   menopauseMarkerDate: localDateSchema.optional(),
 });
