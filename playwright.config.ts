@@ -17,6 +17,8 @@ export default defineConfig({
     actionTimeout: 30_000,
     contextOptions: { reducedMotion: 'reduce' },
     launchOptions: {
+      // Phones do not hint fonts, and hinting changes the width of text.
+      args: ['--font-render-hinting=none'],
       executablePath: process.env.CHROMIUM_PATH ?? execSync('command -v chromium', { encoding: 'utf8' }).trim(),
     },
   },

@@ -1,16 +1,14 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
-import { LockGuard } from '@/features/lock/LockGuard';
 import { WelcomeScreen } from '@/features/profile/WelcomeScreen';
 import { RecoveryScreen } from '@/features/recovery/RecoveryScreen';
-import { SaveFailureBanner } from '@/features/recovery/SaveFailureBanner';
 import type { RouteName, RouteParams } from '@/services/routes/routeTypes';
 import { useProfile } from '@/storage/readHooks';
 import { useDatabaseState } from '@/storage/StoreProvider';
-import { RouteFrameContext } from '@/ui/screen/Screen';
 
 import { PRESENTATION_OPTIONS, type RouteDefinition } from './routeDefinitions';
+import { RouteFrame } from './RouteFrame';
 import { BABY_ROUTES } from './routes/babyRoutes';
 import { CONTRACEPTION_ROUTES } from './routes/contraceptionRoutes';
 import { CORE_ROUTES } from './routes/coreRoutes';
@@ -46,9 +44,7 @@ export function RootNavigator(): ReactElement {
     <Stack.Navigator
       screenOptions={{ headerShown: false }}
       screenLayout={({ options, children }) => (
-        <LockGuard>
-          <RouteFrame isModal={options.presentation === 'modal'}>{children}</RouteFrame>
-        </LockGuard>
+        <RouteFrame isModal={options.presentation === 'modal'}>{children}</RouteFrame>
       )}
     >
       <Stack.Screen name={rootName} component={ROOT_SCREENS[rootName]} />
@@ -65,8 +61,4 @@ export function RootNavigator(): ReactElement {
       </Stack.Group>
     </Stack.Navigator>
   );
-}
-
-function RouteFrame({ isModal, children }: { isModal: boolean; children: ReactElement }): ReactElement {
-  return <RouteFrameContext value={{ isModal, banner: <SaveFailureBanner /> }}>{children}</RouteFrameContext>;
 }

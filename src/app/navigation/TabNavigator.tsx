@@ -5,6 +5,7 @@ import { CalendarTab } from '@/app/CalendarTab';
 import { HomeScreen } from '@/app/home/HomeScreen';
 import { InsightsScreen } from '@/app/insights/InsightsScreen';
 import { SettingsScreen } from '@/app/SettingsScreen';
+import { ScreenErrorBoundary } from '@/features/recovery/ScreenErrorBoundary';
 import type { TabParams } from '@/services/routes/coreRouteParams';
 
 import { TabBar } from './TabBar';
@@ -13,7 +14,11 @@ const Tab = createBottomTabNavigator<TabParams>();
 
 export function TabNavigator(): ReactElement {
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false, freezeOnBlur: true }} tabBar={(props) => <TabBar {...props} />}>
+    <Tab.Navigator
+      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       <Tab.Screen name="Today" getComponent={() => HomeScreen} />
       <Tab.Screen name="Calendar" getComponent={() => CalendarTab} />
       <Tab.Screen name="Insights" getComponent={() => InsightsScreen} />

@@ -13,6 +13,7 @@ export const TEST_RESULTS = ['negative', 'positive'] as const;
 
 export const MAXIMUM_NOTE_LENGTH = 2000;
 export const MAXIMUM_MEDICATION_LENGTH = 100;
+export const MAXIMUM_ENERGY = 5;
 export const MAXIMUM_PAIN = 10;
 export const MAXIMUM_HOT_FLASH_COUNT = 99;
 
@@ -23,7 +24,7 @@ export const dayLogSchema = z.strictObject({
   periodOverride: z.enum(['newPeriod', 'notPeriod']).optional(),
   symptoms: z.array(symptomSchema).min(1).optional(),
   mood: z.enum(MOODS).optional(),
-  energy: z.int().min(1).max(5).optional(),
+  energy: z.int().min(1).max(MAXIMUM_ENERGY).optional(),
   pain: z.int().min(0).max(MAXIMUM_PAIN).optional(),
   medicationName: z.string().min(1).max(MAXIMUM_MEDICATION_LENGTH).optional(),
   medicationDose: z.string().min(1).max(MAXIMUM_MEDICATION_LENGTH).optional(),

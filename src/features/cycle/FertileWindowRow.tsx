@@ -24,7 +24,7 @@ export function FertileWindowRow(): ReactElement | null {
       <ListRow icon={Info} tone="neutral" title={title} subtitle={i18n._(FERTILE_WINDOW_HIDDEN_MESSAGES.hormones)} />
     );
   }
-  if (status !== 'current' && status !== 'due') {
+  if (status === 'empty' || status === 'paused') {
     return null;
   }
   if (cycle?.fertileWindow && cycle.ovulation) {

@@ -2,17 +2,17 @@ import { useLingui } from '@lingui/react/macro';
 import Eraser from 'lucide-react-native/icons/eraser';
 import type { ReactElement } from 'react';
 
-import { getEarlierDate } from '@/domain/dates/localDate';
+import { addDays } from '@/domain/dates/localDate';
 import { isDayLogEmpty } from '@/domain/dayLog/dayLog';
 import { resolveDraft } from '@/domain/dayLog/dayLogDraft';
 import type { ScreenProps } from '@/services/routes/routeTypes';
-import { useToday } from '@/services/TodayProvider';
 import { putDayLog } from '@/storage/changes';
 import { useSaveChanges } from '@/storage/useSaveChanges';
 import { Button } from '@/ui/Button';
 import { useDiscardGuard } from '@/ui/dialogs/useDiscardGuard';
 import { FieldError } from '@/ui/FieldError';
 import { Screen } from '@/ui/screen/Screen';
+import { SwipeArea } from '@/ui/SwipeArea';
 
 import { DayLogHeader } from './DayLogHeader';
 import { DayLogSections } from './DayLogSections';
@@ -22,7 +22,7 @@ import { useDayLogForm } from './useDayLogForm';
 export function DayLogScreen({ route }: ScreenProps<'DayLog'>): ReactElement {
   const { t } = useLingui();
   const saveChanges = useSaveChanges();
-  const form = useDayLogForm(getEarlierDate(route.params.date, useToday()));
+  const form = useDayLogForm(route.params.date);
   const closeScreen = useDiscardGuard(form.hasChanges);
   const { draft, isSubmitted } = form;
   const draftStatus = isSubmitted ? resolveDraft(draft).status : 'valid';
@@ -39,7 +39,9 @@ export function DayLogScreen({ route }: ScreenProps<'DayLog'>): ReactElement {
     <Screen
       header={
         <>
-          <DayLogHeader date={draft.date} />
+          <SwipeArea onSwipe={(step) => form.selectDate(addDays(draft.date, step))}>
+            <DayLogHeader date={draft.date} />
+          </SwipeArea>
           <DayStrip selectedDate={draft.date} drafts={form.drafts} onSelect={form.selectDate} />
         </>
       }

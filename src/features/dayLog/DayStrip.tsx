@@ -1,8 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { addDays, DAYS_PER_WEEK, getEarlierDate, listDates, type LocalDate } from '@/domain/dates/localDate';
+import { addDays, DAYS_PER_WEEK, getDaysBetween, listDates, type LocalDate } from '@/domain/dates/localDate';
 import { getDayOfMonth } from '@/domain/dates/months';
 import { isBleedingFlow } from '@/domain/dayLog/dayLog';
 import type { DayLogDraft } from '@/domain/dayLog/dayLogDraft';
@@ -15,8 +15,6 @@ import { Text } from '@/ui/Text';
 import { COMPACT_FONT_SCALE, CONTROL_RADIUS } from '@/ui/theme/metrics';
 import { useTheme } from '@/ui/theme/ThemeContext';
 import { joinLabels, Touchable } from '@/ui/Touchable';
-
-const DAYS_AFTER_INITIAL_DATE = 3;
 
 type StripDayProps = { date: LocalDate; draft: DayLogDraft | undefined; isSelected: boolean; onPress: () => void };
 
@@ -56,18 +54,13 @@ type DayStripProps = {
   onSelect: (date: LocalDate) => void;
 };
 
-/** Seven days that end no later than today. Swiping moves by a week. */
+/** The seven days around `selectedDate`, in weeks counted back from today. Swiping moves by a week. */
 export function DayStrip({ selectedDate, drafts, onSelect }: DayStripProps): ReactElement {
   const today = useToday();
-  const [endDate, setEndDate] = useState(() => getEarlierDate(addDays(selectedDate, DAYS_AFTER_INITIAL_DATE), today));
-
-  function moveWeek(step: number): void {
-    setEndDate(getEarlierDate(addDays(endDate, step * DAYS_PER_WEEK), today));
-    onSelect(getEarlierDate(addDays(selectedDate, step * DAYS_PER_WEEK), today));
-  }
+  const endDate = addDays(selectedDate, getDaysBetween(selectedDate, today) % DAYS_PER_WEEK);
 
   return (
-    <SwipeArea onSwipe={moveWeek}>
+    <SwipeArea onSwipe={(step) => onSelect(addDays(selectedDate, step * DAYS_PER_WEEK))}>
       <Row gap={0} role="tablist">
         {listDates({ startDate: addDays(endDate, 1 - DAYS_PER_WEEK), endDate }).map((date) => (
           <StripDay

@@ -91,15 +91,21 @@ export function FlowSection({ draft, onChange }: DraftFieldsProps): ReactElement
       </Row>
       {bleedingContext && draft.flow && draft.flow !== 'none' && <BleedingAdvice context={bleedingContext} />}
       {!bleedingContext && isBleedingFlow(draft.flow) && (
-        <ChipGroup
-          label={t`How this day counts`}
-          options={[
-            { value: 'newPeriod', label: t`New period` },
-            { value: 'notPeriod', label: t`Not a period` },
-          ]}
-          value={draft.periodOverride}
-          onChange={(periodOverride) => onChange({ periodOverride })}
-        />
+        <>
+          <Text
+            variant="caption"
+            color="textMuted"
+          >{t`Periods are found automatically. You can correct this day:`}</Text>
+          <ChipGroup
+            label={t`How this day counts`}
+            options={[
+              { value: 'newPeriod', label: t`New period` },
+              { value: 'notPeriod', label: t`Not a period` },
+            ]}
+            value={draft.periodOverride}
+            onChange={(periodOverride) => onChange({ periodOverride })}
+          />
+        </>
       )}
     </Section>
   );

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 
-import type { LocalDate } from '@/domain/dates/localDate';
+import { getEarlierDate, type LocalDate } from '@/domain/dates/localDate';
 import { type DayLog, dayLogSchema } from '@/domain/dayLog/dayLog';
 import { type DayLogDraft, isDraftChanged, resolveDraft } from '@/domain/dayLog/dayLogDraft';
+import { useToday } from '@/services/TodayProvider';
 import { useRecord } from '@/storage/readHooks';
 import { useStore } from '@/storage/StoreProvider';
 
@@ -23,7 +24,9 @@ type DayLogForm = {
 
 export function useDayLogForm(initialDate: LocalDate): DayLogForm {
   const store = useStore();
-  const [date, selectDate] = useState(initialDate);
+  const [requestedDate, selectDate] = useState(initialDate);
+  // A future day cannot be logged.
+  const date = getEarlierDate(requestedDate, useToday());
   const [drafts, setDrafts] = useState<Record<LocalDate, DayLogDraft>>({});
   const [isSubmitted, setIsSubmitted] = useState(false);
   const storedDayLog = useRecord('dayLogs', date) ?? { date };

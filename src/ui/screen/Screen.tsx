@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { createContext, type PropsWithChildren, type ReactElement, type ReactNode, use, useState } from 'react';
+import { type PropsWithChildren, type ReactElement, type ReactNode, use, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,13 +9,11 @@ import type { Tone } from '@/ui/theme/palette';
 import { useTheme } from '@/ui/theme/ThemeContext';
 
 import { NavigationBar } from './NavigationBar';
+import { RouteFrameContext } from './RouteFrameContext';
 import { ScreenGlow } from './ScreenGlow';
 import { ToastHost } from './ToastHost';
 
 const KEYBOARD_CLEARANCE = 40;
-
-/** What the navigator supplies to each route: its presentation, and an app-wide `banner` for the top of the screen. */
-export const RouteFrameContext = createContext<{ isModal: boolean; banner?: ReactNode }>({ isModal: false });
 
 type ScreenLayoutProps = PropsWithChildren<{
   /** Adds a navigation bar with this title and a back or close button. */

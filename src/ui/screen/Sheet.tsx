@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import type { PropsWithChildren, ReactElement } from 'react';
+import { type PropsWithChildren, type ReactElement, use } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,11 +12,14 @@ import { Text } from '@/ui/Text';
 import { SCREEN_GUTTER, SECTION_GAP } from '@/ui/theme/metrics';
 import { useTheme } from '@/ui/theme/ThemeContext';
 
+import { RouteFrameContext } from './RouteFrameContext';
+
 /** The content of a route with the `sheet` presentation: a bottom panel as tall as its content. */
 export function Sheet({ title, children }: PropsWithChildren<{ title: string }>): ReactElement {
   const { t } = useLingui();
   const { colors } = useTheme();
   const navigation = useNavigation();
+  const { banner } = use(RouteFrameContext);
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { paddingTop: insets.top + SECTION_GAP }]}>
@@ -33,6 +36,7 @@ export function Sheet({ title, children }: PropsWithChildren<{ title: string }>)
           </Text>
           <IconButton label={t`Close`} icon={X} variant="soft" onPress={() => navigation.goBack()} />
         </Row>
+        {banner}
         <ScrollView
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
