@@ -56,9 +56,8 @@ function getBleedStatistics({ cycles, statistics }: ForecastInput, course: Contr
   return getLengthStatistics(eligibleLengths, statistics.usualLengthDays);
 }
 
-function buildNaturalForecast(input: ForecastInput, lastStartDate: LocalDate): Forecast {
+function buildNaturalForecast(input: ForecastInput, lastStartDate: LocalDate, canBeLate: boolean): Forecast {
   const { history, statistics, lutealLengthDays, today } = input;
-  const canBeLate = history.profile.mode !== 'perimenopause';
   const predictFromCalendar = createCalendarPredictor(lastStartDate, statistics);
   const calendarStart = predictFromCalendar(1);
   const observedOvulation = observeCurrentCycleOvulation(
@@ -75,8 +74,9 @@ function buildNaturalForecast(input: ForecastInput, lastStartDate: LocalDate): F
 
 export function buildForecast(input: ForecastInput): Forecast {
   const { cycles, hormonalCourse, lastBleedingDate, today } = input;
+  const canBeLate = input.history.profile.mode !== 'perimenopause';
   if (hormonalCourse && hasScheduledBreak(hormonalCourse)) {
-    return resolveStatus(createWithdrawalPredictor(hormonalCourse, lastBleedingDate, today), true, today);
+    return resolveStatus(createWithdrawalPredictor(hormonalCourse, lastBleedingDate, today), canBeLate, today);
   }
   const lastStartDate = cycles.at(-1)?.startDate;
   if (lastStartDate === undefined) {
@@ -84,5 +84,5 @@ export function buildForecast(input: ForecastInput): Forecast {
   }
   return hormonalCourse
     ? resolveStatus(createCalendarPredictor(lastStartDate, getBleedStatistics(input, hormonalCourse)), false, today)
-    : buildNaturalForecast(input, lastStartDate);
+    : buildNaturalForecast(input, lastStartDate, canBeLate);
 }
