@@ -7,7 +7,7 @@ import { getMean } from '@/domain/statistics/descriptiveStatistics';
 
 import type { Cycle, CycleHistory } from './cycleAnalysis';
 
-const OBSERVED_CYCLE_COUNT = 12;
+export const OBSERVED_CYCLE_COUNT = 12;
 const LUTEAL_SAMPLE_COUNT = 6;
 
 export type LutealObservation = {
@@ -15,6 +15,20 @@ export type LutealObservation = {
   lutealLengthDays: number;
   observedLutealCount: number;
 };
+
+/** `observedLengths` are the days from ovulation to the next period in the last 12 cycles, oldest first. */
+export function estimateLutealLength(
+  observedLengths: readonly number[],
+  defaultLengthDays: number,
+): Omit<LutealObservation, 'ovulationByStartDate'> {
+  const samples = observedLengths
+    .filter((lengthDays) => lengthDays >= LUTEAL_LENGTH_LIMITS.minimum && lengthDays <= LUTEAL_LENGTH_LIMITS.maximum)
+    .slice(-LUTEAL_SAMPLE_COUNT);
+  return {
+    lutealLengthDays: Math.round(getMean([defaultLengthDays, ...samples])),
+    observedLutealCount: samples.length,
+  };
+}
 
 /** Finds observed ovulations in the last 12 completed cycles, and the luteal length that they imply. */
 export function observeLutealPhases(cycles: readonly Cycle[], { dayLogs, profile }: CycleHistory): LutealObservation {
@@ -32,12 +46,5 @@ export function observeLutealPhases(cycles: readonly Cycle[], { dayLogs, profile
       lengths.push(getDaysBetween(ovulation.date, endDate) + 1);
     }
   }
-  const samples = lengths
-    .filter((lengthDays) => lengthDays >= LUTEAL_LENGTH_LIMITS.minimum && lengthDays <= LUTEAL_LENGTH_LIMITS.maximum)
-    .slice(-LUTEAL_SAMPLE_COUNT);
-  return {
-    ovulationByStartDate,
-    lutealLengthDays: Math.round(getMean([profile.lutealLengthDays, ...samples])),
-    observedLutealCount: samples.length,
-  };
+  return { ovulationByStartDate, ...estimateLutealLength(lengths, profile.lutealLengthDays) };
 }

@@ -7,3 +7,5 @@ export const noticeDismissalSchema = z.strictObject({
   id: z.string().min(1),
   date: localDateSchema,
 });
+
+export type NoticeDismissal = z.infer<typeof noticeDismissalSchema>;

@@ -1,0 +1,46 @@
+import { countOccurrences, type Occurrence } from '@/domain/collections/countOccurrences';
+import type { Cycle } from '@/domain/cycle/cycleAnalysis';
+import type { LocalDate } from '@/domain/dates/localDate';
+import type { DayLog, Flow } from '@/domain/dayLog/dayLog';
+import type { Symptom } from '@/domain/dayLog/symptoms';
+import { type CycleDays, findDistinctPeak, findPeak, listCycleDays, type Peak } from '@/domain/insights/cycleDays';
+
+import { listNotablePoints, type NotablePoint } from './listNotablePoints';
+
+const FREQUENT_SYMPTOM_COUNT = 5;
+const FLOW_LEVELS: Partial<Record<Flow, number>> = { light: 1, medium: 2, heavy: 3 };
+
+/** The Premium part of a review. Each `count` is a number of days. */
+export type CycleReview = {
+  heaviestCycleDay: number | null;
+  highestPain: Peak | null;
+  medications: Occurrence<string>[];
+  energyLevels: (number | null)[];
+  frequentSymptoms: Occurrence<Symptom>[];
+  notablePoints: NotablePoint[];
+};
+
+type ReviewInput = { cycle: Cycle; cycles: readonly Cycle[]; dayLogs: readonly DayLog[]; today: LocalDate };
+
+function findHeaviestCycleDay(periodDays: CycleDays): number | null {
+  return findDistinctPeak(periodDays.map((day) => FLOW_LEVELS[day?.flow ?? 'none'] ?? null))?.cycleDay ?? null;
+}
+
+/** Empty when `dayLog` has no medication. */
+function describeMedication({ medicationName, medicationDose }: DayLog): string {
+  return [medicationName, medicationDose].filter(Boolean).join(' ');
+}
+
+export function buildCycleReview({ cycle, cycles, dayLogs, today }: ReviewInput): CycleReview {
+  const days = listCycleDays(dayLogs, { startDate: cycle.startDate, endDate: cycle.endDate ?? today });
+  const cycleDayLogs = days.filter((day) => day !== null);
+  const symptoms = cycleDayLogs.flatMap((dayLog) => dayLog.symptoms ?? []);
+  return {
+    heaviestCycleDay: findHeaviestCycleDay(days.slice(0, cycle.period.lengthDays ?? 0)),
+    highestPain: findPeak(days.map((day) => day?.pain ?? null)),
+    medications: countOccurrences(cycleDayLogs.map(describeMedication).filter(Boolean)),
+    energyLevels: days.map((day) => day?.energy ?? null),
+    frequentSymptoms: countOccurrences(symptoms).slice(0, FREQUENT_SYMPTOM_COUNT),
+    notablePoints: listNotablePoints({ cycle, cycles, cycleDayLogs, today }),
+  };
+}

@@ -1,0 +1,61 @@
+import { useLingui } from '@lingui/react/macro';
+import { useNavigation } from '@react-navigation/native';
+import CalendarSearch from 'lucide-react-native/icons/calendar-search';
+import type { ReactElement } from 'react';
+
+import type { CompletedCycle } from '@/domain/cycle/cycleKinds';
+import { estimateMissedStartDate, findRecentMissedPeriod, getMissedPeriodNoticeId } from '@/domain/review/missedPeriod';
+import { getDayCountMessage } from '@/i18n/cycleLabels';
+import { useFormats } from '@/i18n/LocaleProvider';
+import { useCycleAnalysis } from '@/storage/cycleHooks';
+import { useRecords } from '@/storage/readHooks';
+import { useDismissNotice } from '@/storage/useDismissNotice';
+import { Button, ButtonRow } from '@/ui/Button';
+import { Notice } from '@/ui/Notice';
+import type { PressHandler } from '@/ui/Touchable';
+
+import { useSetCycleInclusion } from './useSetCycleInclusion';
+
+type MissedPeriodQuestionProps = { cycle: CompletedCycle; onDismiss?: PressHandler };
+
+export function MissedPeriodQuestion({ cycle, onDismiss }: MissedPeriodQuestionProps): ReactElement {
+  const { t, i18n } = useLingui();
+  const { formatDate } = useFormats();
+  const navigation = useNavigation();
+  const setInclusion = useSetCycleInclusion(cycle);
+  const missedDate = estimateMissedStartDate(cycle, useCycleAnalysis().usualLengthDays);
+  const date = formatDate(missedDate, 'longWithYear');
+  const length = i18n._(getDayCountMessage(cycle.lengthDays));
+  return (
+    <Notice
+      icon={CalendarSearch}
+      title={t`Is a period missing?`}
+      message={t`One cycle lasted ${length}, far longer than usual, so it isn’t counted. Was there a period around ${date}?`}
+      onDismiss={onDismiss}
+    >
+      <ButtonRow>
+        <Button
+          label={t`Add the dates`}
+          size="small"
+          onPress={() => navigation.navigate('EditPeriodDates', { date: missedDate })}
+        />
+        <Button label={t`No, count it`} variant="outline" size="small" onPress={() => setInclusion(true)} />
+      </ButtonRow>
+    </Notice>
+  );
+}
+
+export function RecentMissedPeriodQuestion(): ReactElement | null {
+  const { t } = useLingui();
+  const dismissNotice = useDismissNotice();
+  const cycle = findRecentMissedPeriod(useCycleAnalysis(), useRecords('noticeDismissals'));
+  if (!cycle) {
+    return null;
+  }
+  return (
+    <MissedPeriodQuestion
+      cycle={cycle}
+      onDismiss={() => dismissNotice(getMissedPeriodNoticeId(cycle), { undoMessage: t`Message dismissed` })}
+    />
+  );
+}

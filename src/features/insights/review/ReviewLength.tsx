@@ -1,0 +1,74 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactElement } from 'react';
+
+import type { Cycle } from '@/domain/cycle/cycleAnalysis';
+import {
+  type CycleTimeline,
+  getCycleTimeline,
+  getLengthDifferenceDays,
+  getUsualTimeline,
+} from '@/domain/review/cycleTimeline';
+import { getCycleDayMessage, getLengthDifferenceMessage } from '@/features/insights/cycleMessages';
+import { TimelineBar, TimelineLegend } from '@/features/insights/TimelineBar';
+import { useCycleDatesText } from '@/features/insights/useCycleDatesText';
+import { getDayCountMessage } from '@/i18n/cycleLabels';
+import { useToday } from '@/services/TodayProvider';
+import { useCycleAnalysis } from '@/storage/cycleHooks';
+import { Card } from '@/ui/Card';
+import { Column, Row } from '@/ui/layout';
+import { Tag } from '@/ui/Tag';
+import { Text } from '@/ui/Text';
+import { joinLabels } from '@/ui/Touchable';
+
+type LabeledTimelineProps = { label: string; timeline: CycleTimeline; scaleDays: number; isMuted?: boolean };
+
+function LabeledTimeline({ label, ...barProps }: LabeledTimelineProps): ReactElement {
+  const { i18n } = useLingui();
+  const lengthText = i18n._(getDayCountMessage(barProps.timeline.dayCount));
+  return (
+    <Column accessible aria-label={joinLabels(label, lengthText)} gap={4}>
+      <Row justify="space-between">
+        <Text variant="caption" color="textMuted">
+          {label}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {lengthText}
+        </Text>
+      </Row>
+      <TimelineBar {...barProps} />
+    </Column>
+  );
+}
+
+/** The free part of a review: the length of `cycle` against the usual length. */
+export function ReviewLength({ cycle }: { cycle: Cycle }): ReactElement {
+  const { t, i18n } = useLingui();
+  const analysis = useCycleAnalysis();
+  const datesText = useCycleDatesText(cycle);
+  const timeline = getCycleTimeline(cycle, useToday());
+  const usualTimeline = getUsualTimeline(analysis, cycle.startDate);
+  const scaleDays = Math.max(timeline.dayCount, usualTimeline.dayCount);
+  const differenceDays = getLengthDifferenceDays(cycle, analysis);
+  const isCurrent = cycle.endDate === null;
+  return (
+    <>
+      <Column gap={2} align="center" style={{ paddingBottom: 4 }}>
+        <Text color="textMuted">{datesText}</Text>
+        <Text variant="display" role="heading" align="center">
+          {i18n._(isCurrent ? getCycleDayMessage(timeline.dayCount) : getDayCountMessage(timeline.dayCount))}
+        </Text>
+        {differenceDays !== null && <Tag label={i18n._(getLengthDifferenceMessage(differenceDays))} />}
+        {isCurrent && <Text color="textMuted" align="center">{t`The cycle length comes with your next period.`}</Text>}
+      </Column>
+      <Card>
+        <LabeledTimeline
+          label={isCurrent ? t`This cycle so far` : t`This cycle`}
+          timeline={timeline}
+          scaleDays={scaleDays}
+        />
+        <LabeledTimeline label={t`Usual cycle`} timeline={usualTimeline} scaleDays={scaleDays} isMuted />
+        <TimelineLegend hasFertileWindow={timeline.fertileRange !== null || usualTimeline.fertileRange !== null} />
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,103 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import type { EChartsOption } from 'echarts';
+import type { ReactElement } from 'react';
+
+import { isEligibleCycle } from '@/domain/cycle/cycleKinds';
+import { useFormats } from '@/i18n/LocaleProvider';
+import { useCycleAnalysis } from '@/storage/cycleHooks';
+import { Card } from '@/ui/Card';
+import { Chart } from '@/ui/charts/Chart';
+import type { Palette } from '@/ui/theme/palette';
+import { useTheme } from '@/ui/theme/ThemeContext';
+import { FONT_FAMILIES } from '@/ui/theme/typography';
+import { useIsCompact } from '@/ui/useIsCompact';
+
+const CHART_HEIGHT = 140;
+const CHART_CYCLE_COUNT = 8;
+const COMPACT_CHART_CYCLE_COUNT = 6;
+const MINIMUM_CYCLE_COUNT = 2;
+// Keeps a difference of one day from filling the chart.
+const MINIMUM_SCALE_DAYS = 3;
+
+type LengthPoint = { month: string; lengthDays: number };
+
+/** Each cycle is a stem from the usual length to its own length. */
+function createChartOption(points: readonly LengthPoint[], usualLengthDays: number, colors: Palette): EChartsOption {
+  const differences = points.map(({ lengthDays }) => lengthDays - usualLengthDays);
+  return {
+    grid: { left: 0, right: 0, top: 28, bottom: 32, outerBoundsMode: 'none' },
+    xAxis: { type: 'category', data: points.map(({ month }) => month), axisLabel: { interval: 0, margin: 16 } },
+    yAxis: {
+      type: 'value',
+      show: false,
+      min: Math.min(-MINIMUM_SCALE_DAYS, ...differences),
+      max: Math.max(MINIMUM_SCALE_DAYS, ...differences),
+    },
+    series: [
+      {
+        type: 'bar',
+        data: differences,
+        barWidth: 8,
+        itemStyle: { color: colors.luteal, borderRadius: 4 },
+        markLine: {
+          z: 1,
+          symbol: 'none',
+          label: { show: false },
+          lineStyle: { color: colors.textMuted, opacity: 0.4 },
+          data: [{ yAxis: 0 }],
+        },
+      },
+      {
+        type: 'scatter',
+        z: 3,
+        data: differences,
+        symbolSize: 13,
+        itemStyle: { color: colors.accent, opacity: 1 },
+        label: {
+          show: true,
+          position: 'top',
+          formatter: ({ value }) => String(Number(value) + usualLengthDays),
+          color: colors.text,
+          fontFamily: FONT_FAMILIES.semiBold,
+          fontSize: 13,
+        },
+      },
+    ],
+  };
+}
+
+export function CycleLengthCard(): ReactElement {
+  const { t } = useLingui();
+  const { colors } = useTheme();
+  const { formatDateTitle } = useFormats();
+  const { cycles, usualLengthDays } = useCycleAnalysis();
+  const cycleCount = useIsCompact() ? COMPACT_CHART_CYCLE_COUNT : CHART_CYCLE_COUNT;
+  const points = cycles
+    .filter(isEligibleCycle)
+    .slice(-cycleCount)
+    .map(({ startDate, lengthDays }) => ({ month: formatDateTitle(startDate, 'monthShort'), lengthDays }));
+  if (points.length < MINIMUM_CYCLE_COUNT) {
+    return <Card title={t`Cycle length`} subtitle={t`The chart appears after two complete natural cycles.`} />;
+  }
+  const lengths = points.map(({ lengthDays }) => lengthDays);
+  const lengthList = lengths.join(', ');
+  const dayCount = Math.max(...lengths) - Math.min(...lengths);
+  return (
+    <Card
+      title={t`Cycle length`}
+      accessory={
+        dayCount === 0
+          ? t`The same each time`
+          : t({ message: plural(dayCount, { one: 'Varies by # day', other: 'Varies by # days' }) })
+      }
+      gap={4}
+    >
+      <Chart
+        label={t`Cycle lengths in days, oldest first: ${lengthList}`}
+        option={createChartOption(points, Math.round(usualLengthDays), colors)}
+        height={CHART_HEIGHT}
+      />
+    </Card>
+  );
+}
