@@ -1,11 +1,18 @@
-import { existsSync, rmSync } from 'node:fs';
+import { existsSync, renameSync, rmSync } from 'node:fs';
 
 import Database from 'better-sqlite3-multiple-ciphers';
 
 import type { SqlDatabaseFile } from '@/services/SqlDatabase';
+import { quoteSqlText } from '@/storage/sql/quoteSqlText';
 
 /** A real SQLCipher 4 file. `onStatement` runs before each SQL statement, and can throw to inject a failure. */
 export function createNodeSqlFile(filePath: string, onStatement?: (sql: string) => void): SqlDatabaseFile {
+  const stagingPath = `${filePath}-staging`;
+
+  async function deleteFile(): Promise<void> {
+    [filePath, `${filePath}-journal`].forEach((path) => rmSync(path, { force: true }));
+  }
+
   return {
     isPresent: () => existsSync(filePath),
     async openConnection() {
@@ -18,6 +25,9 @@ export function createNodeSqlFile(filePath: string, onStatement?: (sql: string) 
       }
 
       return {
+        // Unlike SQLCipher, this library reads kdf_iter only when it precedes the key.
+        applyPassphrase: (passphrase, iterationCount) =>
+          executeScript(`PRAGMA kdf_iter = ${iterationCount}; PRAGMA key = ${quoteSqlText(passphrase)}`),
         executeScript,
         async runStatement(sql, parameters) {
           onStatement?.(sql);
@@ -41,8 +51,11 @@ export function createNodeSqlFile(filePath: string, onStatement?: (sql: string) 
         closeConnection: async () => void database.close(),
       };
     },
-    async deleteFile() {
-      [filePath, `${filePath}-journal`].forEach((path) => rmSync(path, { force: true }));
+    deleteFile,
+    getStagingFile: () => createNodeSqlFile(stagingPath, onStatement),
+    async replaceWithStagingFile() {
+      await deleteFile();
+      renameSync(stagingPath, filePath);
     },
   };
 }

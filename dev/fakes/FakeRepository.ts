@@ -1,5 +1,6 @@
 import type { PhotoRepository, PhotoVariant, StoredPhoto } from '@/services/PhotoRepository';
 import type {
+  ContentWithPhotos,
   RecordRepository,
   RepositoryOpenResult,
   StoredContent,
@@ -51,6 +52,16 @@ export class FakeRepository implements RecordRepository, PhotoRepository {
 
   async replaceContent({ schemaVersion, rows }: StoredContent): Promise<void> {
     await this.updateDatabase({ schemaVersion, rows: applyChanges(new Map(), rows) });
+  }
+
+  async restoreContent({ schemaVersion, rows, photoLoaders }: ContentWithPhotos): Promise<void> {
+    const photos = new Map<string, StoredPhoto>();
+    for (const loadPhoto of photoLoaders) {
+      const photo = await loadPhoto();
+      photos.set(photo.id, photo);
+    }
+    await this.disk.writeValue(DISK_KEY, { schemaVersion, rows: applyChanges(new Map(), rows), photos });
+    this.unreadableReason = undefined;
   }
 
   eraseDatabase(): Promise<void> {

@@ -1,3 +1,34 @@
-import type { Scenario } from './scenario';
+import { MILLISECONDS_PER_DAY } from '@/domain/dates/localDate';
 
-export const PRIVACY_SCENARIOS: Record<string, Scenario> = {};
+import { REGULAR_CYCLE_LENGTHS } from './cycleScenarios';
+import { generateDayLogs } from './generateDayLogs';
+import type { Scenario } from './scenario';
+import { computeFakePinHash } from '../fakes/FakeAuthenticator';
+
+export const SAMPLE_PIN = '246810';
+
+const SAMPLE_SALT = 'sample-salt';
+
+function addRegularCycles(scenario: Scenario): Scenario {
+  return (context) => ({
+    dayLogs: generateDayLogs({ today: context.today, cycleLengths: REGULAR_CYCLE_LENGTHS, cycleDay: 17 }),
+    ...scenario(context),
+  });
+}
+
+export const PRIVACY_SCENARIOS: Record<string, Scenario> = {
+  'device-lock': addRegularCycles(() => ({ lockSettings: { isEnabled: true } })),
+  'pin-lock': addRegularCycles(() => ({
+    lockSettings: {
+      isEnabled: true,
+      pin: { salt: SAMPLE_SALT, hash: computeFakePinHash(SAMPLE_PIN, SAMPLE_SALT) },
+      allowsBiometricsWithPin: false,
+    },
+  })),
+  'backup-overdue': addRegularCycles(({ now }) => ({
+    backupStatus: { lastBackupAt: now - 45 * MILLISECONDS_PER_DAY, firstChangeAt: now - 44 * MILLISECONDS_PER_DAY },
+  })),
+  'analytics-on': addRegularCycles(() => ({
+    analyticsSettings: { isEnabled: true, installId: '3f2b8c1e-7a54-4d09-b6e3-91c0d5a7e842' },
+  })),
+};

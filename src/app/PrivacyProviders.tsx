@@ -1,12 +1,24 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
 
-import { AnalyticsContext } from '@/services/AnalyticsContext';
-import { ReauthenticationContext } from '@/services/ReauthenticationContext';
+import { useFirstChangeTracking } from '@/features/backup/useFirstChangeTracking';
+import { LockProvider } from '@/features/lock/LockProvider';
+import { AnalyticsProvider } from '@/features/privacy/AnalyticsProvider';
+import { DataDeletionProvider } from '@/features/privacy/DataDeletionProvider';
+import { useServices } from '@/services/ServicesContext';
+
+import { ScreenViewRecorder } from './navigation/ScreenViewRecorder';
 
 export function PrivacyProviders({ children }: PropsWithChildren): ReactElement {
+  const { temporaryFiles } = useServices();
+  useFirstChangeTracking();
+  // An earlier process can have ended before it deleted an export or a picked file.
+  useEffect(() => void temporaryFiles.deleteAllFiles(), [temporaryFiles]);
   return (
-    <AnalyticsContext value={() => undefined}>
-      <ReauthenticationContext value={() => Promise.resolve(true)}>{children}</ReauthenticationContext>
-    </AnalyticsContext>
+    <LockProvider>
+      <AnalyticsProvider>
+        <DataDeletionProvider>{children}</DataDeletionProvider>
+        <ScreenViewRecorder />
+      </AnalyticsProvider>
+    </LockProvider>
   );
 }

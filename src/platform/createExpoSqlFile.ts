@@ -1,10 +1,21 @@
-import type { File } from 'expo-file-system';
-import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { File } from 'expo-file-system';
+import { openDatabaseAsync } from 'expo-sqlite';
 
 import type { SqlDatabaseFile } from '@/services/SqlDatabase';
+import { quoteSqlText } from '@/storage/sql/quoteSqlText';
+
+import { deleteFileIfPresent } from './deleteFileIfPresent';
 
 export function createExpoSqlFile(file: File): SqlDatabaseFile {
   const directoryUri = file.parentDirectory.uri;
+  const stagingUri = `${file.uri}-staging`;
+
+  // deleteDatabaseAsync leaves the journal of an absent file, and SQLite would apply it to the next file of that name.
+  async function deleteFile(): Promise<void> {
+    deleteFileIfPresent(file.uri);
+    deleteFileIfPresent(`${file.uri}-journal`);
+  }
+
   return {
     isPresent: () => file.exists,
     async openConnection() {
@@ -17,6 +28,8 @@ export function createExpoSqlFile(file: File): SqlDatabaseFile {
         );
       }
       return {
+        applyPassphrase: (passphrase, iterationCount) =>
+          database.execAsync(`PRAGMA key = ${quoteSqlText(passphrase)}; PRAGMA kdf_iter = ${iterationCount}`),
         executeScript: (sql) => database.execAsync(sql),
         runStatement: async (sql, parameters) => void (await database.runAsync(sql, parameters)),
         getRows: (sql, parameters = []) => database.getAllAsync(sql, parameters),
@@ -25,10 +38,11 @@ export function createExpoSqlFile(file: File): SqlDatabaseFile {
         closeConnection: () => database.closeAsync(),
       };
     },
-    async deleteFile() {
-      if (file.exists) {
-        await deleteDatabaseAsync(file.name, directoryUri);
-      }
+    deleteFile,
+    getStagingFile: () => createExpoSqlFile(new File(stagingUri)),
+    async replaceWithStagingFile() {
+      await deleteFile();
+      new File(stagingUri).rename(file.name);
     },
   };
 }

@@ -1,24 +1,28 @@
+import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 
 import type { TemporaryFiles } from '@/services/TemporaryFiles';
 
+import { deleteCacheEntries } from './deleteCacheEntries';
+import { deleteFileIfPresent } from './deleteFileIfPresent';
+
 const OUTPUT_DIRECTORY_NAME = 'Output';
 
-// expo-document-picker, expo-print and react-native-image-picker write under these names in the cache directory.
-const TEMPORARY_NAME_PREFIXES = [OUTPUT_DIRECTORY_NAME, 'DocumentPicker', 'Print', 'rn_image_picker_lib_temp_'];
+// The app's own directory, then what its libraries create in the cache directory.
+const TEMPORARY_NAME_PREFIXES = [
+  OUTPUT_DIRECTORY_NAME,
+  'DocumentPicker',
+  'ImageManipulator',
+  'Print',
+  'expo-sharing-tmp',
+  'rn_image_picker_lib_temp_',
+];
 
-function deleteIfPresent(file: File): void {
-  if (file.exists) {
-    file.delete();
-  }
-}
-
+/** Each file has its own directory, so the delayed deletion of a shared file cannot remove a newer one of its name. */
 function reserveUri(fileName: string): string {
-  const directory = new Directory(Paths.cache, OUTPUT_DIRECTORY_NAME);
-  directory.create({ idempotent: true });
-  const file = new File(directory, fileName);
-  deleteIfPresent(file);
-  return file.uri;
+  const directory = new Directory(Paths.cache, OUTPUT_DIRECTORY_NAME, randomUUID());
+  directory.create({ intermediates: true });
+  return new File(directory, fileName).uri;
 }
 
 export const expoTemporaryFiles: TemporaryFiles = {
@@ -28,11 +32,6 @@ export const expoTemporaryFiles: TemporaryFiles = {
     await new File(uri).write(text);
     return uri;
   },
-  deleteFile: async (uri) => deleteIfPresent(new File(uri)),
-  async deleteAllFiles() {
-    Paths.cache
-      .list()
-      .filter((entry) => TEMPORARY_NAME_PREFIXES.some((prefix) => entry.name.startsWith(prefix)))
-      .forEach((entry) => entry.delete());
-  },
+  deleteFile: async (uri) => deleteFileIfPresent(uri),
+  deleteAllFiles: async () => deleteCacheEntries(TEMPORARY_NAME_PREFIXES),
 };

@@ -1,9 +1,6 @@
-import { createRequiredContext } from './createRequiredContext';
+import type { AnalyticsEvent } from '@/domain/privacy/analyticsEvent';
 
-export type AnalyticsEvent =
-  | { name: 'screen_view'; screen: 'home' | 'calendar' | 'insights' | 'settings' | 'premium' }
-  | { name: 'premium_purchased' }
-  | { name: 'sync_enabled' };
+import { createRequiredContext } from './createRequiredContext';
 
 /** Does nothing while analytics is off. */
 type RecordEvent = (event: AnalyticsEvent) => void;

@@ -1,3 +1,5 @@
+import type { StoredPhoto } from './PhotoRepository';
+
 /** `data` is the record as JSON. */
 export type StoredRow = { tableId: string; rowId: string; data: string };
 
@@ -5,6 +7,11 @@ export type StoredRow = { tableId: string; rowId: string; data: string };
 export type StoredRowChange = { tableId: string; rowId: string; data: string | null };
 
 export type StoredContent = { schemaVersion: number; rows: readonly StoredRow[] };
+
+export type PhotoLoader = () => Promise<StoredPhoto>;
+
+/** The writer calls one loader at a time, so that only one photo is in memory. */
+export type ContentWithPhotos = StoredContent & { photoLoaders: readonly PhotoLoader[] };
 
 export type RepositoryOpenResult =
   | ({ status: 'loaded' } & StoredContent)
@@ -19,6 +26,8 @@ export interface RecordRepository {
   createDatabase(schemaVersion: number): Promise<void>;
   writeChanges(changes: readonly StoredRowChange[]): Promise<void>;
   replaceContent(content: StoredContent): Promise<void>;
+  /** Replaces every row and photo, also of a database that could not be opened, and leaves the database open. */
+  restoreContent(content: ContentWithPhotos): Promise<void>;
   /** Deletes the database, its photos and its key. */
   eraseDatabase(): Promise<void>;
 }

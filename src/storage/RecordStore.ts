@@ -21,6 +21,8 @@ import {
 /** After `failed` the changes stay in memory, and the next save or retry writes them. */
 export type SaveResult = { status: 'saved'; undoChanges: Change[] } | { status: 'failed'; cause: unknown };
 
+type CommitListener = (changes: readonly StoredRowChange[]) => void;
+
 const SAVE_FAILED_VALUE_ID = 'hasSaveFailed';
 const SETTINGS_SORT_FIELDS = { sortField: '', idField: '' };
 
@@ -32,6 +34,7 @@ export class RecordStore {
   private readonly cacheByTableId = new Map<TableId, TableCache>();
   private readonly unloadedRowsByTableId = new Map<string, StoredRow[]>();
   private readonly defaultSettingsByTableId = new Map<SettingsTableId, object>();
+  private readonly commitListeners = new Set<CommitListener>();
 
   constructor(repository: RecordRepository) {
     this.persister = new RowPersister(this.store, repository);
@@ -48,6 +51,17 @@ export class RecordStore {
 
   getSettings<Id extends SettingsTableId>(tableId: Id): Settings<Id> {
     return (this.getCache(tableId).getRecord(SETTINGS_ROW_ID) ?? this.getDefaultSettings(tableId)) as Settings<Id>;
+  }
+
+  /** The serialized rows of `tableIds`, including unsaved changes. It loads no table. */
+  getStoredRows(tableIds: readonly TableId[]): StoredRow[] {
+    return tableIds.flatMap(
+      (tableId) =>
+        this.unloadedRowsByTableId.get(tableId) ??
+        this.store
+          .getRowIds(tableId)
+          .map((rowId) => ({ tableId, rowId, data: this.store.getCell(tableId, rowId, DATA_CELL_ID) as string })),
+    );
   }
 
   hasSaveFailed(): boolean {
@@ -67,6 +81,12 @@ export class RecordStore {
     return () => this.store.delListener(listenerId);
   }
 
+  /** Calls `listener` with the rows that each successful save wrote. Returns a function that removes it. */
+  addCommitListener(listener: CommitListener): () => void {
+    this.commitListeners.add(listener);
+    return () => this.commitListeners.delete(listener);
+  }
+
   /**
    * Applies `changes` in one transaction and resolves after the commit. A record that fails its schema is a
    * programming error: the promise rejects and nothing changes.
@@ -75,13 +95,15 @@ export class RecordStore {
     const rows = this.validateChanges(changes);
     const undoChanges = changes.map((change) => this.invertChange(change));
     this.store.transaction(() => rows.forEach((row) => this.applyRow(row)));
+    let writtenRows: StoredRowChange[];
     try {
-      await this.enqueueTask(() => this.persister.writeDirtyRows());
+      writtenRows = await this.enqueueTask(() => this.persister.writeDirtyRows());
     } catch (cause) {
       this.store.setValue(SAVE_FAILED_VALUE_ID, true);
       return { status: 'failed', cause };
     }
     this.store.delValue(SAVE_FAILED_VALUE_ID);
+    this.commitListeners.forEach((listener) => listener(writtenRows));
     return { status: 'saved', undoChanges };
   }
 
@@ -91,12 +113,16 @@ export class RecordStore {
 
   /**
    * Runs `commitRows` while no save is in progress, then replaces the store's content with the rows that it returns.
-   * The store does not change when `commitRows` rejects.
+   * The store does not change when `commitRows` rejects. The tables in `preservedTableIds` keep their rows, including
+   * those saved while `commitRows` runs.
    */
-  reloadRows(commitRows: () => Promise<readonly StoredRow[]>): Promise<void> {
+  reloadRows(
+    commitRows: () => Promise<readonly StoredRow[]>,
+    preservedTableIds: readonly TableId[] = [],
+  ): Promise<void> {
     return this.enqueueTask(async () => {
-      const rows = await commitRows();
-      this.persister.discardDirtyRows();
+      const rows = (await commitRows()).concat(this.getStoredRows(preservedTableIds));
+      this.persister.discardDirtyRows(preservedTableIds);
       this.unloadedRowsByTableId.clear();
       for (const row of rows) {
         const tableRows = this.unloadedRowsByTableId.get(row.tableId) ?? [];

@@ -22,22 +22,28 @@ export class RowPersister {
     this.dirtyRows.set(`${tableId}/${rowId}`, { tableId, rowId, data: getRowData(this.store, tableId, rowId) });
   }
 
-  /** Resolves after the commit. On rejection every row stays dirty. Calls must not overlap. */
-  async writeDirtyRows(): Promise<void> {
+  /** Resolves to the written rows after the commit. On rejection every row stays dirty. Calls must not overlap. */
+  async writeDirtyRows(): Promise<StoredRowChange[]> {
     const writtenRows = new Map(this.dirtyRows);
     if (writtenRows.size === 0) {
-      return;
+      return [];
     }
-    await this.repository.writeChanges([...writtenRows.values()]);
+    const changes = [...writtenRows.values()];
+    await this.repository.writeChanges(changes);
     for (const [key, row] of writtenRows) {
       // A row that changed again during the write stays dirty.
       if (this.dirtyRows.get(key) === row) {
         this.dirtyRows.delete(key);
       }
     }
+    return changes;
   }
 
-  discardDirtyRows(): void {
-    this.dirtyRows.clear();
+  discardDirtyRows(preservedTableIds: readonly string[]): void {
+    for (const [key, row] of this.dirtyRows) {
+      if (!preservedTableIds.includes(row.tableId)) {
+        this.dirtyRows.delete(key);
+      }
+    }
   }
 }

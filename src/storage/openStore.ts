@@ -38,11 +38,16 @@ export async function openStore(store: RecordStore, repository: RecordRepository
   }
 }
 
-/** Deletes the database and its key, then starts an empty database under a new key. */
+/** Deletes the database and its key, then starts an empty database under a new key. Empties `store` even on failure. */
 export async function eraseStore(store: RecordStore, repository: RecordRepository): Promise<void> {
-  await store.reloadRows(async () => {
-    await repository.eraseDatabase();
-    await repository.createDatabase(CURRENT_SCHEMA_VERSION);
-    return [];
-  });
+  try {
+    await store.reloadRows(async () => {
+      await repository.eraseDatabase();
+      await repository.createDatabase(CURRENT_SCHEMA_VERSION);
+      return [];
+    });
+  } catch (error) {
+    await store.reloadRows(async () => []);
+    throw error;
+  }
 }

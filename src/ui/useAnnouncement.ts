@@ -1,7 +1,14 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Speaks `message` through the screen reader when it appears or changes. iOS has no live regions. */
+import { useIsLocked } from '@/services/IsLockedContext';
+
+/** Speaks `message` through the screen reader when it appears or changes, once unlocked. iOS has no live regions. */
 export function useAnnouncement(message: string): void {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  const isLocked = useIsLocked();
+  useEffect(() => {
+    if (!isLocked) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message, isLocked]);
 }

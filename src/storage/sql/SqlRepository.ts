@@ -1,6 +1,7 @@
 import type { PhotoRepository, PhotoVariant, StoredPhoto } from '@/services/PhotoRepository';
 import type { RandomSource } from '@/services/RandomSource';
 import type {
+  ContentWithPhotos,
   RecordRepository,
   RepositoryOpenResult,
   StoredContent,
@@ -16,12 +17,14 @@ import {
   readPhotoIds,
   readRows,
   readSchemaVersion,
+  writeContent,
   writePhoto,
   writeRows,
   writeSchemaVersion,
 } from './recordStatements';
 
 export const DATABASE_KEY_NAME = 'databaseKey';
+const STAGING_KEY_NAME = 'stagingDatabaseKey';
 const KEY_BYTE_COUNT = 32;
 
 type SqlRepositoryDependencies = { file: SqlDatabaseFile; secureStorage: SecureStorage; randomSource: RandomSource };
@@ -37,6 +40,7 @@ export class SqlRepository implements RecordRepository, PhotoRepository {
     return this.enqueueTask(async () => {
       const { file, secureStorage } = this.dependencies;
       await this.closeDatabase();
+      await this.resolveStagingFile();
       if (!file.isPresent()) {
         return { status: 'notFound' };
       }
@@ -61,13 +65,7 @@ export class SqlRepository implements RecordRepository, PhotoRepository {
       // The key is stored first, so that an interrupted first launch never leaves a file without its key.
       const key = (await secureStorage.getItem(DATABASE_KEY_NAME)) ?? encodeHex(randomSource.getBytes(KEY_BYTE_COUNT));
       await secureStorage.setItem(DATABASE_KEY_NAME, key);
-      const database = await file.openConnection();
-      this.database = database;
-      await applyKey(database, key);
-      await database.runTransaction(async () => {
-        await createTables(database);
-        await writeSchemaVersion(database, schemaVersion);
-      });
+      this.database = await createDatabaseFile(file, key, { schemaVersion, rows: [], photoLoaders: [] });
     });
   }
 
@@ -85,14 +83,30 @@ export class SqlRepository implements RecordRepository, PhotoRepository {
     );
   }
 
+  restoreContent(content: ContentWithPhotos): Promise<void> {
+    return this.enqueueTask(() => {
+      const { database } = this;
+      if (database === null) {
+        return this.replaceUnreadableFile(content);
+      }
+      return database.runTransaction(async () => {
+        await database.executeScript('DELETE FROM records; DELETE FROM photos');
+        await writeContent(database, content);
+      });
+    });
+  }
+
   eraseDatabase(): Promise<void> {
     return this.enqueueTask(async () => {
-      await this.closeDatabase();
+      const { file, secureStorage } = this.dependencies;
       try {
-        await this.dependencies.file.deleteFile();
+        await this.closeDatabase();
+        await file.deleteFile();
+        await file.getStagingFile().deleteFile();
       } finally {
         // Without its key, a file that could not be deleted is unreadable.
-        await this.dependencies.secureStorage.deleteItem(DATABASE_KEY_NAME);
+        await secureStorage.deleteItem(DATABASE_KEY_NAME);
+        await secureStorage.deleteItem(STAGING_KEY_NAME);
       }
     });
   }
@@ -111,6 +125,42 @@ export class SqlRepository implements RecordRepository, PhotoRepository {
 
   deletePhoto(id: string): Promise<void> {
     return this.runWithDatabase((database) => database.runStatement('DELETE FROM photos WHERE id = ?', [id]));
+  }
+
+  /** The unreadable file and its key stay unchanged until the staging file is complete. */
+  private async replaceUnreadableFile(content: ContentWithPhotos): Promise<void> {
+    const { file, secureStorage, randomSource } = this.dependencies;
+    const key = encodeHex(randomSource.getBytes(KEY_BYTE_COUNT));
+    await this.resolveStagingFile();
+    // A key left by an earlier restore would mark the new staging file as complete.
+    await secureStorage.deleteItem(STAGING_KEY_NAME);
+    try {
+      const stagingDatabase = await createDatabaseFile(file.getStagingFile(), key, content);
+      await stagingDatabase.closeConnection();
+      // This is the commit point of the restore.
+      await secureStorage.setItem(STAGING_KEY_NAME, key);
+    } finally {
+      await this.resolveStagingFile();
+    }
+    this.database = await file.openConnection();
+    await applyKey(this.database, key);
+  }
+
+  /** Promotes a committed staging file and deletes an uncommitted one. It can be repeated after an interruption. */
+  private async resolveStagingFile(): Promise<void> {
+    const { file, secureStorage } = this.dependencies;
+    const stagingFile = file.getStagingFile();
+    if (!stagingFile.isPresent()) {
+      return;
+    }
+    const key = await secureStorage.getItem(STAGING_KEY_NAME);
+    if (key === null) {
+      await stagingFile.deleteFile();
+      return;
+    }
+    await secureStorage.setItem(DATABASE_KEY_NAME, key);
+    await file.replaceWithStagingFile();
+    await secureStorage.deleteItem(STAGING_KEY_NAME);
   }
 
   private runWithDatabase<Result>(task: (database: SqlDatabase) => Promise<Result>): Promise<Result> {
@@ -136,6 +186,26 @@ function encodeHex(bytes: Uint8Array): string {
 /** The `x'…'` form passes a raw key, which skips key derivation at launch. */
 async function applyKey(database: SqlDatabase, hexKey: string): Promise<void> {
   await database.executeScript(`PRAGMA key = "x'${hexKey}'"; PRAGMA secure_delete = ON;`);
+}
+
+/** Resolves to the open connection. */
+async function createDatabaseFile(
+  file: SqlDatabaseFile,
+  hexKey: string,
+  content: ContentWithPhotos,
+): Promise<SqlDatabase> {
+  const database = await file.openConnection();
+  try {
+    await applyKey(database, hexKey);
+    await database.runTransaction(async () => {
+      await createTables(database);
+      await writeContent(database, content);
+    });
+    return database;
+  } catch (error) {
+    await database.closeConnection();
+    throw error;
+  }
 }
 
 async function readContent(

@@ -1,5 +1,5 @@
 import type { PhotoVariant, StoredPhoto } from '@/services/PhotoRepository';
-import type { StoredRow, StoredRowChange } from '@/services/RecordRepository';
+import type { ContentWithPhotos, StoredRow, StoredRowChange } from '@/services/RecordRepository';
 import type { SqlDatabase } from '@/services/SqlDatabase';
 
 // Three parameters per row stay below SQLite's lowest default limit of 999.
@@ -52,6 +52,15 @@ export async function writePhoto(database: SqlDatabase, { id, thumbnail, image }
     thumbnail,
     image,
   ]);
+}
+
+/** Fills empty tables. The caller provides the transaction. */
+export async function writeContent(database: SqlDatabase, content: ContentWithPhotos): Promise<void> {
+  await writeRows(database, content.rows);
+  for (const loadPhoto of content.photoLoaders) {
+    await writePhoto(database, await loadPhoto());
+  }
+  await writeSchemaVersion(database, content.schemaVersion);
 }
 
 export async function readPhoto(database: SqlDatabase, id: string, variant: PhotoVariant): Promise<Uint8Array | null> {

@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { type ReactElement, useState } from 'react';
 
 import { useFormats } from '@/i18n/LocaleProvider';
+import { useIsLocked } from '@/services/IsLockedContext';
 import type { DatePickerValue } from '@/services/NativeViews';
 import { useServices } from '@/services/ServicesContext';
 import { Button } from '@/ui/Button';
@@ -12,12 +13,13 @@ import { useDialog } from './useDialog';
 
 type PickerDialogProps = { title: string; initial: DatePickerValue; onClose: (value?: string) => void };
 
-function PickerDialog({ title, initial, onClose }: PickerDialogProps): ReactElement {
+function PickerDialog({ title, initial, onClose }: PickerDialogProps): ReactElement | null {
   const { t } = useLingui();
   const { datePicker } = useServices();
   const { colors, isDark } = useTheme();
   const { localeTag, hourCycle, firstWeekdayIndex } = useFormats();
   const [value, setValue] = useState<string>(initial.value);
+  const isLocked = useIsLocked();
   const isInline = datePicker.presentation === 'inline';
   const picker = (
     <datePicker.View
@@ -32,7 +34,8 @@ function PickerDialog({ title, initial, onClose }: PickerDialogProps): ReactElem
     />
   );
   if (!isInline) {
-    return picker;
+    // A native dialog is drawn above the lock screen. Unmounting the picker dismisses it.
+    return isLocked ? null : picker;
   }
   return (
     <Sheet title={title}>

@@ -1,0 +1,70 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { type ReactElement, useState } from 'react';
+
+import { toLocalDate } from '@/domain/dates/instant';
+import { useFormats } from '@/i18n/LocaleProvider';
+import { useTimeZone } from '@/services/TodayProvider';
+import { BACKUP_TABLE_IDS } from '@/storage/backup/backupTables';
+import { compareRows } from '@/storage/backup/compareRows';
+import type { VerifiedBackup } from '@/storage/backup/verifyBackup';
+import { useDatabaseState, useStore } from '@/storage/StoreProvider';
+import { Button } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
+import { FieldError } from '@/ui/FieldError';
+import { Notice } from '@/ui/Notice';
+import { Screen } from '@/ui/screen/Screen';
+import { Text } from '@/ui/Text';
+import type { PressHandler } from '@/ui/Touchable';
+
+import { ComparisonTable } from './ComparisonTable';
+
+type RestoreReviewStepProps = { backup: VerifiedBackup; hasFailed?: boolean; onConfirm: PressHandler };
+
+export function RestoreReviewStep({ backup, hasFailed, onConfirm }: RestoreReviewStepProps): ReactElement {
+  const { t } = useLingui();
+  const store = useStore();
+  const isReadable = useDatabaseState().unreadableReason === null;
+  const date = useFormats().formatDate(toLocalDate(backup.createdAt, useTimeZone()), 'longWithYear');
+  const [{ counts, lostRowCount }] = useState(() => compareRows(backup.rows, store.getStoredRows(BACKUP_TABLE_IDS)));
+  const isDestructive = lostRowCount > 0 || !isReadable;
+  const warning = isReadable
+    ? t`${plural(lostRowCount, {
+        one: '# entry on this phone is missing or different in the backup, and will be lost.',
+        other: '# entries on this phone are missing or different in the backup, and will be lost.',
+      })}`
+    : t`The data that can’t be opened will be replaced for good.`;
+  return (
+    <Screen
+      title={t`Restore a backup`}
+      footer={
+        <>
+          {hasFailed && (
+            <FieldError
+              message={t`The backup couldn’t be restored. Check that your phone’s storage isn’t full. Your data is unchanged.`}
+            />
+          )}
+          <Button
+            label={isDestructive ? t`Replace my data` : t`Restore this backup`}
+            tone={isDestructive ? 'period' : 'accent'}
+            onPress={onConfirm}
+          />
+        </>
+      }
+    >
+      <EmptyState
+        icon={CircleCheck}
+        tone="fertile"
+        title={t`Backup from ${date}`}
+        message={t`The whole file was checked and is intact.`}
+      />
+      {isDestructive && <Notice tone="warning" icon={TriangleAlert} message={warning} />}
+      <ComparisonTable counts={counts} hasCurrentColumn={isReadable} />
+      <Text variant="caption" color="textMuted" align="center">
+        {t`The backup replaces your entries and settings. It doesn’t include the app lock, calendar sync or Premium.`}
+      </Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,91 @@
+import { useLingui } from '@lingui/react/macro';
+import { useEffect, useState } from 'react';
+
+import type { PickedFile } from '@/services/FilePicker';
+import { useReauthentication } from '@/services/ReauthenticationContext';
+import { useServices } from '@/services/ServicesContext';
+import { useShowToast } from '@/services/ToastProvider';
+import { findFileProblem } from '@/storage/backup/findFileProblem';
+import { restoreBackup } from '@/storage/backup/restoreBackup';
+import { type VerifiedBackup, verifyBackup } from '@/storage/backup/verifyBackup';
+import { useDatabaseState, useStore } from '@/storage/StoreProvider';
+
+import type { RestoreProblem } from './RestoreFileStep';
+
+type RestoreState =
+  | { step: 'file'; problem?: RestoreProblem }
+  | { step: 'passphrase'; file: PickedFile; hasFailed?: boolean }
+  | { step: 'verifying' | 'restoring'; fraction: number }
+  | { step: 'review'; backup: VerifiedBackup; hasFailed?: boolean }
+  | { step: 'restored' };
+
+type RestoreFlow = {
+  state: RestoreState;
+  pickFile: () => Promise<void>;
+  openBackup: (file: PickedFile, passphrase: string) => Promise<void>;
+  replaceData: (backup: VerifiedBackup) => Promise<void>;
+};
+
+export function useRestoreFlow(): RestoreFlow {
+  const { t } = useLingui();
+  const { backupArchive, filePicker, recordRepository, temporaryFiles } = useServices();
+  const store = useStore();
+  const { unreadableReason, reopenDatabase } = useDatabaseState();
+  const reauthenticateUser = useReauthentication();
+  const showToast = useShowToast();
+  const [state, setState] = useState<RestoreState>({ step: 'file' });
+  const [pickedUri, setPickedUri] = useState<string | null>(null);
+
+  useEffect(
+    () => (pickedUri === null ? undefined : () => void temporaryFiles.deleteFile(pickedUri)),
+    [pickedUri, temporaryFiles],
+  );
+
+  async function pickAndCheckFile(): Promise<void> {
+    const file = await filePicker.pickFile();
+    if (file) {
+      setPickedUri(file.uri);
+      const problem = await findFileProblem(file);
+      setState(problem ? { step: 'file', problem } : { step: 'passphrase', file });
+    }
+  }
+
+  function pickFile(): Promise<void> {
+    return pickAndCheckFile().catch(() => setState({ step: 'file', problem: 'unreadable' }));
+  }
+
+  async function openBackup(file: PickedFile, passphrase: string): Promise<void> {
+    setState({ step: 'verifying', fraction: 0 });
+    const result = await verifyBackup(backupArchive, { uri: file.uri, passphrase }, (fraction) =>
+      setState({ step: 'verifying', fraction }),
+    );
+    if (result.status === 'verified') {
+      setState({ step: 'review', backup: result.backup });
+    } else if (result.status === 'decryptionFailed') {
+      setState({ step: 'passphrase', file, hasFailed: true });
+    } else {
+      setState({ step: 'file', problem: result.status });
+    }
+  }
+
+  async function replaceData(backup: VerifiedBackup): Promise<void> {
+    if (!(await reauthenticateUser())) {
+      return;
+    }
+    setState({ step: 'restoring', fraction: 0 });
+    const { status } = await restoreBackup({ backupArchive, recordRepository, store }, backup, (fraction) =>
+      setState({ step: 'restoring', fraction }),
+    );
+    if (status === 'writeFailed') {
+      setState({ step: 'review', backup, hasFailed: true });
+      return;
+    }
+    if (unreadableReason) {
+      await reopenDatabase();
+    }
+    showToast({ message: t`Your backup is restored` });
+    setState({ step: 'restored' });
+  }
+
+  return { state, pickFile, openBackup, replaceData };
+}

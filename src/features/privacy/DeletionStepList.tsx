@@ -1,0 +1,40 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import Bell from 'lucide-react-native/icons/bell';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
+import FileText from 'lucide-react-native/icons/file-text';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import type { ReactElement } from 'react';
+
+import type { DeletionStep } from '@/services/DataDeletionContext';
+import { Card } from '@/ui/Card';
+import type { IconComponent } from '@/ui/Icon';
+import { IconList } from '@/ui/IconList';
+
+const STEP_ITEMS: Record<DeletionStep, { icon: IconComponent; label: MessageDescriptor }> = {
+  database: { icon: NotebookPen, label: msg`Entries, photos, settings, your PIN and the encryption key` },
+  calendar: { icon: CalendarDays, label: msg`The calendar that this app created` },
+  reminders: { icon: Bell, label: msg`Reminders and notifications` },
+  analyticsQueue: { icon: ChartNoAxesColumn, label: msg`Unsent usage statistics` },
+  temporaryFiles: { icon: FileText, label: msg`Temporary files` },
+};
+
+const ALL_STEPS = Object.keys(STEP_ITEMS) as DeletionStep[];
+
+export function DeletionStepList({
+  title,
+  steps = ALL_STEPS,
+}: {
+  title: string;
+  steps?: DeletionStep[];
+}): ReactElement {
+  const { i18n } = useLingui();
+  const items = steps.map((step) => ({ icon: STEP_ITEMS[step].icon, text: i18n._(STEP_ITEMS[step].label) }));
+  return (
+    <Card title={title}>
+      <IconList tone="period" items={items} />
+    </Card>
+  );
+}

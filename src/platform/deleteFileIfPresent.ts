@@ -1,0 +1,8 @@
+import { File } from 'expo-file-system';
+
+export function deleteFileIfPresent(uri: string): void {
+  const file = new File(uri);
+  if (file.exists) {
+    file.delete();
+  }
+}

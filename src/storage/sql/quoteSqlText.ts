@@ -1,0 +1,4 @@
+/** A SQL string literal, for PRAGMA statements, which accept no bound parameters. */
+export function quoteSqlText(text: string): string {
+  return `'${text.replaceAll("'", "''")}'`;
+}
