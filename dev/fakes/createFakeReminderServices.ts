@@ -1,7 +1,9 @@
+import { FakeDeviceCalendar } from './FakeDeviceCalendar';
 import type { FakeEnvironment } from './FakeEnvironment';
+import { FakeReminderScheduler } from './FakeReminderScheduler';
 
-export type FakeReminderServices = object;
+export type FakeReminderServices = { reminderScheduler: FakeReminderScheduler; deviceCalendar: FakeDeviceCalendar };
 
-export function createFakeReminderServices(_environment: FakeEnvironment): FakeReminderServices {
-  return {};
+export function createFakeReminderServices({ clock, disk }: FakeEnvironment): FakeReminderServices {
+  return { reminderScheduler: new FakeReminderScheduler(clock, disk), deviceCalendar: new FakeDeviceCalendar(disk) };
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { instantSchema, localTimeSchema } from '@/domain/dates/instant';
 import { localDateSchema } from '@/domain/dates/localDate';
+import { getUtcOffsetMilliseconds } from '@/domain/dates/utcOffset';
 
 export const CONTRACEPTION_METHODS = [
   'pill',
@@ -13,6 +14,15 @@ export const CONTRACEPTION_METHODS = [
   'implant',
 ] as const;
 
+function isKnownTimeZone(timeZone: string): boolean {
+  try {
+    getUtcOffsetMilliseconds(0, timeZone);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 /** One continuous use of one method. */
 export const contraceptionCourseSchema = z.strictObject({
   id: z.string().min(1),
@@ -20,6 +30,8 @@ export const contraceptionCourseSchema = z.strictObject({
   startDate: localDateSchema,
   /** The day on which the user stopped; absent while the method is in use. */
   endDate: localDateSchema.optional(),
+  /** The day on which the user entered the course. Earlier pack doses are never reported as not logged. */
+  trackingStartDate: localDateSchema.optional(),
   pill: z
     .strictObject({
       type: z.enum(['combined', 'progestinOnly']),
@@ -36,7 +48,7 @@ export const contraceptionCourseSchema = z.strictObject({
   isReminderEnabled: z.boolean(),
   reminderTime: localTimeSchema,
   /** The zone in which `reminderTime` was set, so that pill reminders keep a 24-hour spacing after travel. */
-  reminderTimeZone: z.string().min(1),
+  reminderTimeZone: z.string().refine(isKnownTimeZone),
   isRepeatReminderEnabled: z.boolean().optional(),
   isBreakReminderEnabled: z.boolean().optional(),
 });
@@ -44,15 +56,24 @@ export const contraceptionCourseSchema = z.strictObject({
 export const contraceptionEventSchema = z.strictObject({
   id: z.string().min(1),
   courseId: z.string().min(1),
+  /** For a pill, the day of the pack that it belongs to. Otherwise, the day of `occurredAt`. */
   date: localDateSchema,
   type: z.enum(['taken', 'changed', 'inserted', 'removed', 'checked']),
   occurredAt: instantSchema.optional(),
+  /** When a pill was due, so that a later change of `reminderTime` does not make it late. */
+  dueAt: instantSchema.optional(),
 });
 
 export type ContraceptionMethod = (typeof CONTRACEPTION_METHODS)[number];
 export type ContraceptionCourse = z.infer<typeof contraceptionCourseSchema>;
+export type PillRegimen = NonNullable<ContraceptionCourse['pill']>;
+export type DeviceMethod = Extract<ContraceptionMethod, 'hormonalIud' | 'copperIud' | 'implant'>;
 export type ContraceptionEvent = z.infer<typeof contraceptionEventSchema>;
 
 export function isHormonalMethod(method: ContraceptionMethod): boolean {
   return method !== 'copperIud';
+}
+
+export function isDeviceMethod(method: ContraceptionMethod): method is DeviceMethod {
+  return method === 'hormonalIud' || method === 'copperIud' || method === 'implant';
 }

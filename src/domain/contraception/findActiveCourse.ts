@@ -17,3 +17,11 @@ export function findHormonalCourse(
   const course = findActiveCourse(courses, date);
   return course && isHormonalMethod(course.method) ? course : null;
 }
+
+/** The course in use on `today`, or else one that starts later. */
+export function findCurrentCourse(
+  courses: readonly ContraceptionCourse[],
+  today: LocalDate,
+): ContraceptionCourse | undefined {
+  return findActiveCourse(courses, today) ?? courses.find(({ endDate }) => endDate === undefined);
+}

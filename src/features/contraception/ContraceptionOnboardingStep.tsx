@@ -1,11 +1,71 @@
 import { useLingui } from '@lingui/react/macro';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
+import type { ContraceptionMethod } from '@/domain/contraception/contraception';
+import { useCourseLog, useCurrentCourseLog } from '@/storage/contraceptionHooks';
+import { useSaveChanges } from '@/storage/useSaveChanges';
 import { Button } from '@/ui/Button';
+import { FieldError } from '@/ui/FieldError';
 import type { OnboardingStepProps } from '@/ui/screen/OnboardingStepProps';
+import { PageTitle } from '@/ui/screen/PageTitle';
 import { Screen } from '@/ui/screen/Screen';
 
-export function ContraceptionOnboardingStep({ header, onContinue }: OnboardingStepProps): ReactElement {
+import { getDeletionChanges } from './courseChanges';
+import { CourseFields } from './form/CourseFields';
+import { useCourseForm } from './form/useCourseForm';
+import { MethodGrid } from './MethodGrid';
+
+type ScheduleStepProps = OnboardingStepProps & { method: ContraceptionMethod; onClearMethod: () => void };
+
+function ScheduleStep({ header, onContinue, method, onClearMethod }: ScheduleStepProps): ReactElement {
   const { t } = useLingui();
-  return <Screen header={header} footer={<Button label={t`Continue`} onPress={onContinue} />} />;
+  const saveChanges = useSaveChanges();
+  const currentCourse = useCurrentCourseLog()?.course;
+  const { draft, changeDraft, errorMessage, saveDraft } = useCourseForm(
+    currentCourse?.method === method ? currentCourse : method,
+  );
+  const savedLog = useCourseLog(draft.id);
+
+  async function saveCourse(): Promise<void> {
+    if (await saveDraft()) {
+      onContinue();
+    }
+  }
+
+  /** The user may have returned from a later step. A course with events was imported, and stays. */
+  async function clearMethod(): Promise<void> {
+    if (savedLog && !savedLog.events.some(({ courseId }) => courseId === draft.id)) {
+      await saveChanges(getDeletionChanges(savedLog));
+    }
+    onClearMethod();
+  }
+
+  return (
+    <Screen
+      header={header}
+      footer={
+        <>
+          {errorMessage && <FieldError message={errorMessage} />}
+          <Button label={t`Continue`} onPress={saveCourse} />
+          <Button label={t`Another method, or none`} variant="text" onPress={clearMethod} />
+        </>
+      }
+    >
+      <CourseFields draft={draft} onChange={changeDraft} />
+    </Screen>
+  );
+}
+
+export function ContraceptionOnboardingStep(props: OnboardingStepProps): ReactElement {
+  const { t } = useLingui();
+  const [method, setMethod] = useState(useCurrentCourseLog()?.course.method);
+  if (method) {
+    return <ScheduleStep {...props} method={method} onClearMethod={() => setMethod(undefined)} />;
+  }
+  return (
+    <Screen header={props.header} footer={<Button label={t`Continue`} onPress={props.onContinue} />}>
+      <PageTitle title={t`Do you use birth control?`} description={t`Choose your method, or continue without one.`} />
+      <MethodGrid onSelect={setMethod} />
+    </Screen>
+  );
 }

@@ -1,0 +1,71 @@
+import { sliceByDateRange } from '@/domain/collections/binarySearch';
+import { type Instant, MILLISECONDS_PER_HOUR, toLocalDate } from '@/domain/dates/instant';
+import type { LocalDate } from '@/domain/dates/localDate';
+
+import type { ContraceptionCourse, ContraceptionEvent } from './contraception';
+import { EVENT_TYPES_BY_METHOD } from './dose';
+import type { CourseLog } from './doseSchedule';
+import { getDueInstant } from './doseTime';
+import { getPackDay } from './packSchedule';
+
+// The shortest tolerance of any pill, that of the traditional progestin-only pills.
+const LATE_PILL_MILLISECONDS = 3 * MILLISECONDS_PER_HOUR;
+
+export type EventFields = Pick<ContraceptionEvent, 'id' | 'type'> & { doseDate: LocalDate; occurredAt: Instant };
+
+export type EventError = 'inFuture' | 'duplicate';
+
+/** Only a pill is stored under `doseDate`. Any other event is stored under the day on which it occurred. */
+export function createEvent(log: CourseLog, fields: EventFields, timeZone: string): ContraceptionEvent {
+  const { course } = log;
+  const { doseDate, ...sharedFields } = fields;
+  if (course.method !== 'pill') {
+    return { ...sharedFields, courseId: course.id, date: toLocalDate(fields.occurredAt, timeZone) };
+  }
+  const dueAt = listEventsOnDate(log, doseDate)[0]?.dueAt ?? getDueInstant(course, doseDate, timeZone);
+  return { ...sharedFields, courseId: course.id, date: doseDate, dueAt };
+}
+
+/** `now` for today, and the scheduled time for an earlier `date`. */
+export function getDefaultOccurredAt(
+  course: ContraceptionCourse,
+  date: LocalDate,
+  now: Instant,
+  timeZone: string,
+): Instant {
+  return date < toLocalDate(now, timeZone) ? Math.min(now, getDueInstant(course, date, timeZone)) : now;
+}
+
+type EventFieldsInput = { id: string; date: LocalDate; now: Instant; timeZone: string };
+
+/** The fields of the event with `id` on `date`, or the defaults for a new one. */
+export function getEventFields(log: CourseLog, { id, date, now, timeZone }: EventFieldsInput): EventFields {
+  const event = listEventsOnDate(log, date).find((candidate) => candidate.id === id);
+  const isBreak = getPackDay(log.course, date)?.isBreak ?? false;
+  const [activeType, breakType = activeType] = EVENT_TYPES_BY_METHOD[log.course.method];
+  return {
+    id,
+    doseDate: date,
+    type: event?.type ?? (isBreak ? breakType : activeType),
+    occurredAt: event?.occurredAt ?? getDefaultOccurredAt(log.course, date, now, timeZone),
+  };
+}
+
+/** In ascending order of `occurredAt`. */
+export function listEventsOnDate({ course, events }: CourseLog, date: LocalDate): ContraceptionEvent[] {
+  return sliceByDateRange(events, { startDate: date, endDate: date })
+    .filter(({ courseId }) => courseId === course.id)
+    .sort((first, second) => (first.occurredAt ?? 0) - (second.occurredAt ?? 0));
+}
+
+export function findEventError(log: CourseLog, event: ContraceptionEvent, now: Instant): EventError | null {
+  if ((event.occurredAt ?? now) > now) {
+    return 'inFuture';
+  }
+  const isDuplicate = listEventsOnDate(log, event.date).some(({ id, type }) => id !== event.id && type === event.type);
+  return isDuplicate ? 'duplicate' : null;
+}
+
+export function isEventLate({ occurredAt, dueAt }: ContraceptionEvent): boolean {
+  return occurredAt !== undefined && dueAt !== undefined && occurredAt - dueAt > LATE_PILL_MILLISECONDS;
+}

@@ -1,0 +1,29 @@
+import { type Instant, type LocalTime, toInstant, toLocalTime } from '@/domain/dates/instant';
+import { type LocalDate, MILLISECONDS_PER_DAY } from '@/domain/dates/localDate';
+import { getUtcOffsetMilliseconds } from '@/domain/dates/utcOffset';
+
+import type { ContraceptionCourse } from './contraception';
+
+/** A pill keeps the zone in which its time was set, and so its 24-hour spacing. Other methods follow the device. */
+export function getDueInstant(course: ContraceptionCourse, date: LocalDate, deviceTimeZone: string): Instant {
+  return toInstant(date, course.reminderTime, course.method === 'pill' ? course.reminderTimeZone : deviceTimeZone);
+}
+
+/** The time on the device's clock at which the dose of `date` is due. */
+export function getDueTime(course: ContraceptionCourse, date: LocalDate, deviceTimeZone: string): LocalTime {
+  return toLocalTime(getDueInstant(course, date, deviceTimeZone), deviceTimeZone);
+}
+
+/** The one interval between two pills that a move to `deviceTimeZone` causes. Null when the move changes nothing. */
+export function getZoneChangeGapMilliseconds(
+  course: ContraceptionCourse,
+  now: Instant,
+  deviceTimeZone: string,
+): number | null {
+  if (course.method !== 'pill') {
+    return null;
+  }
+  const delayMilliseconds =
+    getUtcOffsetMilliseconds(now, course.reminderTimeZone) - getUtcOffsetMilliseconds(now, deviceTimeZone);
+  return delayMilliseconds === 0 ? null : MILLISECONDS_PER_DAY + delayMilliseconds;
+}

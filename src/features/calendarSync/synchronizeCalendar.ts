@@ -1,0 +1,100 @@
+import type { CalendarLink } from '@/domain/calendarSync/calendarLink';
+import type { PlannedEvent } from '@/domain/calendarSync/planCalendarEvents';
+import type { LocalDate } from '@/domain/dates/localDate';
+import { addMonths } from '@/domain/dates/months';
+import { type CalendarTextOptions, getCalendarTitle, getEventNotes, getEventTitle } from '@/i18n/calendarTexts';
+import type { CalendarEventContent, DeviceCalendar } from '@/services/DeviceCalendar';
+
+// iOS lists the events of at most four years.
+const PAST_MONTH_COUNT = 33;
+const FUTURE_MONTH_COUNT = 14;
+
+const UNLINKED_FIELDS = { isEnabled: false, deviceCalendarId: undefined, calendarTitle: undefined, eventIds: [] };
+
+type SynchronizationInput = {
+  deviceCalendar: DeviceCalendar;
+  link: CalendarLink;
+  plannedEvents: readonly PlannedEvent[];
+  textOptions: CalendarTextOptions;
+  today: LocalDate;
+  patchLink: (fields: Partial<CalendarLink>) => Promise<unknown>;
+};
+
+function createEventContent(event: PlannedEvent, textOptions: CalendarTextOptions): CalendarEventContent {
+  const { type, startDate, endDate } = event;
+  return { startDate, endDate, title: getEventTitle(type, textOptions), notes: getEventNotes(event, textOptions) };
+}
+
+function getContentKey({ startDate, endDate, title, notes }: CalendarEventContent): string {
+  return JSON.stringify([startDate, endDate, title, notes]);
+}
+
+/** Events are matched by content, so one whose id was never saved is adopted instead of duplicated. */
+async function synchronizeEvents(calendarId: string, input: SynchronizationInput): Promise<void> {
+  const { deviceCalendar, link, today } = input;
+  const contents = input.plannedEvents.map((event) => createEventContent(event, input.textOptions));
+  const missingContentByKey = new Map(contents.map((content) => [getContentKey(content), content]));
+  const range = { startDate: addMonths(today, -PAST_MONTH_COUNT), endDate: addMonths(today, FUTURE_MONTH_COUNT) };
+  const eventIds = new Set(link.eventIds);
+  try {
+    for (const event of await deviceCalendar.listEvents(calendarId, range)) {
+      if (missingContentByKey.delete(getContentKey(event))) {
+        eventIds.add(event.id);
+      } else if (eventIds.has(event.id)) {
+        await deviceCalendar.deleteEvent(calendarId, event);
+        eventIds.delete(event.id);
+      }
+    }
+    for (const content of missingContentByKey.values()) {
+      eventIds.add(await deviceCalendar.createEvent(calendarId, content));
+    }
+  } finally {
+    await input.patchLink({ eventIds: [...eventIds] });
+  }
+}
+
+async function createLinkedCalendar(input: SynchronizationInput, calendarTitle: string): Promise<string> {
+  const { account } = input.link;
+  if (!account) {
+    throw new TypeError('link.account must be set while link.isEnabled is true');
+  }
+  const deviceCalendarId = await input.deviceCalendar.createCalendar(account.id, calendarTitle);
+  await input.patchLink({ deviceCalendarId, calendarTitle });
+  return deviceCalendarId;
+}
+
+async function updateCalendar(input: SynchronizationInput): Promise<void> {
+  const { deviceCalendar, link, patchLink } = input;
+  const calendarTitle = getCalendarTitle(input.textOptions);
+  const calendarId = link.deviceCalendarId ?? (await createLinkedCalendar(input, calendarTitle));
+  const status = await deviceCalendar.getCalendarStatus(calendarId);
+  if (status === 'missing') {
+    // Deleting the calendar withdraws the consent, so it is not created again.
+    await patchLink({ ...UNLINKED_FIELDS, problem: 'calendarDeleted' });
+    return;
+  }
+  if (link.deviceCalendarId !== undefined && link.calendarTitle !== calendarTitle) {
+    await deviceCalendar.renameCalendar(calendarId, calendarTitle);
+    await patchLink({ calendarTitle });
+  }
+  if (status === 'visible') {
+    await synchronizeEvents(calendarId, input);
+  }
+  await patchLink({ problem: undefined });
+}
+
+/** Creates, updates or deletes the app's own calendar, so that it matches `link` and `plannedEvents`. */
+export async function synchronizeCalendar(input: SynchronizationInput): Promise<void> {
+  const { deviceCalendar, link, patchLink } = input;
+  if (!link.isEnabled && link.deviceCalendarId === undefined) {
+    return;
+  }
+  if ((await deviceCalendar.getPermission()) !== 'granted') {
+    await patchLink({ problem: 'permissionRevoked' });
+  } else if (link.isEnabled) {
+    await updateCalendar(input);
+  } else if (link.deviceCalendarId !== undefined) {
+    await deviceCalendar.deleteCalendar(link.deviceCalendarId);
+    await patchLink({ ...UNLINKED_FIELDS, problem: undefined });
+  }
+}

@@ -1,0 +1,39 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ContraceptionMethod } from '@/domain/contraception/contraception';
+import { Icon } from '@/ui/Icon';
+import { RowContent } from '@/ui/ListRow';
+import { useTheme } from '@/ui/theme/ThemeContext';
+import { joinLabels, type PressHandler, Touchable } from '@/ui/Touchable';
+
+import { MethodArt } from './pictures/MethodArt';
+
+type MethodRowProps = {
+  method: ContraceptionMethod;
+  title: string;
+  subtitle: string;
+  onPress: PressHandler;
+  /** Replaces the chevron. */
+  trailing?: ReactNode;
+};
+
+/** A row for the inside of a `Card`, with the drawing of `method` in the position of an icon. */
+export function MethodRow({ method, title, subtitle, onPress, trailing }: MethodRowProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Touchable label={joinLabels(title, subtitle)} onPress={() => onPress()} style={styles.row}>
+      <View style={[styles.tile, { backgroundColor: colors.accentSoft }]}>
+        <MethodArt method={method} size={34} />
+      </View>
+      <RowContent title={title} subtitle={subtitle} />
+      {trailing ?? <Icon icon={ChevronRight} color="textMuted" />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  tile: { padding: 5, borderRadius: 14 },
+});

@@ -1,0 +1,3 @@
+import type { CourseDraft } from '@/domain/contraception/courseDraft';
+
+export type DraftFieldsProps = { draft: CourseDraft; onChange: (draft: CourseDraft) => unknown };

@@ -1,0 +1,118 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+
+import type { ContraceptionCourse } from '@/domain/contraception/contraception';
+
+export type AdviceCase = { situation: MessageDescriptor; steps: MessageDescriptor[] };
+
+type MissedDoseAdvice = { title: MessageDescriptor; cases: AdviceCase[]; leafletNote: MessageDescriptor };
+
+// The thresholds follow the US Selected Practice Recommendations; `leafletNote` names the stricter product labels.
+const COMBINED_PILL_ADVICE: MissedDoseAdvice = {
+  title: msg`Late or missed a pill?`,
+  leafletNote: msg`Many leaflets count a pill as missed after 12 hours, and some pills have their own rules. Inactive pills don’t count.`,
+  cases: [
+    {
+      situation: msg`One pill late or missed`,
+      steps: [msg`Take it now.`, msg`Take the next at the usual time, even if that makes two in one day.`],
+    },
+    {
+      situation: msg`Two or more missed in a row`,
+      steps: [
+        msg`Take only the latest missed pill now.`,
+        msg`Take the next at the usual time, even if that makes two in one day.`,
+        msg`Use condoms until you have taken 7 hormone pills in a row.`,
+        msg`In the last week before the break, skip the break.`,
+      ],
+    },
+  ],
+};
+
+const PROGESTIN_PILL_ADVICE: MissedDoseAdvice = {
+  title: msg`Late or missed a pill?`,
+  leafletNote: msg`The time limit depends on your pill: 3 hours for most, 12 for desogestrel and 24 for drospirenone.`,
+  cases: [
+    { situation: msg`Within the time limit`, steps: [msg`Take it now.`, msg`Keep your usual schedule.`] },
+    {
+      situation: msg`Past the time limit`,
+      steps: [
+        msg`Take only the latest missed pill now.`,
+        msg`Take the next at the usual time, even if that makes two in one day.`,
+        msg`Use condoms for 2 days, or for 7 with drospirenone.`,
+      ],
+    },
+  ],
+};
+
+function listDelayCases(firstStep: MessageDescriptor): AdviceCase[] {
+  return [
+    { situation: msg`Less than 48 hours`, steps: [firstStep, msg`Keep your usual schedule.`] },
+    {
+      situation: msg`48 hours or more, or not sure`,
+      steps: [firstStep, msg`Use condoms for 7 days.`, msg`In the last week before the break, skip the break.`],
+    },
+  ];
+}
+
+const PATCH_ADVICE: MissedDoseAdvice = {
+  title: msg`Patch late or came off?`,
+  leafletNote: msg`Some leaflets allow only 24 hours, and no delay at all after the break.`,
+  cases: listDelayCases(msg`Put on a new patch now.`),
+};
+
+const RING_ADVICE: MissedDoseAdvice = {
+  title: msg`Ring late or came out?`,
+  leafletNote: msg`Some leaflets allow only 3 hours without the ring, and no delay at all after the break.`,
+  cases: listDelayCases(msg`Put in a ring now.`),
+};
+
+const INJECTION_ADVICE: MissedDoseAdvice = {
+  title: msg`Late for an injection?`,
+  leafletNote: msg`How late an injection can be depends on the product.`,
+  cases: [
+    {
+      situation: msg`The date has passed`,
+      steps: [
+        msg`Call your doctor or clinic today.`,
+        msg`Use condoms until they say you can stop.`,
+        msg`You may need a pregnancy test first.`,
+      ],
+    },
+  ],
+};
+
+const CLINIC_STEPS = [msg`Call your doctor or clinic today.`, msg`Use condoms until they say you can stop.`];
+
+function createDeviceAdvice(displacedSituation: MessageDescriptor): MissedDoseAdvice {
+  return {
+    title: msg`Overdue or out of place?`,
+    leafletNote: msg`How long it lasts depends on the product and the country.`,
+    cases: [
+      { situation: msg`The date has passed`, steps: CLINIC_STEPS },
+      { situation: displacedSituation, steps: CLINIC_STEPS },
+      {
+        situation: msg`Strong pain, fever, heavy bleeding or a positive pregnancy test`,
+        steps: [msg`Get medical help now.`],
+      },
+    ],
+  };
+}
+
+/** Fixed text for the method of `course`. It never depends on the log, because the app cannot tell what was missed. */
+export function getMissedDoseAdvice({ method, pill }: ContraceptionCourse): MissedDoseAdvice {
+  switch (method) {
+    case 'pill':
+      return pill?.type === 'progestinOnly' ? PROGESTIN_PILL_ADVICE : COMBINED_PILL_ADVICE;
+    case 'patch':
+      return PATCH_ADVICE;
+    case 'ring':
+      return RING_ADVICE;
+    case 'injection':
+      return INJECTION_ADVICE;
+    case 'implant':
+      return createDeviceAdvice(msg`You can’t feel the implant`);
+    case 'hormonalIud':
+    case 'copperIud':
+      return createDeviceAdvice(msg`You can’t feel the threads, or you feel the IUD itself`);
+  }
+}

@@ -1,0 +1,61 @@
+import { useLingui } from '@lingui/react/macro';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import type { CourseLog } from '@/domain/contraception/doseSchedule';
+import { listPackCells, type PackCell } from '@/domain/contraception/listPackCells';
+import type { PackDay } from '@/domain/contraception/packSchedule';
+import { addDays, DAYS_PER_WEEK, listDates } from '@/domain/dates/localDate';
+import { useFormats } from '@/i18n/LocaleProvider';
+import { Card } from '@/ui/Card';
+import { Row } from '@/ui/layout';
+import { Text } from '@/ui/Text';
+import { COMPACT_FONT_SCALE } from '@/ui/theme/metrics';
+
+import { PictureCaption, usePackDateTexts } from './PictureCaption';
+import { PillCell } from './PillCell';
+
+export function PillPack({ log, packDay }: { log: CourseLog; packDay: PackDay }): ReactElement {
+  const { t } = useLingui();
+  const navigation = useNavigation();
+  const { formatDate } = useFormats();
+  const { breakDate, restartDate } = usePackDateTexts(packDay);
+  const { packStartDate } = packDay;
+  const firstWeekDates = listDates({ startDate: packStartDate, endDate: addDays(packStartDate, DAYS_PER_WEEK - 1) });
+
+  function openEntry({ date, event }: PackCell): void {
+    navigation.navigate('ContraceptionEntry', { courseId: log.course.id, date, eventId: event?.id });
+  }
+
+  return (
+    <Card tone="accent" gap={8} style={{ paddingHorizontal: 12 }}>
+      <Row gap={0} aria-hidden>
+        {firstWeekDates.map((date) => (
+          <Text
+            key={date}
+            variant="caption"
+            color="textMuted"
+            align="center"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            style={{ flex: 1 }}
+          >
+            {formatDate(date, 'weekdayNarrow')}
+          </Text>
+        ))}
+      </Row>
+      <Row isWrapping gap={0}>
+        {listPackCells(log, packDay).map((cell) => (
+          <PillCell
+            key={cell.date}
+            cell={cell}
+            isCurrent={cell.dayNumber === packDay.dayNumber}
+            onPress={cell.dayNumber <= packDay.dayNumber || cell.event ? () => openEntry(cell) : undefined}
+          />
+        ))}
+      </Row>
+      <PictureCaption
+        parts={[packDay.breakDayCount > 0 && t`Break from ${breakDate}`, t`New pack on ${restartDate}`]}
+      />
+    </Card>
+  );
+}

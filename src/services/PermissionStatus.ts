@@ -1,0 +1,2 @@
+/** `undetermined` means that the system has not shown its prompt yet. */
+export type PermissionStatus = 'undetermined' | 'granted' | 'denied';
