@@ -1,3 +1,22 @@
+import { useEffect, useEffectEvent } from 'react';
+
+import { PREMIUM_PRODUCT_CODE } from '@/domain/premium/entitlement';
+import { useApplyPaymentResult } from '@/features/premium/useApplyPaymentResult';
+import { useServices } from '@/services/ServicesContext';
+import { useResumeEffect } from '@/services/useResumeEffect';
+
+/** Unlocks Premium for a purchase that completes after its screen has closed, or while the app is not running. */
 export function PurchaseSynchronizer(): null {
+  const { paymentProvider } = useServices();
+  const applyPaymentResult = useApplyPaymentResult();
+  const handleResult = useEffectEvent(applyPaymentResult);
+
+  useEffect(() => {
+    const removeListener = paymentProvider.addPurchaseListener(PREMIUM_PRODUCT_CODE, (result) => handleResult(result));
+    void paymentProvider.findPurchase(PREMIUM_PRODUCT_CODE).then((result) => handleResult(result));
+    return removeListener;
+  }, [paymentProvider]);
+
+  useResumeEffect(() => void paymentProvider.findPurchase(PREMIUM_PRODUCT_CODE).then(applyPaymentResult));
   return null;
 }

@@ -1,3 +1,78 @@
-export function AdBanner(): null {
-  return null;
+import { useLingui } from '@lingui/react/macro';
+import { useNavigation } from '@react-navigation/native';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import Palette from 'lucide-react-native/icons/palette';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Ad } from '@/domain/premium/adCatalog';
+import { useFormats } from '@/i18n/LocaleProvider';
+import { useServices } from '@/services/ServicesContext';
+import { Icon } from '@/ui/Icon';
+import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/Text';
+import { CARD_PADDING, CARD_RADIUS } from '@/ui/theme/metrics';
+import { useTheme } from '@/ui/theme/ThemeContext';
+import { joinLabels, Touchable } from '@/ui/Touchable';
+
+import { useVisibleAd } from './useVisibleAd';
+
+const DESTINATION_ICONS = { Premium: Sparkles, Themes: Palette, link: ExternalLink };
+
+/** Outlined and flat, so that it cannot be mistaken for one of the user's own cards. */
+export function AdBanner(): ReactElement | null {
+  const { t } = useLingui();
+  const { colors } = useTheme();
+  const { language } = useFormats();
+  const { adProvider } = useServices();
+  const navigation = useNavigation();
+  const ad = useVisibleAd();
+
+  async function openDestination({ destination }: Ad): Promise<void> {
+    if (destination.type === 'link') {
+      await adProvider.openLink(destination.url);
+    } else {
+      navigation.navigate(destination.type);
+    }
+  }
+
+  if (!ad) {
+    return null;
+  }
+  const { title, message } = ad.textByLanguage[language];
+  const label = t({ message: 'Ad', comment: 'Labels an advertisement.' });
+  return (
+    <Touchable
+      label={joinLabels(label, title, message)}
+      onPress={() => openDestination(ad)}
+      style={[styles.banner, { borderColor: colors.border }]}
+    >
+      <Icon icon={DESTINATION_ICONS[ad.destination.type]} color="textMuted" />
+      <Column gap={0} isFlexible>
+        <Row isWrapping justify="space-between" gap={8} style={{ rowGap: 0 }}>
+          <Text variant="captionStrong">{title}</Text>
+          <Text variant="footnote" color="textMuted" style={[styles.label, { backgroundColor: colors.surfaceMuted }]}>
+            {label}
+          </Text>
+        </Row>
+        <Text variant="caption" color="textMuted">
+          {message}
+        </Text>
+      </Column>
+    </Touchable>
+  );
 }
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: CARD_PADDING,
+    paddingVertical: 12,
+    borderWidth: 1,
+    borderRadius: CARD_RADIUS,
+  },
+  label: { paddingHorizontal: 7, paddingVertical: 1, borderRadius: 6, overflow: 'hidden' },
+});

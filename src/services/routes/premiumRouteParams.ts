@@ -1,4 +1,5 @@
 export type PremiumRouteParams = {
   Premium: undefined;
+  Themes: undefined;
   DoctorReport: undefined;
 };
