@@ -1,0 +1,45 @@
+import type { Cycle, CycleHistory } from '@/domain/cycle/cycleAnalysis';
+import { isPregnancyCycle } from '@/domain/cycle/cycleKinds';
+import { type BleedingContext, getBleedingContext } from '@/domain/cycle/getBleedingContext';
+import { listInterruptions } from '@/domain/cycle/listInterruptions';
+import type { LocalDate } from '@/domain/dates/localDate';
+import { type DayLog, isBleedingFlow } from '@/domain/dayLog/dayLog';
+import { listIntermenstrualDates } from '@/domain/notices/listIntermenstrualDates';
+import { hasFlowEntry } from '@/domain/perimenopause/getMenopauseMarker';
+
+export type BleedingCounts = {
+  bleedingDayCount: number;
+  /** The bleeding days with a logged amount, which is the denominator of `heavyDayCount`. */
+  ratedDayCount: number;
+  heavyDayCount: number;
+};
+
+/** The dates of spotting or bleeding outside a period, by circumstance. */
+export type NonMenstrualBleeding = Record<BleedingContext | 'betweenPeriods', LocalDate[]>;
+
+export function countBleedingDays(dayLogs: readonly DayLog[]): BleedingCounts {
+  const bleedingLogs = dayLogs.filter(({ flow }) => isBleedingFlow(flow));
+  return {
+    bleedingDayCount: bleedingLogs.length,
+    ratedDayCount: bleedingLogs.filter(({ flow }) => flow !== 'unspecified').length,
+    heavyDayCount: bleedingLogs.filter(({ flow }) => flow === 'heavy').length,
+  };
+}
+
+export function listNonMenstrualBleeding(
+  dayLogs: readonly DayLog[],
+  { history, cycles, today }: { history: CycleHistory; cycles: readonly Cycle[]; today: LocalDate },
+): NonMenstrualBleeding {
+  const interruptions = listInterruptions(history, today);
+  const intermenstrualDates = new Set(
+    cycles.flatMap((cycle) => (isPregnancyCycle(cycle) ? [] : listIntermenstrualDates(cycle, history.dayLogs, today))),
+  );
+  const bleeding: NonMenstrualBleeding = { betweenPeriods: [], pregnancy: [], postpartum: [], afterMenopause: [] };
+  for (const { date } of dayLogs.filter(hasFlowEntry)) {
+    const context = getBleedingContext(date, history.profile, interruptions);
+    if (context || intermenstrualDates.has(date)) {
+      bleeding[context ?? 'betweenPeriods'].push(date);
+    }
+  }
+  return bleeding;
+}
