@@ -7,6 +7,8 @@ export const cycleAnnotationSchema = z.strictObject({
   date: localDateSchema,
   inclusion: z.enum(['excluded', 'included']).optional(),
   isReviewSeen: z.boolean().optional(),
+  /** Only a period that the user confirms ends this cycle. Set when a pregnancy within it is deleted. */
+  isAwaitingPeriod: z.boolean().optional(),
 });
 
 export type CycleAnnotation = z.infer<typeof cycleAnnotationSchema>;

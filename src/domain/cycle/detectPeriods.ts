@@ -61,7 +61,8 @@ export function detectPeriods(
     }
 
     const isMarkedAsStart = periodOverride === 'newPeriod';
-    if (!isMarkedAsStart && isConfirmationRequired(date, period, interruptions)) {
+    const isUnconfirmed = isConfirmationRequired(date, period, interruptions) || isAwaitingPeriod(period, day, history);
+    if (!isMarkedAsStart && isUnconfirmed) {
       detection.unconfirmedBleeding = addUnconfirmedDay(detection.unconfirmedBleeding, date, gapDayCount);
     } else if (isMarkedAsStart || (isStartSpacingMet(period, day, gapDayCount) && !isBreakthrough(date, history))) {
       period = createPeriod(dayLog, day);
@@ -118,6 +119,18 @@ function isConfirmationRequired(
 ): boolean {
   return interruptions.some(
     ({ type, endDate }) => type !== 'hormones' && endDate < date && (!period || period.startDate <= endDate),
+  );
+}
+
+/** The same rule for a deleted pregnancy, which leaves only an annotation on the cycle of `period`. */
+function isAwaitingPeriod(period: LoggedPeriod | undefined, day: number, history: CycleHistory): boolean {
+  return (
+    period !== undefined &&
+    day - period.startDay >= MINIMUM_START_INTERVAL_DAYS &&
+    history.cycleAnnotations.some(
+      (annotation) =>
+        annotation.isAwaitingPeriod && annotation.date >= period.startDate && toEpochDay(annotation.date) < day,
+    )
   );
 }
 

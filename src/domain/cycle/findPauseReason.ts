@@ -20,6 +20,7 @@ export function findPauseReason(input: PauseInput): PauseReason | null {
   if (interruptions.some((pause) => pause.type === 'postpartum' && isDateInRange(today, pause))) return 'postpartum';
   if (profile.menopauseMarkerDate !== undefined) return 'menopause';
   if (isOnHormones) return null;
+  if (currentCycle?.annotation.isAwaitingPeriod) return 'afterPregnancy';
 
   const interruptionsSincePeriod = interruptions.filter(
     ({ endDate }) => !currentCycle || currentCycle.startDate <= endDate,

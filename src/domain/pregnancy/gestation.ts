@@ -6,9 +6,9 @@ export const LAST_WEEK_NUMBER = 42;
 
 const DUE_GESTATIONAL_DAY = 280;
 const FRENCH_DUE_GESTATIONAL_DAY = 287;
-const SECOND_TRIMESTER_START_DAY = 98;
-const THIRD_TRIMESTER_START_DAY = 196;
-const TERM_START_DAY = 259;
+export const SECOND_TRIMESTER_START_DAY = 98;
+export const THIRD_TRIMESTER_START_DAY = 196;
+export const TERM_START_DAY = 259;
 
 export type PregnancyDating = Pick<Pregnancy, 'gestationalStartDate' | 'isDueAt41Weeks'>;
 
@@ -30,6 +30,11 @@ export function getGestationalAge(pregnancy: PregnancyDating, date: LocalDate): 
   const totalDays = Math.max(0, getDaysBetween(pregnancy.gestationalStartDate, date));
   const completedWeeks = Math.floor(totalDays / DAYS_PER_WEEK);
   return { totalDays, completedWeeks, extraDays: totalDays % DAYS_PER_WEEK, weekNumber: completedWeeks + 1 };
+}
+
+/** The nearest week that has a text and a picture. */
+export function clampWeekNumber(weekNumber: number): number {
+  return Math.min(LAST_WEEK_NUMBER, Math.max(1, weekNumber));
 }
 
 export function getWeekStartDate(pregnancy: PregnancyDating, weekNumber: number): LocalDate {

@@ -5,6 +5,7 @@ import type { KickSession } from './pregnancy';
 export const TARGET_KICK_COUNT = 10;
 
 const TIME_LIMIT_MILLISECONDS = 120 * MILLISECONDS_PER_MINUTE;
+const RESULT_TIMEOUT_MILLISECONDS = 10 * MILLISECONDS_PER_MINUTE;
 
 export type KickSessionState = {
   /** `timedOut` means fewer than 10 kicks at 120 minutes; `stopped` means that the user ended the session earlier. */
@@ -53,6 +54,34 @@ export function addKick(session: KickSession, now: Instant): KickSession {
     : session;
 }
 
+/** A completed session becomes a stopped one, so that a later correction neither resumes it nor raises the advice. */
 export function removeKick(session: KickSession, kickIndex: number): KickSession {
-  return { ...session, kickInstants: session.kickInstants.filter((_, index) => index !== kickIndex) };
+  return {
+    ...session,
+    kickInstants: session.kickInstants.filter((_, index) => index !== kickIndex),
+    stoppedAt: session.stoppedAt ?? session.kickInstants[TARGET_KICK_COUNT - 1],
+  };
+}
+
+export function findRunningKickSession(sessions: readonly KickSession[], now: Instant): KickSession | undefined {
+  return sessions.findLast((session) => getKickSessionState(session, now).status === 'running');
+}
+
+/** The running session, or else the latest one if it was completed in the last 10 minutes. */
+export function findCurrentKickSession(sessions: readonly KickSession[], now: Instant): KickSession | undefined {
+  const latestSession = sessions.at(-1);
+  const completedAt = latestSession?.kickInstants[TARGET_KICK_COUNT - 1] ?? -Infinity;
+  return (
+    findRunningKickSession(sessions, now) ??
+    (now - completedAt < RESULT_TIMEOUT_MILLISECONDS ? latestSession : undefined)
+  );
+}
+
+export function listCompletedDurations(
+  sessions: readonly KickSession[],
+): { startedAt: Instant; durationMilliseconds: number }[] {
+  return sessions.flatMap((session) => {
+    const { status, elapsedMilliseconds } = getKickSessionState(session, session.startedAt);
+    return status === 'completed' ? [{ startedAt: session.startedAt, durationMilliseconds: elapsedMilliseconds }] : [];
+  });
 }

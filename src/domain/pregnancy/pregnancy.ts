@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { instantSchema } from '@/domain/dates/instant';
-import { localDateSchema } from '@/domain/dates/localDate';
+import { type LocalDate, localDateSchema } from '@/domain/dates/localDate';
 import { MAXIMUM_NOTE_LENGTH } from '@/domain/dayLog/dayLog';
 
 export const MAXIMUM_BABY_COUNT = 4;
@@ -54,6 +54,7 @@ export const appointmentSchema = pregnancyEntrySchema.extend({
 export const bumpPhotoSchema = pregnancyEntrySchema.extend({ date: localDateSchema });
 
 export type Pregnancy = z.infer<typeof pregnancySchema>;
+export type EndedPregnancy = Pregnancy & { endDate: LocalDate };
 export type KickSession = z.infer<typeof kickSessionSchema>;
 export type Contraction = z.infer<typeof contractionSchema>;
 export type Appointment = z.infer<typeof appointmentSchema>;
@@ -61,4 +62,8 @@ export type BumpPhoto = z.infer<typeof bumpPhotoSchema>;
 
 export function findOngoingPregnancy(pregnancies: readonly Pregnancy[]): Pregnancy | undefined {
   return pregnancies.findLast((pregnancy) => pregnancy.endDate === undefined);
+}
+
+export function hasPregnancyEnded(pregnancy: Pregnancy): pregnancy is EndedPregnancy {
+  return pregnancy.endDate !== undefined;
 }
