@@ -1,5 +1,9 @@
 import type { PregnancyServices } from '@/services/PregnancyServices';
 
+import { expoWakeLock } from './expoWakeLock';
+import { nativePhoneDialer } from './nativePhoneDialer';
+import { nativePhotoPicker } from './nativePhotoPicker';
+
 export function createPregnancyServices(): PregnancyServices {
-  return {};
+  return { photoPicker: nativePhotoPicker, wakeLock: expoWakeLock, phoneDialer: nativePhoneDialer };
 }

@@ -1,0 +1,55 @@
+import { useLingui } from '@lingui/react/macro';
+import { Image } from 'expo-image';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import type { PhotoVariant } from '@/services/PhotoRepository';
+import { Icon } from '@/ui/Icon';
+import { Text } from '@/ui/Text';
+import { CARD_RADIUS } from '@/ui/theme/metrics';
+import { useTheme } from '@/ui/theme/ThemeContext';
+
+import { usePhotoUri } from './usePhotoUri';
+
+type PhotoFrameProps = { photoId: string; variant: PhotoVariant; fit: 'cover' | 'contain' };
+
+export function PhotoFrame({ photoId, variant, fit }: PhotoFrameProps): ReactElement {
+  const { t } = useLingui();
+  const { colors } = useTheme();
+  const photo = usePhotoUri(photoId, variant);
+  return (
+    <View style={[styles.frame, { backgroundColor: colors.surfaceMuted }]}>
+      {photo.status === 'loading' && <ActivityIndicator color={colors.textMuted} />}
+      {photo.status === 'unreadable' && (
+        <>
+          <Icon icon={ImageOff} size={28} color="textMuted" />
+          <Text variant="caption" color="textMuted" align="center">{t`This photo can’t be opened.`}</Text>
+        </>
+      )}
+      {/* The default cachePolicy would write the decrypted image to the disk cache. */}
+      {photo.status === 'loaded' && (
+        <Image
+          accessible
+          accessibilityLabel={t`Bump photo`}
+          source={{ uri: photo.uri }}
+          cachePolicy="none"
+          contentFit={fit}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    aspectRatio: 3 / 4,
+    borderRadius: CARD_RADIUS,
+    overflow: 'hidden',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    padding: 12,
+  },
+});

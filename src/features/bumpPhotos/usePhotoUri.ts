@@ -1,0 +1,38 @@
+import { fromByteArray } from 'base64-js';
+import { useEffect, useState } from 'react';
+
+import type { PhotoRepository, PhotoVariant } from '@/services/PhotoRepository';
+import { useServices } from '@/services/ServicesContext';
+
+type PhotoUriState =
+  { status: 'loading' } | { status: 'loaded'; uri: string } | { status: 'unreadable'; cause?: unknown };
+
+async function readPhotoUri(
+  repository: PhotoRepository,
+  photoId: string,
+  variant: PhotoVariant,
+): Promise<PhotoUriState> {
+  try {
+    const bytes = await repository.readPhoto(photoId, variant);
+    return bytes
+      ? { status: 'loaded', uri: `data:image/jpeg;base64,${fromByteArray(bytes)}` }
+      : { status: 'unreadable' };
+  } catch (cause) {
+    return { status: 'unreadable', cause };
+  }
+}
+
+/** Reads a photo as a data URI, so that the decrypted bytes exist only in memory. */
+export function usePhotoUri(photoId: string, variant: PhotoVariant): PhotoUriState {
+  const { photoRepository } = useServices();
+  const [result, setResult] = useState<{ photoId: string; state: PhotoUriState }>();
+  useEffect(() => {
+    let isCurrent = true;
+    void readPhotoUri(photoRepository, photoId, variant).then((state) => isCurrent && setResult({ photoId, state }));
+    return () => {
+      isCurrent = false;
+    };
+  }, [photoRepository, photoId, variant]);
+  // A recycled list cell still holds the result for its previous photo.
+  return result?.photoId === photoId ? result.state : { status: 'loading' };
+}

@@ -1,0 +1,67 @@
+import { useLingui } from '@lingui/react/macro';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PROLONGED_DURATION_MILLISECONDS } from '@/domain/pregnancy/analyzeContractions';
+import type { MeasuredContraction } from '@/domain/pregnancy/contraction';
+import { formatTimer } from '@/i18n/formatDuration';
+import { Row } from '@/ui/layout';
+import { useRowStyle } from '@/ui/ListGroup';
+import { useInstantFormats } from '@/ui/pregnancy/useInstantFormats';
+import { Text } from '@/ui/Text';
+import { useTheme } from '@/ui/theme/ThemeContext';
+import { joinLabels, Touchable } from '@/ui/Touchable';
+
+/** The start time, a bar for the duration, and the interval since the previous start. */
+export function ContractionRow({ contraction }: { contraction: MeasuredContraction }): ReactElement {
+  const { t } = useLingui();
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const { formatClockTime } = useInstantFormats();
+  const rowStyle = useRowStyle();
+  const { id, startedAt, durationMilliseconds, intervalMilliseconds } = contraction;
+  const timeText = formatClockTime(startedAt);
+  const durationText = durationMilliseconds === null ? t`Not timed` : formatTimer(durationMilliseconds);
+  const interval = formatTimer(intervalMilliseconds ?? 0);
+  const intervalText = intervalMilliseconds === null ? '' : t`${interval} apart`;
+  return (
+    <Touchable
+      label={joinLabels(timeText, durationText, intervalText)}
+      onPress={() => navigation.navigate('Contraction', { contractionId: id })}
+      style={[rowStyle, styles.row]}
+    >
+      <Text color="textMuted" style={styles.time}>
+        {timeText}
+      </Text>
+      <Row gap={8} style={styles.duration}>
+        {durationMilliseconds !== null && (
+          <View
+            style={[
+              styles.bar,
+              {
+                backgroundColor: colors.period,
+                width: `${Math.min(1, durationMilliseconds / PROLONGED_DURATION_MILLISECONDS) * 100}%`,
+              },
+            ]}
+          />
+        )}
+        <Text variant="label" style={styles.durationText}>
+          {durationText}
+        </Text>
+      </Row>
+      <Text variant="caption" color="textMuted" align="right" style={styles.interval}>
+        {intervalText}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 48, flexWrap: 'wrap', gap: 8 },
+  time: { minWidth: 44 },
+  duration: { flexGrow: 1, flexBasis: 96 },
+  bar: { height: 10, minWidth: 10, borderRadius: 5, flexShrink: 1 },
+  durationText: { flexShrink: 0 },
+  interval: { minWidth: 82 },
+});

@@ -1,0 +1,34 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactElement } from 'react';
+
+import { DAYS_PER_WEEK } from '@/domain/dates/localDate';
+import { Stepper } from '@/ui/Stepper';
+
+const SCAN_WEEK_LIMITS = { minimum: 5, maximum: 41 };
+
+type ScanAgeFieldsProps = { scanAgeDays: number; onChange: (scanAgeDays: number) => void };
+
+export function ScanAgeFields({ scanAgeDays, onChange }: ScanAgeFieldsProps): ReactElement {
+  const { t } = useLingui();
+  const weeks = Math.floor(scanAgeDays / DAYS_PER_WEEK);
+  const days = scanAgeDays % DAYS_PER_WEEK;
+  return (
+    <>
+      <Stepper
+        label={t`Full weeks at the scan`}
+        value={weeks}
+        valueText={String(weeks)}
+        {...SCAN_WEEK_LIMITS}
+        onChange={(value) => onChange(value * DAYS_PER_WEEK + days)}
+      />
+      <Stepper
+        label={t`Plus days`}
+        value={days}
+        valueText={`+${days}`}
+        minimum={0}
+        maximum={DAYS_PER_WEEK - 1}
+        onChange={(value) => onChange(weeks * DAYS_PER_WEEK + value)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import { useLingui } from '@lingui/react/macro';
+
+import { planCycleCorrections } from '@/domain/pregnancy/planCycleCorrections';
+import { type EndedPregnancy, hasPregnancyEnded, type Pregnancy } from '@/domain/pregnancy/pregnancy';
+import { useServices } from '@/services/ServicesContext';
+import { useToday } from '@/services/TodayProvider';
+import { type Change, putDayLog, putRecord } from '@/storage/changes';
+import { useCycleHistory } from '@/storage/cycleHooks';
+import { deleteOrphanedPhotos, listPregnancyDeletions } from '@/storage/pregnancyDeletion';
+import { useStore } from '@/storage/StoreProvider';
+import { useSaveChanges } from '@/storage/useSaveChanges';
+import { useConfirmation } from '@/ui/dialogs/useConfirmation';
+
+/** Resolves to true once the user has confirmed and the deletion is committed together with `otherChanges`. */
+type DeletePregnancy = (pregnancy: Pregnancy, otherChanges?: Change[]) => Promise<boolean>;
+
+/** A pregnancy without `endDate` was set up by mistake, so its deletion leaves the cycle history unchanged. */
+export function usePregnancyDeletion(): DeletePregnancy {
+  const { t } = useLingui();
+  const { photoRepository } = useServices();
+  const today = useToday();
+  const store = useStore();
+  const history = useCycleHistory();
+  const saveChanges = useSaveChanges();
+  const requestConfirmation = useConfirmation();
+
+  function listCycleChanges(pregnancy: EndedPregnancy): Change[] {
+    const { dayLogs, annotation } = planCycleCorrections(history, pregnancy, today);
+    return [...dayLogs.map(putDayLog), ...(annotation ? [putRecord('cycleAnnotations', annotation)] : [])];
+  }
+
+  return async (pregnancy, otherChanges = []) => {
+    const isConfirmed = await requestConfirmation({
+      title: t`Delete this pregnancy?`,
+      message: hasPregnancyEnded(pregnancy)
+        ? t`Its dates, pregnancy tests, photos, appointments, kicks and contractions are deleted for good. Your other daily logs stay, and that time is left out of your cycle statistics.`
+        : t`Its dates, photos, appointments, kicks and contractions are deleted for good. Your cycle continues as if it had never been set up.`,
+      confirmLabel: t`Delete for good`,
+      isDestructive: true,
+    });
+    if (!isConfirmed) {
+      return false;
+    }
+    const cycleChanges = hasPregnancyEnded(pregnancy) ? listCycleChanges(pregnancy) : [];
+    const isSaved = await saveChanges([
+      ...listPregnancyDeletions(store, pregnancy.id),
+      ...cycleChanges,
+      ...otherChanges,
+    ]);
+    if (isSaved) {
+      await deleteOrphanedPhotos(store, photoRepository);
+    }
+    return isSaved;
+  };
+}

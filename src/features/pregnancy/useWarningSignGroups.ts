@@ -1,0 +1,89 @@
+import { useLingui } from '@lingui/react/macro';
+import Activity from 'lucide-react-native/icons/activity';
+import BatteryLow from 'lucide-react-native/icons/battery-low';
+import CloudRain from 'lucide-react-native/icons/cloud-rain';
+import Droplet from 'lucide-react-native/icons/droplet';
+import Droplets from 'lucide-react-native/icons/droplets';
+import Eye from 'lucide-react-native/icons/eye';
+import Footprints from 'lucide-react-native/icons/footprints';
+import Hand from 'lucide-react-native/icons/hand';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Milk from 'lucide-react-native/icons/milk';
+import Moon from 'lucide-react-native/icons/moon';
+import Thermometer from 'lucide-react-native/icons/thermometer';
+import Timer from 'lucide-react-native/icons/timer';
+import Wind from 'lucide-react-native/icons/wind';
+import Zap from 'lucide-react-native/icons/zap';
+
+import { isWithinYearAfter } from '@/domain/pregnancy/warningSigns';
+import { fromMillicelsius } from '@/domain/units/temperature';
+import { UNIT_SYMBOLS } from '@/i18n/createNumberFormats';
+import { useFormats } from '@/i18n/LocaleProvider';
+import { useToday } from '@/services/TodayProvider';
+import { useRecords } from '@/storage/readHooks';
+import type { IconComponent } from '@/ui/Icon';
+import type { Tone } from '@/ui/theme/palette';
+
+const FEVER_MILLICELSIUS = 38_000;
+
+type WarningSignGroup = { title: string; tone: Tone; items: { icon: IconComponent; text: string }[] };
+
+/** The most urgent group first. A baby is mentioned only in pregnancy, or when a baby under a year old has a profile. */
+export function useWarningSignGroups(isPregnant: boolean): WarningSignGroup[] {
+  const { t } = useLingui();
+  const { formatNumber, temperatureUnit } = useFormats();
+  const today = useToday();
+  const hasInfant = useRecords('babies').some(({ birthDate }) => isWithinYearAfter(birthDate, today));
+  const temperature = `${formatNumber(fromMillicelsius(FEVER_MILLICELSIUS, temperatureUnit), 1)}\u00A0${UNIT_SYMBOLS[temperatureUnit]}`;
+
+  const emergencySigns = [
+    { icon: Droplets, text: t`Bleeding that soaks a pad within an hour, or large clots` },
+    { icon: HeartPulse, text: t`Trouble breathing, chest pain or a racing heart` },
+    { icon: Zap, text: t`Severe belly pain that doesn’t ease` },
+    { icon: Activity, text: t`Fainting or a seizure` },
+    { icon: CloudRain, text: t`Thoughts of harming yourself or someone else` },
+  ];
+  const pregnancySigns = [
+    { icon: Footprints, text: t`Your baby moves less than usual, or not at all` },
+    { icon: Droplet, text: t`Any bleeding or leaking fluid` },
+    { icon: Timer, text: t`Contractions, cramps or pelvic pressure before 37 weeks` },
+    { icon: Hourglass, text: t`A contraction over 2 minutes, or 6 within 10 minutes` },
+  ];
+  const recoverySigns = [{ icon: Droplet, text: t`Bleeding that gets heavier, or discharge that smells bad` }];
+  const generalSigns = [
+    { icon: Zap, text: t`Pain on one side of your belly or at the tip of your shoulder` },
+    { icon: Eye, text: t`A bad headache that won’t go away, dizziness or changes in your sight` },
+    { icon: Thermometer, text: t`A fever of ${temperature} or more` },
+    { icon: Hand, text: t`A very swollen face or hands, or a painful, red or swollen leg` },
+    { icon: BatteryLow, text: t`Vomiting that won’t stop, or overwhelming tiredness` },
+  ];
+  const infantGroups: WarningSignGroup[] = [
+    {
+      title: t`For your baby, call emergency services`,
+      tone: 'period',
+      items: [
+        { icon: Wind, text: t`Struggling to breathe, or blue, pale or mottled skin` },
+        { icon: Moon, text: t`Hard to wake, floppy, or having a seizure` },
+        { icon: Thermometer, text: t`Under 3 months old with ${temperature} or more` },
+      ],
+    },
+    {
+      title: t`For your baby, call a doctor now`,
+      tone: 'warning',
+      items: [
+        { icon: Milk, text: t`Feeding less than half as much as usual` },
+        { icon: Droplet, text: t`No wet diaper for 8 hours` },
+      ],
+    },
+  ];
+  return [
+    { title: t`Call emergency services`, tone: 'period', items: emergencySigns },
+    {
+      title: isPregnant ? t`Call your maternity unit now` : t`Call a doctor or midwife now`,
+      tone: 'warning',
+      items: [...(isPregnant ? pregnancySigns : recoverySigns), ...generalSigns],
+    },
+    ...(hasInfant ? infantGroups : []),
+  ];
+}

@@ -1,0 +1,14 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+
+import type { WakeLock } from '@/services/PregnancyServices';
+
+let lockCount = 0;
+
+export const expoWakeLock: WakeLock = {
+  acquireLock() {
+    lockCount += 1;
+    const tag = `wakeLock${lockCount}`;
+    const activation = activateKeepAwakeAsync(tag);
+    return () => void activation.then(() => deactivateKeepAwake(tag));
+  },
+};

@@ -1,0 +1,28 @@
+import type { PhotoRepository } from '@/services/PhotoRepository';
+
+import { type Change, deleteRecord } from './changes';
+import { type RecordStore } from './RecordStore';
+
+const PREGNANCY_ENTRY_TABLE_IDS = ['kickSessions', 'contractions', 'appointments', 'bumpPhotos'] as const;
+
+export type PregnancyEntryTableId = (typeof PREGNANCY_ENTRY_TABLE_IDS)[number];
+
+/** The changes that delete a pregnancy and its entries. Call `deleteOrphanedPhotos` after they are committed. */
+export function listPregnancyDeletions(store: RecordStore, pregnancyId: string): Change[] {
+  const entryDeletions = PREGNANCY_ENTRY_TABLE_IDS.flatMap((tableId) =>
+    store
+      .getRecords(tableId)
+      .filter((entry) => entry.pregnancyId === pregnancyId)
+      .map((entry) => deleteRecord(tableId, entry.id)),
+  );
+  return [...entryDeletions, deleteRecord('pregnancies', pregnancyId)];
+}
+
+/** Deletes the image bytes that no `bumpPhotos` record refers to, including any left by an interrupted save. */
+export async function deleteOrphanedPhotos(store: RecordStore, photoRepository: PhotoRepository): Promise<void> {
+  for (const photoId of await photoRepository.listPhotoIds()) {
+    if (!store.getRecord('bumpPhotos', photoId)) {
+      await photoRepository.deletePhoto(photoId);
+    }
+  }
+}

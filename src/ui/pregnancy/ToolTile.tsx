@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useCardStyle } from '@/ui/Card';
+import { type IconComponent, IconTile } from '@/ui/Icon';
+import { Column } from '@/ui/layout';
+import { Text } from '@/ui/Text';
+import type { Tone } from '@/ui/theme/palette';
+import { joinLabels, type PressHandler, Touchable } from '@/ui/Touchable';
+import { useIsCompact } from '@/ui/useIsCompact';
+
+type ToolTileProps = { title: string; caption: string; icon: IconComponent; tone: Tone; onPress: PressHandler };
+
+/** A shortcut on the pregnancy Home. It fills the height of its `Grid` cell. */
+export function ToolTile({ title, caption, icon, tone, onPress }: ToolTileProps): ReactElement {
+  const cardStyle = useCardStyle();
+  const isCompact = useIsCompact();
+  return (
+    <Touchable
+      label={joinLabels(title, caption)}
+      onPress={() => onPress()}
+      style={[cardStyle, styles.tile, !isCompact && styles.horizontal]}
+    >
+      <IconTile icon={icon} tone={tone} size={38} />
+      <Column gap={0} style={styles.text}>
+        <Text variant="label" numberOfLines={1} adjustsFontSizeToFit minimumFontScale={0.8} style={styles.title}>
+          {title}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {caption}
+        </Text>
+      </Column>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, gap: 8, paddingHorizontal: 11, paddingVertical: 14 },
+  horizontal: { flexDirection: 'row', alignItems: 'center' },
+  text: { flexShrink: 1 },
+  title: { fontSize: 15 },
+});

@@ -1,0 +1,294 @@
+import { screen } from '@testing-library/react-native';
+
+import { navigationRef } from '@/app/navigation/navigationRef';
+import { analyzeCycles } from '@/domain/cycle/analyzeCycles';
+import { buildCycleHistory, buildCycles, buildPeriod, buildPregnancy } from '@test/builders';
+import { flushPendingWork, openRoute, readCommittedStore, renderApp } from '@test/renderApp';
+import { enterText, pickValue, pressButton, pressControl } from '@test/userActions';
+
+describe('setup', () => {
+  test('a day-5 transfer on 20 March 2027 is due on 6 December', async () => {
+    await renderApp({ scenario: 'pregnancy-no-dates' });
+
+    await pressButton('Add your dates');
+    await pressControl('radio', 'Embryo transfer');
+    await pickValue(/^Day of the transfer/, '2027-03-20');
+    await pressButton('Save');
+
+    expect(await screen.findByText('Due 6 December')).toBeVisible();
+  });
+
+  test('saving the prefilled last period opens the pregnancy Home', async () => {
+    await renderApp({ data: { dayLogs: buildPeriod('2027-03-01') } });
+
+    await openRoute('PregnancySetup');
+    await pressButton('Save');
+
+    expect(await screen.findByText('10 weeks, 2 days')).toBeVisible();
+  });
+
+  test('a scan at 12+1 on 25 May is due on 6 December', async () => {
+    await renderApp({ scenario: 'pregnancy-no-dates', today: '2027-06-01' });
+
+    await pressButton('Add your dates');
+    await pressControl('radio', 'Ultrasound');
+    await pickValue(/^Day of the scan/, '2027-05-25');
+    await pressButton('Increase: Plus days');
+
+    expect(screen.getByText('6 December 2027')).toBeVisible();
+  });
+
+  test('saving without a date shows an error', async () => {
+    await renderApp({ scenario: 'pregnancy-no-dates' });
+
+    await pressButton('Add your dates');
+    await pressButton('Save');
+
+    expect(screen.getByText('Choose a date first.')).toBeVisible();
+  });
+
+  test('in French the due date can be set at 41 weeks', async () => {
+    await renderApp({ data: { dayLogs: buildPeriod('2027-03-01'), profile: { language: 'fr' } } });
+
+    await openRoute('PregnancySetup');
+    await pressControl('radio', /, 41$/);
+
+    expect(screen.getByText('13 décembre 2027')).toBeVisible();
+  });
+
+  test('correcting the due date changes the existing pregnancy', async () => {
+    const services = await renderApp({ scenario: 'pregnancy-early' });
+
+    await pressButton(/^Correct the dates/);
+    await pickValue(/^The due date you were given/, '2027-12-06');
+    await pressButton('Save');
+
+    expect((await readCommittedStore(services)).getRecords('pregnancies')).toMatchObject([
+      { id: 'pregnancy', gestationalStartDate: '2027-03-01' },
+    ]);
+  });
+});
+
+describe('Home and the tabs', () => {
+  test.each([
+    ['pregnancy', 'About as heavy as a large mango'],
+    ['pregnancy-labor', '4 days past'],
+    ['pregnancy-post-term', 'Past 42 weeks'],
+    ['pregnancy-bleeding', 'Call your midwife or maternity unit now'],
+  ])('Home in the scenario %s shows "%s"', async (scenario, expected) => {
+    await renderApp({ scenario });
+
+    expect(screen.getByText(expected)).toBeVisible();
+  });
+
+  test('another week can be read', async () => {
+    await renderApp({ scenario: 'pregnancy' });
+
+    await pressButton('23 weeks, 4 days, Due 4 September, 115 days to go');
+    await pressControl('radio', 'Week 30');
+
+    expect(screen.getByText(/^Go to sleep on your side/)).toBeVisible();
+  });
+
+  test('the calendar shows the gestational age of the selected day', async () => {
+    await renderApp({ scenario: 'pregnancy' });
+
+    await pressControl('tab', 'Calendar');
+
+    expect(screen.getByRole('button', { name: 'Week 24, 23 weeks, 4 days' })).toBeVisible();
+  });
+
+  test('Insights shows the weeks in which a symptom was logged', async () => {
+    const dayLogs = ['2027-01-01', '2027-04-28', '2027-04-29', '2027-05-12'].map((date) => ({
+      date,
+      symptoms: ['nausea'],
+    }));
+    await renderApp({ scenario: 'pregnancy-early', data: { dayLogs } });
+
+    await pressControl('tab', 'Insights');
+
+    expect(screen.getByLabelText('Week 7, Week 9')).toBeVisible();
+  });
+});
+
+describe('ending', () => {
+  async function endPregnancy(retentionName) {
+    await pressButton(/^This pregnancy has ended/);
+    await pressControl('radio', retentionName);
+    await pressButton('Save');
+  }
+
+  test('a loss at 8 weeks leaves no pregnancy content on Home', async () => {
+    await renderApp({ scenario: 'pregnancy-early' });
+
+    await endPregnancy(/^Keep them/);
+
+    expect(await screen.findByText('Predictions are paused')).toBeVisible();
+    expect(screen.queryByText(/week|due|baby|kick/i)).toBeNull();
+  });
+
+  test('a loss at 8 weeks cancels the appointment reminder', async () => {
+    const appointments = [
+      {
+        id: 'scan',
+        pregnancyId: 'pregnancy',
+        title: 'Scan',
+        startsAt: Date.parse('2027-05-20T09:00Z'),
+        reminderLeadMinutes: 120,
+      },
+    ];
+    const { reminderScheduler } = await renderApp({ scenario: 'pregnancy-early', data: { appointments } });
+    expect(reminderScheduler.pendingReminders).toHaveLength(1);
+
+    await endPregnancy(/^Keep them/);
+
+    expect(reminderScheduler.pendingReminders).toEqual([]);
+  });
+
+  test('a loss at 8 weeks adds no cycle to the statistics', () => {
+    const history = buildCycleHistory({
+      pregnancies: [buildPregnancy({ gestationalStartDate: '2027-03-01', endDate: '2027-04-26' })],
+      dayLogs: [
+        ...buildCycles([28, 28], '2027-03-01'),
+        ...buildPeriod('2027-04-25', 8),
+        { date: '2027-05-30', flow: 'medium', periodOverride: 'newPeriod' },
+      ],
+    });
+
+    expect(analyzeCycles(history, '2027-06-05').eligibleCycleCount).toBe(2);
+  });
+
+  test('birth is not mentioned at 8 weeks', async () => {
+    await renderApp({ scenario: 'pregnancy-early' });
+
+    await pressButton(/^This pregnancy has ended/);
+
+    expect(screen.queryByRole('switch', { name: 'I gave birth' })).toBeNull();
+  });
+
+  test('the nextMode parameter sets the mode', async () => {
+    const services = await renderApp({ scenario: 'pregnancy-early' });
+
+    await openRoute('EndPregnancy', { nextMode: 'conceive' });
+    await pressButton('Save');
+
+    expect((await readCommittedStore(services)).getSettings('profile').mode).toBe('conceive');
+  });
+
+  test('a reported birth can lead to a baby profile', async () => {
+    await renderApp({ scenario: 'pregnancy-twins' });
+
+    await pressButton(/^This pregnancy has ended/);
+    await pressControl('switch', 'I gave birth');
+    await pressButton('Save and add a baby profile');
+
+    expect(navigationRef.getCurrentRoute()).toMatchObject({
+      name: 'BabySetup',
+      params: { birthDate: '2027-05-12', babyCount: 2 },
+    });
+  });
+
+  test('a birth can be saved without opening the baby form', async () => {
+    const services = await renderApp({ scenario: 'pregnancy-term' });
+
+    await pressButton(/^This pregnancy has ended/);
+    await pressControl('switch', 'I gave birth');
+    await pressButton('Save without a profile');
+
+    expect(navigationRef.getCurrentRoute().name).toBe('Today');
+    expect((await readCommittedStore(services)).getSettings('profile').mode).toBe('postpartum');
+  });
+
+  test('deleting removes the pregnancy, its entries and its photo bytes', async () => {
+    const services = await renderApp({ scenario: 'pregnancy-term' });
+
+    await endPregnancy(/^Delete them/);
+    await pressButton('Delete for good');
+    await flushPendingWork();
+
+    const store = await readCommittedStore(services);
+    const tableIds = ['pregnancies', 'kickSessions', 'contractions', 'appointments', 'bumpPhotos'];
+    expect(tableIds.flatMap((tableId) => store.getRecords(tableId))).toEqual([]);
+    expect(await services.photoRepository.listPhotoIds()).toEqual([]);
+  });
+
+  test('predictions stay paused after a deletion', async () => {
+    await renderApp({ scenario: 'pregnancy-early' });
+
+    await endPregnancy(/^Delete them/);
+    await pressButton('Delete for good');
+
+    expect(await screen.findByText('Predictions are paused')).toBeVisible();
+  });
+
+  test('removing a mistaken setup restores the cycle wheel', async () => {
+    await renderApp({ scenario: 'pregnancy-early' });
+
+    await pressButton(/^This pregnancy has ended/);
+    await pressButton('I set this up by mistake');
+    await pressButton('Delete for good');
+
+    expect(await screen.findByRole('button', { name: /^Cycle wheel, day 59/ })).toBeVisible();
+  });
+
+  test('a hidden pregnancy is listed only on request', async () => {
+    await renderApp({ scenario: 'pregnancy-early' });
+    await endPregnancy(/^Hide them/);
+    await openRoute('Pregnancies');
+    expect(screen.queryByText('March 2027 – May 2027')).toBeNull();
+
+    await pressControl('switch', 'Show hidden entries');
+
+    expect(screen.getByText('March 2027 – May 2027')).toBeVisible();
+  });
+
+  test('a pregnancy that was ended by mistake can be resumed', async () => {
+    await renderApp({ scenario: 'pregnancy-loss' });
+
+    await openRoute('PastPregnancy', { pregnancyId: 'pregnancy' });
+    await pressButton('I marked it as ended by mistake');
+
+    expect(await screen.findByText('9 weeks, 3 days')).toBeVisible();
+  });
+});
+
+describe('warning signs', () => {
+  test('after a loss the warning signs mention no baby', async () => {
+    await renderApp({ scenario: 'pregnancy-loss' });
+
+    await pressButton(/^When to call right away/);
+
+    expect(screen.getByText('Call emergency services')).toBeVisible();
+    expect(screen.queryByText(/baby|birth/i)).toBeNull();
+  });
+
+  test('a baby profile adds the signs for a baby', async () => {
+    await renderApp({ data: { babies: [{ id: 'baby', name: 'Baby A', birthDate: '2027-04-20' }] } });
+
+    await pressButton(/^When to call right away/);
+
+    expect(screen.getByText('No wet diaper for 8 hours')).toBeVisible();
+  });
+
+  test('a saved number is dialed', async () => {
+    const { phoneDialer } = await renderApp({ scenario: 'pregnancy-early' });
+
+    await openRoute('WarningSigns');
+    await pressButton('Add your maternity unit’s number');
+    await enterText('Phone number', ' 020 7946 0999 ');
+    await pressButton('Save');
+    await pressButton('Call 020 7946 0999');
+
+    expect(phoneDialer.dialStrings).toEqual(['02079460999']);
+  });
+
+  test('a device that cannot call shows the number', async () => {
+    const { phoneDialer } = await renderApp({ scenario: 'pregnancy' });
+    phoneDialer.outcome = 'unavailable';
+
+    await openRoute('WarningSigns');
+    await pressButton('Call 020 7946 0123');
+
+    expect(screen.getByText('The call didn’t start. Dial 020 7946 0123 on a phone.')).toBeVisible();
+  });
+});

@@ -1,0 +1,312 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  advanceTime,
+  flushPendingWork,
+  openRoute,
+  readCommittedStore,
+  renderApp,
+  restartApp,
+  resumeAfterBackground,
+} from '@test/renderApp';
+import { enterText, pickValue, pressButton, pressControl } from '@test/userActions';
+
+const MINUTE = 60_000;
+const KICK_ADVICE = 'Call your maternity unit now. Don’t wait until tomorrow.';
+
+async function openTool(routeName, options) {
+  const services = await renderApp({ scenario: 'pregnancy-twins', ...options });
+  await openRoute(routeName, { pregnancyId: 'pregnancy' });
+  return services;
+}
+
+async function readRecords(services, tableId) {
+  return (await readCommittedStore(services)).getRecords(tableId);
+}
+
+describe('kick counter', () => {
+  async function logKicks(services, kickCount) {
+    for (let index = 0; index < kickCount; index += 1) {
+      await advanceTime(services, 2 * MINUTE);
+      await pressButton('I felt a kick');
+    }
+  }
+
+  test('a count ends at 10 kicks', async () => {
+    await logKicks(await openTool('KickCounter'), 10);
+
+    expect(screen.getByText('10 kicks in 18 min')).toBeVisible();
+    expect(screen.getByRole('button', { name: 'I felt a kick' })).toBeDisabled();
+  });
+
+  test('a count ends at 120 minutes with the advice', async () => {
+    const services = await openTool('KickCounter');
+
+    await pressButton('No kick yet? Start the timer');
+    await advanceTime(services, 120 * MINUTE);
+
+    expect(screen.getByText(KICK_ADVICE)).toBeVisible();
+  });
+
+  test('the advice stays on Home until it is acknowledged', async () => {
+    await renderApp({ scenario: 'pregnancy-few-kicks' });
+    expect(screen.getByText(KICK_ADVICE)).toBeVisible();
+
+    await pressButton('I understand');
+
+    expect(screen.queryByText(KICK_ADVICE)).toBeNull();
+  });
+
+  test('undo removes the last kick', async () => {
+    await logKicks(await openTool('KickCounter'), 3);
+
+    await pressButton('Undo the last kick');
+
+    expect(screen.getByLabelText('2 of 10 kicks')).toBeVisible();
+  });
+
+  test('a count survives midnight and a restart', async () => {
+    const services = await openTool('KickCounter', { time: '23:50' });
+    await pressButton('I felt a kick');
+
+    await advanceTime(services, 25 * MINUTE);
+    await restartApp(services);
+    await pressButton('Kicks, Counting now');
+
+    expect(screen.getByRole('timer', { name: '25:00' })).toBeVisible();
+  });
+
+  test('a count measures elapsed time across the end of summer time', async () => {
+    const services = await openTool('KickCounter', { today: '2027-10-31', time: '02:50' });
+    await pressButton('I felt a kick');
+
+    await resumeAfterBackground(services, 20 * MINUTE);
+
+    expect(screen.getByRole('timer', { name: '20:00' })).toBeVisible();
+  });
+
+  test('the wake lock is held only while a count is running', async () => {
+    const { wakeLock } = await openTool('KickCounter');
+
+    await pressButton('I felt a kick');
+    expect(wakeLock.lockCount).toBe(1);
+    await pressButton('Stop counting');
+
+    expect(wakeLock.lockCount).toBe(0);
+  });
+
+  test('a kick can be removed from an earlier count', async () => {
+    await openTool('KickHistory', { scenario: 'pregnancy-term' });
+
+    await pressButton(/^10 kicks in 18 min/);
+    await pressButton('Remove kick 3');
+
+    expect(screen.getByText('9 kicks in 18 min')).toBeVisible();
+  });
+});
+
+describe('contraction timer', () => {
+  test('Start and Stop record the duration', async () => {
+    const services = await openTool('ContractionTimer');
+
+    await pressButton('Start');
+    await advanceTime(services, 55_000);
+    await pressButton('Stop');
+
+    expect(screen.getByRole('button', { name: '09:41, 0:55' })).toBeVisible();
+  });
+
+  test('a running contraction survives a restart in another time zone', async () => {
+    const services = await openTool('ContractionTimer');
+    await pressButton('Start');
+
+    await advanceTime(services, 42_000);
+    services.clock.timeZone = 'America/New_York';
+    await restartApp(services);
+    await pressButton('Contractions, Timing now');
+
+    expect(screen.getByRole('timer', { name: '0:42' })).toBeVisible();
+  });
+
+  test('a running contraction survives the lock', async () => {
+    const services = await openTool('ContractionTimer', { data: { lockSettings: { isEnabled: true } } });
+    await pressButton('Start');
+
+    await resumeAfterBackground(services, 90_000);
+
+    expect(await screen.findByRole('timer', { name: '1:30' })).toBeVisible();
+  });
+
+  test('undo removes a contraction that was started by mistake', async () => {
+    const services = await openTool('ContractionTimer');
+
+    await pressButton('Start');
+    await pressButton('Undo');
+
+    expect(await readRecords(services, 'contractions')).toEqual([]);
+  });
+
+  test.each([
+    ['pregnancy', /^Contractions before 37 weeks/],
+    ['pregnancy-preterm', /^You’ve had 4 or more contractions within an hour/],
+    ['pregnancy-labor', /^For an hour, your contractions have come every 5 minutes/],
+  ])('the timer in the scenario %s shows %s', async (scenario, expected) => {
+    await openTool('ContractionTimer', { scenario });
+
+    expect(screen.getByText(expected)).toBeVisible();
+  });
+
+  test('"I forgot to stop" keeps the start without a duration', async () => {
+    const services = await openTool('ContractionTimer');
+
+    await pressButton('Start');
+    await advanceTime(services, 3 * MINUTE);
+    await pressButton('I forgot to stop');
+
+    expect(screen.getByRole('button', { name: '09:41, Not timed' })).toBeVisible();
+  });
+
+  test('an edit changes the start of a contraction', async () => {
+    await openTool('ContractionHistory', { scenario: 'pregnancy-term' });
+
+    await openRoute('Contraction', { contractionId: 'contraction-7' });
+    await pickValue(/^Time, Began/, '09:37');
+    await pressButton('Save');
+
+    expect(await screen.findByRole('button', { name: /^09:37/ })).toBeVisible();
+  });
+
+  test('an edit that ends in the future is refused', async () => {
+    await renderApp({ scenario: 'pregnancy-term' });
+
+    await openRoute('Contraction', { contractionId: 'contraction-7' });
+    await pickValue(/^Time, Began/, '11:00');
+    await pressButton('Save');
+
+    expect(screen.getByText('This would end in the future. Choose an earlier time.')).toBeVisible();
+  });
+
+  test('the timer is unavailable after the pregnancy has ended', async () => {
+    await openTool('ContractionTimer', { scenario: 'pregnancy-loss' });
+
+    expect(screen.getByText('This page is no longer in use.')).toBeVisible();
+  });
+});
+
+describe('appointments', () => {
+  test('a new appointment is saved with its note and reminder', async () => {
+    const services = await openTool('Appointments');
+
+    await pressButton('Add an appointment');
+    await pressControl('radio', 'Midwife');
+    await pickValue(/^Date/, '2027-05-20');
+    await pressControl('radio', '1 day before');
+    await enterText('Questions and notes', ' Ask about iron. ');
+    await pressButton('Save');
+
+    expect(await readRecords(services, 'appointments')).toMatchObject([
+      {
+        title: 'Midwife',
+        startsAt: Date.parse('2027-05-20T08:00Z'),
+        reminderLeadMinutes: 1440,
+        note: 'Ask about iron.',
+      },
+    ]);
+  });
+
+  test('a blank title is refused', async () => {
+    await openTool('Appointment');
+
+    await enterText('What is it for?', '  ');
+    await pressButton('Save');
+
+    expect(screen.getByText('Enter a title, or choose one below.')).toBeVisible();
+  });
+
+  test('a deleted appointment can be restored with Undo', async () => {
+    await openTool('Appointments', { scenario: 'pregnancy' });
+
+    await pressButton(/^Blood test/);
+    await pressButton('Delete');
+    expect(screen.queryByText('Blood test')).toBeNull();
+    await pressButton('Undo');
+
+    expect(screen.getByText('Blood test')).toBeVisible();
+  });
+});
+
+describe('bump photos', () => {
+  test('a photo is stored under the id of its record', async () => {
+    const services = await openTool('BumpPhotos');
+
+    await pressButton('Camera');
+
+    const [{ id }] = await readRecords(services, 'bumpPhotos');
+    expect(await services.photoRepository.listPhotoIds()).toEqual([id]);
+  });
+
+  test('a displayed photo bypasses the image cache', async () => {
+    await openTool('BumpPhotos');
+
+    await pressButton('Library');
+
+    expect(await screen.findByLabelText('Bump photo')).toHaveProp('cachePolicy', 'none');
+  });
+
+  test('changing the date moves a photo to another week', async () => {
+    await openTool('BumpPhotos');
+
+    await pressButton('Library');
+    await pickValue(/^Taken on/, '2027-04-28');
+
+    expect(screen.getByText('28 weeks, 4 days')).toBeVisible();
+  });
+
+  test('a denied permission leads to the system settings', async () => {
+    const services = await openTool('BumpPhotos');
+    services.photoPicker.outcome = 'permissionDenied';
+
+    await pressButton('Camera');
+    await pressButton('Open settings');
+
+    expect(services.appLifecycle.systemSettingsOpenCount).toBe(1);
+  });
+
+  test('a photo that failed to save is kept for a retry', async () => {
+    const services = await openTool('BumpPhotos');
+    services.disk.isFull = true;
+    await pressButton('Camera');
+
+    services.disk.isFull = false;
+    await pressButton('Try again');
+
+    expect(await services.photoRepository.listPhotoIds()).toHaveLength(1);
+  });
+
+  test('deleting a photo deletes its bytes', async () => {
+    const services = await openTool('BumpPhotos', { scenario: 'pregnancy' });
+
+    await pressButton('Bump photo, 23 weeks, 1 day');
+    await pressButton('Delete photo');
+    await pressButton('Delete');
+    await flushPendingWork();
+
+    expect(await services.photoRepository.listPhotoIds()).toEqual(['photo-0', 'photo-1', 'photo-2', 'photo-3']);
+  });
+
+  test('the comparison shows the days between the two chosen photos', async () => {
+    await openTool('BumpComparison', { scenario: 'pregnancy' });
+
+    await pressButton('Later photo, Left photo');
+
+    expect(screen.getByText('68 days apart')).toBeVisible();
+  });
+
+  test('a photo whose bytes are missing says so', async () => {
+    await openTool('BumpPhotos', {
+      data: { bumpPhotos: [{ id: 'missing', pregnancyId: 'pregnancy', date: '2027-05-01' }] },
+    });
+
+    expect(await screen.findByText('This photo can’t be opened.')).toBeVisible();
+  });
+});
