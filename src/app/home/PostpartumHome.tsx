@@ -1,3 +1,52 @@
-export function PostpartumHome(): null {
-  return null;
+import { useLingui } from '@lingui/react/macro';
+import type { ReactElement } from 'react';
+
+import { findLatestBirth } from '@/domain/baby/findLatestBirth';
+import { BabyDashboard } from '@/features/baby/home/BabyDashboard';
+import { ContraceptionCard } from '@/features/contraception/ContraceptionCard';
+import { PeriodReturnCard } from '@/features/cycle/PeriodReturnCard';
+import { ModeChip } from '@/features/modes/ModeChip';
+import { RecoveryLog } from '@/features/postpartum/RecoveryLog';
+import { getRecoveryMessage, RecoveryOverview } from '@/features/postpartum/RecoveryOverview';
+import { useFormats } from '@/i18n/LocaleProvider';
+import { useToday } from '@/services/TodayProvider';
+import { useCycleHistory } from '@/storage/cycleHooks';
+import { PageTitle } from '@/ui/screen/PageTitle';
+import { Screen } from '@/ui/screen/Screen';
+import { Section } from '@/ui/Section';
+
+import { HomeFooter } from './HomeFooter';
+import { HomeNotices } from './HomeNotices';
+
+export function PostpartumHome(): ReactElement {
+  const { t, i18n } = useLingui();
+  const { formatDateTitle } = useFormats();
+  const today = useToday();
+  const birth = findLatestBirth(useCycleHistory());
+  return (
+    <Screen glow="accent">
+      {birth && birth.babies.length > 0 ? (
+        <>
+          <BabyDashboard titleAccessory={<ModeChip />} notices={<HomeNotices />} />
+          <Section title={t`Your recovery`} subtitle={i18n._(getRecoveryMessage(birth.date, today))}>
+            <RecoveryLog />
+          </Section>
+        </>
+      ) : (
+        <>
+          <PageTitle
+            overline={formatDateTitle(today, 'longWithWeekday')}
+            title={t`Your recovery`}
+            accessory={<ModeChip />}
+          />
+          <RecoveryOverview birthDate={birth?.date} />
+          <HomeNotices />
+          <RecoveryLog />
+        </>
+      )}
+      <PeriodReturnCard />
+      <ContraceptionCard />
+      <HomeFooter />
+    </Screen>
+  );
 }

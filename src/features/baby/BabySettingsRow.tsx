@@ -1,3 +1,28 @@
-export function BabySettingsRow(): null {
-  return null;
+import { useLingui } from '@lingui/react/macro';
+import { useNavigation } from '@react-navigation/native';
+import BabyIcon from 'lucide-react-native/icons/baby';
+import type { ReactElement } from 'react';
+
+import { getBabyName } from '@/i18n/babyLabels';
+import { useProfile, useRecords } from '@/storage/readHooks';
+import { ListRow } from '@/ui/ListRow';
+
+import { joinDetails } from './careText';
+
+export function BabySettingsRow(): ReactElement | null {
+  const { t, i18n } = useLingui();
+  const navigation = useNavigation();
+  const babies = useRecords('babies');
+  const { mode, reportedBirthDate } = useProfile();
+  if (babies.length === 0 && mode !== 'postpartum' && reportedBirthDate === undefined) {
+    return null;
+  }
+  return (
+    <ListRow
+      icon={BabyIcon}
+      title={t`Baby profiles`}
+      subtitle={joinDetails(...babies.map((baby) => getBabyName(i18n, baby)))}
+      onPress={() => navigation.navigate('Babies')}
+    />
+  );
 }

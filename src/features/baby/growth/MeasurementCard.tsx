@@ -1,0 +1,57 @@
+import { useLingui } from '@lingui/react/macro';
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+
+import { type Baby, GROWTH_INDICATORS, type GrowthMeasurement } from '@/domain/baby/baby';
+import { formatAge } from '@/i18n/babyLabels';
+import { useFormats } from '@/i18n/LocaleProvider';
+import { useCardStyle } from '@/ui/Card';
+import { Icon } from '@/ui/Icon';
+import { Column, Grid, Row } from '@/ui/layout';
+import { RowContent } from '@/ui/ListRow';
+import { Text } from '@/ui/Text';
+import { SECTION_GAP } from '@/ui/theme/metrics';
+import { joinLabels, Touchable } from '@/ui/Touchable';
+
+import { describeReading } from './describeReading';
+
+export function MeasurementCard({ baby, measurement }: { baby: Baby; measurement: GrowthMeasurement }): ReactElement {
+  const { i18n } = useLingui();
+  const formats = useFormats();
+  const navigation = useNavigation();
+  const cardStyle = useCardStyle();
+  const dateText = formats.formatDate(measurement.date, 'shortWithYear');
+  const ageText = formatAge(i18n, baby.birthDate, measurement.date);
+  const readings = GROWTH_INDICATORS.flatMap(
+    (indicator) => describeReading(i18n, formats, { baby, measurement, indicator }) ?? [],
+  );
+  const readingTexts = readings.flatMap(({ label, valueText, percentileText }) => [label, valueText, percentileText]);
+  return (
+    <Touchable
+      label={joinLabels(dateText, ageText, ...readingTexts, measurement.note)}
+      onPress={() => navigation.navigate('MeasurementForm', { babyId: baby.id, entryId: measurement.id })}
+      style={[cardStyle, { gap: 10, marginBottom: SECTION_GAP }]}
+    >
+      <Row gap={6}>
+        <RowContent title={dateText} value={ageText} subtitle={measurement.note} />
+        <Icon icon={ChevronRight} color="textMuted" />
+      </Row>
+      <Grid minimumItemWidth={formats.weightUnit === 'pound' ? 110 : 78} gap={6}>
+        {readings.map(({ label, valueText, percentileText }) => (
+          <Column key={label} gap={0}>
+            <Text variant="caption" color="textMuted">
+              {label}
+            </Text>
+            <Text variant="heading">{valueText}</Text>
+            {percentileText !== undefined && (
+              <Text variant="footnote" color="fertile">
+                {percentileText}
+              </Text>
+            )}
+          </Column>
+        ))}
+      </Grid>
+    </Touchable>
+  );
+}

@@ -1,0 +1,48 @@
+import { useLingui } from '@lingui/react/macro';
+import Droplets from 'lucide-react-native/icons/droplets';
+import type { ReactElement } from 'react';
+
+import { useBabyRecords, useClockReading } from '@/features/baby/babyHooks';
+import { formatTimeSince } from '@/features/baby/careText';
+import { useDiaperOptions } from '@/features/baby/useDiaperOptions';
+import { DIAPER_TYPE_LABELS } from '@/i18n/babyLabels';
+import { useServices } from '@/services/ServicesContext';
+import { putRecord } from '@/storage/changes';
+import { useSaveChanges } from '@/storage/useSaveChanges';
+import { useOptionPicker } from '@/ui/dialogs/useOptionPicker';
+import { joinLabels } from '@/ui/Touchable';
+
+import { CareTile } from './CareTile';
+
+export function DiaperTile({ babyId }: { babyId: string }): ReactElement {
+  const { t, i18n } = useLingui();
+  const { clock, randomSource } = useServices();
+  const { now } = useClockReading();
+  const saveChanges = useSaveChanges();
+  const pickOption = useOptionPicker();
+  const options = useDiaperOptions();
+  const lastDiaper = useBabyRecords('diapers', babyId).at(-1);
+
+  async function logDiaper(): Promise<void> {
+    const type = await pickOption({ title: t`Log a diaper`, options });
+    if (type) {
+      const diaper = { id: randomSource.createId(), babyId, type, changedAt: clock.getNow() };
+      await saveChanges([putRecord('diapers', diaper)], { undoMessage: t`Diaper logged` });
+    }
+  }
+
+  return (
+    <CareTile
+      title={t`Diaper`}
+      caption={
+        lastDiaper
+          ? joinLabels(i18n._(DIAPER_TYPE_LABELS[lastDiaper.type]), formatTimeSince(i18n, lastDiaper.changedAt, now))
+          : t`Nothing logged yet`
+      }
+      actionLabel={t`Log a diaper`}
+      icon={Droplets}
+      tone="fertile"
+      onPress={logDiaper}
+    />
+  );
+}

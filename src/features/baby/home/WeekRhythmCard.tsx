@@ -1,0 +1,87 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { CareDay } from '@/domain/baby/describeCareDay';
+import { DAYS_PER_WEEK } from '@/domain/dates/localDate';
+import { useRecentCareDays } from '@/features/baby/babyHooks';
+import { CATEGORY_DEFINITIONS } from '@/features/baby/careCategories';
+import { formatDayTotals } from '@/features/baby/careText';
+import { RhythmAxis, RhythmStrip } from '@/features/baby/RhythmStrip';
+import { useFormats } from '@/i18n/LocaleProvider';
+import { useToday } from '@/services/TodayProvider';
+import { Card } from '@/ui/Card';
+import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/Text';
+import { TONES } from '@/ui/theme/palette';
+import { useTheme } from '@/ui/theme/ThemeContext';
+import { joinLabels } from '@/ui/Touchable';
+
+const CHART_CATEGORIES = ['sleeps', 'feeds'] as const;
+const WEEKDAY_WIDTH = 22;
+
+function RhythmLegend(): ReactElement {
+  const { i18n } = useLingui();
+  const { colors } = useTheme();
+  return (
+    <Row aria-hidden isWrapping gap={10}>
+      {CHART_CATEGORIES.map((category) => {
+        const { label, tone } = CATEGORY_DEFINITIONS[category];
+        return (
+          <Row key={category} gap={4}>
+            <View
+              style={[
+                styles.marker,
+                { width: category === 'sleeps' ? 14 : 7, backgroundColor: colors[TONES[tone].strong] },
+              ]}
+            />
+            <Text variant="caption" color="textMuted">
+              {i18n._(label)}
+            </Text>
+          </Row>
+        );
+      })}
+    </Row>
+  );
+}
+
+function RhythmRow({ day }: { day: CareDay }): ReactElement {
+  const { i18n } = useLingui();
+  const formats = useFormats();
+  const isToday = day.date === useToday();
+  const totalTexts = new Set(CHART_CATEGORIES.map((category) => formatDayTotals(i18n, formats, day, category)));
+  return (
+    <Row accessible role="img" aria-label={joinLabels(formats.formatDate(day.date, 'weekday'), ...totalTexts)} gap={0}>
+      <Text variant="footnote" color={isToday ? 'text' : 'textMuted'} allowFontScaling={false} style={styles.weekday}>
+        {formats.formatDateTitle(day.date, 'weekdayNarrow')}
+      </Text>
+      <Column isFlexible>
+        <RhythmStrip day={day} categories={CHART_CATEGORIES} />
+      </Column>
+    </Row>
+  );
+}
+
+export function WeekRhythmCard({ babyId }: { babyId: string }): ReactElement {
+  const { t } = useLingui();
+  const days = useRecentCareDays(babyId, DAYS_PER_WEEK);
+  return (
+    <Card title={t`Last 7 days`} accessory={<RhythmLegend />} gap={6} style={styles.card}>
+      <View>
+        {days.map((day) => (
+          <RhythmRow key={day.date} day={day} />
+        ))}
+        <View style={styles.axis}>
+          <RhythmAxis />
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: 14, paddingBottom: 12 },
+  marker: { height: 7, borderRadius: 3.5 },
+  weekday: { width: WEEKDAY_WIDTH },
+  axis: { marginLeft: WEEKDAY_WIDTH, marginTop: 2 },
+});

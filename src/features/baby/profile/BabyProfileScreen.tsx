@@ -1,0 +1,70 @@
+import { useLingui } from '@lingui/react/macro';
+import BabyIcon from 'lucide-react-native/icons/baby';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactElement, useState } from 'react';
+
+import type { ScreenProps } from '@/services/routes/routeTypes';
+import { useServices } from '@/services/ServicesContext';
+import { putRecord } from '@/storage/changes';
+import { useRecords } from '@/storage/readHooks';
+import { useSaveChanges } from '@/storage/useSaveChanges';
+import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+import { useDiscardGuard } from '@/ui/dialogs/useDiscardGuard';
+import { IconEmblem } from '@/ui/illustrations/IconEmblem';
+import { Screen } from '@/ui/screen/Screen';
+import { SwitchRow } from '@/ui/SwitchRow';
+
+import { type BabyDraft, BabyFields, BirthDateField } from './BabyFields';
+import { resolveBabyName } from './resolveBabyName';
+import { useBabyDeletion } from './useBabyDeletion';
+
+export function BabyProfileScreen({ route }: ScreenProps<'BabyProfile'>): ReactElement {
+  const { t, i18n } = useLingui();
+  const { randomSource } = useServices();
+  const saveChanges = useSaveChanges();
+  const deleteBaby = useBabyDeletion();
+  const babies = useRecords('babies');
+  const [storedBaby] = useState(babies.find(({ id }) => id === route.params?.babyId));
+  const [initialDraft] = useState<BabyDraft>(() => storedBaby ?? { id: randomSource.createId(), name: '' });
+  const [draft, setDraft] = useState(initialDraft);
+  const [birthDate, setBirthDate] = useState(storedBaby?.birthDate);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const closeScreen = useDiscardGuard(draft !== initialDraft || birthDate !== storedBaby?.birthDate);
+
+  async function saveProfile(): Promise<void> {
+    setIsSubmitted(true);
+    if (birthDate === undefined) {
+      return;
+    }
+    const babyIds = [...new Set([...babies.map(({ id }) => id), draft.id])];
+    const name = resolveBabyName(i18n, draft.name, babyIds.indexOf(draft.id) + 1, babyIds.length);
+    if (await saveChanges([putRecord('babies', { ...draft, name, birthDate })], { undoMessage: t`Profile saved` })) {
+      closeScreen();
+    }
+  }
+
+  async function deleteProfile(): Promise<void> {
+    if (storedBaby && (await deleteBaby(storedBaby))) {
+      closeScreen();
+    }
+  }
+
+  return (
+    <Screen title={t`Baby profile`} glow="accent" footer={<Button label={t`Save`} onPress={saveProfile} />}>
+      <IconEmblem icon={BabyIcon} />
+      <Card>
+        <BirthDateField value={birthDate} isSubmitted={isSubmitted} onChange={setBirthDate} />
+        <BabyFields baby={draft} onChange={setDraft} />
+      </Card>
+      <SwitchRow
+        title={t`Show the breastfeeding timer`}
+        isOn={!draft.isBreastTimerHidden}
+        onChange={(isShown) => setDraft({ ...draft, isBreastTimerHidden: !isShown })}
+      />
+      {storedBaby && (
+        <Button label={t`Delete this profile`} icon={Trash} variant="text" tone="period" onPress={deleteProfile} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import { useLingui } from '@lingui/react/macro';
+import { useNavigation } from '@react-navigation/native';
+import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
+import type { ReactElement } from 'react';
+
+import { hasPersistentLowMood } from '@/domain/baby/hasPersistentLowMood';
+import { getBleedingContext } from '@/domain/cycle/getBleedingContext';
+import { listInterruptions } from '@/domain/cycle/listInterruptions';
+import { type DayLog, FLOWS, isBleedingFlow } from '@/domain/dayLog/dayLog';
+import { FLOW_LABELS } from '@/i18n/dayLogLabels';
+import { useToday } from '@/services/TodayProvider';
+import { useCycleHistory } from '@/storage/cycleHooks';
+import { useRecord } from '@/storage/readHooks';
+import { useUpdateDayLogs } from '@/storage/useUpdateDayLogs';
+import { Card } from '@/ui/Card';
+import { ChipGroup } from '@/ui/Chip';
+import { BleedingAdvice } from '@/ui/dayLog/BleedingAdvice';
+import { MoodChips } from '@/ui/dayLog/MoodChips';
+import { InlineAction } from '@/ui/InlineAction';
+import { LabeledControl } from '@/ui/LabeledControl';
+import { Notice } from '@/ui/Notice';
+
+/** Today's bleeding and mood, each saved with one tap, and the advice that follows from them. */
+export function RecoveryLog(): ReactElement {
+  const { t, i18n } = useLingui();
+  const navigation = useNavigation();
+  const today = useToday();
+  const history = useCycleHistory();
+  const updateDayLogs = useUpdateDayLogs();
+  const { flow, mood, periodOverride } = useRecord('dayLogs', today) ?? {};
+  const bleedingContext = getBleedingContext(today, history.profile, listInterruptions(history, today));
+  const selectableFlows = FLOWS.filter((value) => value !== 'unspecified' || value === flow);
+
+  function saveFields(fields: Partial<DayLog>): Promise<boolean> {
+    return updateDayLogs([today], (dayLog) => ({ ...dayLog, ...fields }));
+  }
+
+  return (
+    <>
+      <Card
+        title={t`How are you today?`}
+        accessory={
+          <InlineAction
+            label={t`More`}
+            spokenLabel={t`Edit today’s log`}
+            onPress={() => navigation.navigate('DayLog', { date: today })}
+          />
+        }
+      >
+        <LabeledControl label={t`Bleeding`}>
+          <ChipGroup
+            label={t`Bleeding`}
+            options={selectableFlows.map((value) => ({ value, label: i18n._(FLOW_LABELS[value]) }))}
+            value={flow}
+            onChange={(value) =>
+              saveFields({ flow: value, periodOverride: isBleedingFlow(value) ? periodOverride : undefined })
+            }
+          />
+        </LabeledControl>
+        <LabeledControl label={t`Mood`}>
+          <MoodChips value={mood} onChange={(value) => saveFields({ mood: value })} />
+        </LabeledControl>
+      </Card>
+      {bleedingContext && isBleedingFlow(flow) && <BleedingAdvice context={bleedingContext} />}
+      {hasPersistentLowMood(history.dayLogs, today) && (
+        <Notice
+          icon={HeartHandshake}
+          title={t`You don’t have to manage this alone`}
+          message={t`You’ve logged feeling sad or anxious on several days. Talk to your doctor or midwife this week. If you think of harming yourself or anyone else, call emergency services now.`}
+        />
+      )}
+    </>
+  );
+}
