@@ -1,0 +1,111 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import { useNavigation } from '@react-navigation/native';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import TestTube from 'lucide-react-native/icons/test-tube-diagonal';
+import type { ReactElement } from 'react';
+
+import { describeTemperatures, sliceCycleDayLogs } from '@/domain/conceive/describeTemperatures';
+import { findPregnancyTestDate } from '@/domain/conceive/fertilityStage';
+import type { DayLog } from '@/domain/dayLog/dayLog';
+import { useFormats } from '@/i18n/LocaleProvider';
+import { useToday } from '@/services/TodayProvider';
+import { useCycleAnalysis } from '@/storage/cycleHooks';
+import { useRecords } from '@/storage/readHooks';
+import { ListGroup } from '@/ui/ListGroup';
+import { ListRow } from '@/ui/ListRow';
+
+import { getTemperatureSummaryMessage } from './conceiveMessages';
+
+/** Empty while predictions are paused, when the last cycle may be that of an ended pregnancy. */
+function useCurrentCycleDayLogs(): DayLog[] {
+  const today = useToday();
+  const dayLogs = useRecords('dayLogs');
+  const { cycles, status } = useCycleAnalysis();
+  const cycle = cycles.at(-1);
+  return cycle && status !== 'paused' ? sliceCycleDayLogs(dayLogs, cycle, today) : [];
+}
+
+export function PregnancyTestRow(): ReactElement | null {
+  const { t } = useLingui();
+  const navigation = useNavigation();
+  const { formatDate } = useFormats();
+  const today = useToday();
+  const testDate = findPregnancyTestDate(useCycleAnalysis());
+  const lastResult = useCurrentCycleDayLogs().findLast((dayLog) => dayLog.pregnancyTest)?.pregnancyTest;
+  if (testDate === null || lastResult === 'positive') {
+    return null;
+  }
+  const date = formatDate(testDate, 'short');
+  const isTooEarly = today < testDate;
+  return (
+    <ListRow
+      icon={CalendarHeart}
+      title={isTooEarly ? t`Pregnancy test from ${date}` : t`A pregnancy test is useful now`}
+      subtitle={
+        isTooEarly
+          ? t`An earlier test can miss a pregnancy`
+          : t`If it’s negative and no period comes, test again in a few days`
+      }
+      onPress={() => navigation.navigate('DayLog', { date: today, leadingSection: 'pregnancyTest' })}
+    />
+  );
+}
+
+function TemperatureChartRow(): ReactElement {
+  const { t, i18n } = useLingui();
+  const navigation = useNavigation();
+  const formats = useFormats();
+  const today = useToday();
+  const dayLogs = useRecords('dayLogs');
+  const cycle = useCycleAnalysis().cycles.at(-1);
+  return (
+    <ListRow
+      icon={ChartLine}
+      title={t`Temperature chart`}
+      subtitle={cycle && i18n._(getTemperatureSummaryMessage(describeTemperatures(dayLogs, cycle, today), formats))}
+      onPress={() => navigation.navigate('Fertility')}
+    />
+  );
+}
+
+function OvulationTestsRow(): ReactElement {
+  const { t } = useLingui();
+  const navigation = useNavigation();
+  const { formatDate } = useFormats();
+  const tests = useCurrentCycleDayLogs().filter((dayLog) => dayLog.ovulationTest);
+  const testCount = tests.length;
+  const positiveDate = tests.findLast((dayLog) => dayLog.ovulationTest === 'positive')?.date;
+  const date = positiveDate && formatDate(positiveDate, 'short');
+  const countText = t({ message: plural(testCount, { one: '# test this cycle', other: '# tests this cycle' }) });
+  const summary = date ? `${t`Positive on ${date}`} · ${countText}` : countText;
+  return (
+    <ListRow
+      icon={TestTube}
+      tone="fertile"
+      title={t`Ovulation tests`}
+      subtitle={testCount > 0 ? summary : undefined}
+      onPress={() => navigation.navigate('OvulationTests')}
+    />
+  );
+}
+
+export function ConceiveRows(): ReactElement {
+  const { t } = useLingui();
+  const navigation = useNavigation();
+  return (
+    <ListGroup>
+      <TemperatureChartRow />
+      <OvulationTestsRow />
+      <ListRow
+        icon={BookOpen}
+        tone="warning"
+        title={t`Good to know`}
+        subtitle={t`Measuring, folic acid and when to get help`}
+        onPress={() => navigation.navigate('ConceiveGuide')}
+      />
+    </ListGroup>
+  );
+}

@@ -1,0 +1,143 @@
+import { screen } from '@testing-library/react-native';
+
+import { navigationRef } from '@/app/navigation/navigationRef';
+import { buildContraceptionCourse, buildCycles, buildDayLog, buildPregnancy } from '@test/builders';
+import { readCommittedStore, renderApp, restartApp } from '@test/renderApp';
+import { pickValue, pressButton, pressControl } from '@test/userActions';
+
+const ON_THE_PILL = {
+  contraceptionCourses: [buildContraceptionCourse({ startDate: '2027-04-26', isReminderEnabled: false })],
+};
+const POSITIVE_TEST = { dayLogs: [buildDayLog({ date: '2027-05-11', pregnancyTest: 'positive' })] };
+
+async function chooseMode(name) {
+  await pressButton(/^Switch mode/);
+  await pressControl('radio', name);
+}
+
+async function readMode(services) {
+  return (await readCommittedStore(services)).getSettings('profile').mode;
+}
+
+async function readCourseEndDate(services) {
+  return (await readCommittedStore(services)).getRecords('contraceptionCourses')[0].endDate;
+}
+
+test('the mode chosen in onboarding is the mode of Home', async () => {
+  await renderApp();
+
+  await pressButton('Get started');
+  await pressButton('I understand');
+  await pressControl('radio', /^Track perimenopause/);
+  await pressButton('Continue');
+  await pressButton('Skip the setup');
+
+  expect(await screen.findByRole('button', { name: 'Switch mode, Perimenopause' })).toBeVisible();
+});
+
+test('switching from Settings shows Home in the new mode', async () => {
+  await renderApp({ data: {} });
+
+  await pressControl('tab', 'Settings');
+  await pressButton('Mode, Cycle');
+  await pressControl('radio', /^Try to conceive/);
+
+  expect(screen.getByRole('button', { name: 'Switch mode, Conceive' })).toBeVisible();
+});
+
+test('switching keeps every day log', async () => {
+  const dayLogs = buildCycles([28, 28]);
+  const services = await renderApp({ data: { dayLogs } });
+
+  await chooseMode(/^Try to conceive/);
+  await chooseMode(/^Track perimenopause/);
+  await chooseMode(/^Track my cycle/);
+
+  expect((await readCommittedStore(services)).getRecords('dayLogs')).toEqual(dayLogs);
+});
+
+describe('entering conceive mode on the pill', () => {
+  test('ends the course on the chosen date', async () => {
+    const services = await renderApp({ data: ON_THE_PILL });
+
+    await chooseMode(/^Try to conceive/);
+    await pickValue(/^Stopped on/, '2027-05-09');
+    await pressButton('Yes, I’ve stopped');
+
+    expect([await readMode(services), await readCourseEndDate(services)]).toEqual(['conceive', '2027-05-09']);
+  });
+
+  test('keeps the course after "Not yet"', async () => {
+    const services = await renderApp({ data: ON_THE_PILL });
+
+    await chooseMode(/^Try to conceive/);
+    await pressButton('Not yet');
+
+    expect([await readMode(services), await readCourseEndDate(services)]).toEqual(['conceive', undefined]);
+  });
+
+  test('changes nothing when the question is closed', async () => {
+    const services = await renderApp({ data: ON_THE_PILL });
+
+    await chooseMode(/^Try to conceive/);
+    await pressButton('Close');
+
+    expect([await readMode(services), await readCourseEndDate(services)]).toEqual(['cycle', undefined]);
+  });
+
+  test('is undone as a whole', async () => {
+    const services = await renderApp({ data: ON_THE_PILL });
+
+    await chooseMode(/^Try to conceive/);
+    await pressButton('Yes, I’ve stopped');
+    await pressButton('Undo');
+
+    expect([await readMode(services), await readCourseEndDate(services)]).toEqual(['cycle', undefined]);
+  });
+});
+
+test.each([
+  [/^Follow my pregnancy/, 'PregnancySetup'],
+  [/^Care for my baby/, 'BabySetup'],
+])('choosing %s opens %s without saving the mode', async (name, expectedRouteName) => {
+  const services = await renderApp({ data: {} });
+
+  await chooseMode(name);
+
+  expect([navigationRef.getCurrentRoute().name, await readMode(services)]).toEqual([expectedRouteName, 'cycle']);
+});
+
+test('leaving an ongoing pregnancy opens EndPregnancy with the next mode', async () => {
+  await renderApp({
+    data: { profile: { mode: 'pregnancy' }, pregnancies: [buildPregnancy({ gestationalStartDate: '2027-03-01' })] },
+  });
+
+  await chooseMode(/^Try to conceive/);
+
+  expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'EndPregnancy', params: { nextMode: 'conceive' } });
+});
+
+describe('a positive pregnancy test', () => {
+  test.each(['cycle', 'conceive', 'perimenopause'])('offers pregnancy mode in %s mode', async (mode) => {
+    await renderApp({ data: { ...POSITIVE_TEST, profile: { mode } } });
+
+    expect(screen.getByText('Positive pregnancy test on 11 May')).toBeVisible();
+  });
+
+  test('opens the pregnancy setup when the offer is accepted', async () => {
+    await renderApp({ data: POSITIVE_TEST });
+
+    await pressButton('Use pregnancy mode');
+
+    expect(navigationRef.getCurrentRoute().name).toBe('PregnancySetup');
+  });
+
+  test('stays dismissed after a restart', async () => {
+    const services = await renderApp({ data: POSITIVE_TEST });
+
+    await pressButton('Dismiss');
+    await restartApp(services);
+
+    expect(screen.queryByText('Positive pregnancy test on 11 May')).toBeNull();
+  });
+});
