@@ -1,0 +1,124 @@
+import { buildCourseLog, parseWallClock } from '@test/reminderBuilders';
+
+import { contraceptionCourseSchema } from './contraception';
+import { restartPack } from './courseDraft';
+import { findDose, findDoseEvent, listDoses } from './doseSchedule';
+import { getDueTime, getZoneChangeGapMilliseconds } from './doseTime';
+import { getTimeInPlace } from './getTimeInPlace';
+
+const JUNE = { startDate: '2027-06-01', endDate: '2027-06-30' };
+
+function describeDoses(log) {
+  return listDoses(log, JUNE).map(({ date, action }) => `${date} ${action}`);
+}
+
+test.each([
+  [21, 7, '2027-06-21', 'takePill'],
+  [21, 7, '2027-06-22', undefined],
+  [21, 7, '2027-06-28', undefined],
+  [21, 7, '2027-06-29', 'takePill'],
+  [24, 4, '2027-06-24', 'takePill'],
+  [24, 4, '2027-06-25', undefined],
+  [28, 0, '2027-06-28', 'takePill'],
+  [84, 7, '2027-08-23', 'takePill'],
+  [84, 7, '2027-08-24', undefined],
+])('the action of a %i/%i pill on %s is %s', (activeDayCount, breakDayCount, date, expectedAction) => {
+  const log = buildCourseLog({ pill: { type: 'combined', activeDayCount, breakDayCount } });
+  expect(findDose(log, date)?.action).toBe(expectedAction);
+});
+
+test('break reminders add a dose on break days', () => {
+  expect(findDose(buildCourseLog({ isBreakReminderEnabled: true }), '2027-06-22').action).toBe('takeBreakPill');
+});
+
+test('a course has no dose on its end date', () => {
+  expect(findDose(buildCourseLog({ endDate: '2027-06-10' }), '2027-06-10')).toBeUndefined();
+});
+
+test('patch doses fall on days 1, 8, 15 and 22', () => {
+  expect(describeDoses(buildCourseLog({ method: 'patch' }))).toEqual([
+    '2027-06-01 applyPatch',
+    '2027-06-08 changePatch',
+    '2027-06-15 changePatch',
+    '2027-06-22 removePatch',
+    '2027-06-29 applyPatch',
+  ]);
+});
+
+test('ring doses fall on days 1 and 22', () => {
+  expect(describeDoses(buildCourseLog({ method: 'ring' }))).toEqual([
+    '2027-06-01 insertRing',
+    '2027-06-22 removeRing',
+    '2027-06-29 insertRing',
+  ]);
+});
+
+test('restarting moves the later doses and keeps the earlier ones', () => {
+  const course = restartPack(buildCourseLog({ method: 'ring' }).course, '2027-06-25');
+  expect(describeDoses({ course, events: [] })).toEqual([
+    '2027-06-01 insertRing',
+    '2027-06-22 removeRing',
+    '2027-06-25 insertRing',
+  ]);
+});
+
+test.each([
+  ['12 weeks after the start', {}, {}, '2027-08-24'],
+  ['12 weeks after the last one given', {}, { '2027-08-20': 'taken' }, '2027-11-12'],
+  ['after an edited interval', { injectionIntervalDays: 56 }, {}, '2027-07-27'],
+])('an injection is due %s', (_, fields, events, expectedDate) => {
+  expect(describeDoses(buildCourseLog({ method: 'injection', ...fields }, events))).toEqual([
+    `${expectedDate} getInjection`,
+  ]);
+});
+
+test.each(['hormonalIud', 'copperIud', 'implant'])('%s has separate check and replacement dates', (method) => {
+  const log = buildCourseLog({ method, checkDate: '2027-07-13', replacementDate: '2032-06-01' });
+  expect(describeDoses(log)).toEqual(['2027-07-13 checkDevice', '2032-06-01 replaceDevice']);
+});
+
+test.each([
+  ['2027-06-06', false],
+  ['2027-06-07', true],
+  ['2027-06-11', true],
+])('a patch change on %s logs the dose of 8 June: %s', (date, isExpected) => {
+  const log = buildCourseLog({ method: 'patch' }, { [date]: 'changed' });
+  expect(findDoseEvent(log, findDose(log, '2027-06-08')) !== undefined).toBe(isExpected);
+});
+
+test('a later pill does not log an earlier one', () => {
+  const log = buildCourseLog({}, { '2027-06-09': 'taken' });
+  expect(findDoseEvent(log, findDose(log, '2027-06-08'))).toBeUndefined();
+});
+
+test.each([
+  ['pill', '03:00'],
+  ['patch', '09:00'],
+])('a %s set for 09:00 in Berlin is due at %s in New York', (method, expectedTime) => {
+  expect(getDueTime(buildCourseLog({ method }).course, '2027-06-08', 'America/New_York')).toBe(expectedTime);
+});
+
+test.each([
+  ['America/New_York', 30 * 3_600_000],
+  ['Asia/Tokyo', 17 * 3_600_000],
+  ['Asia/Kolkata', 20.5 * 3_600_000],
+  ['Europe/Paris', null],
+])('moving a pill from Berlin to %s causes a gap of %s ms', (timeZone, expectedGap) => {
+  expect(getZoneChangeGapMilliseconds(buildCourseLog().course, parseWallClock('2027-06-08 12:00'), timeZone)).toBe(
+    expectedGap,
+  );
+});
+
+test('the schema rejects an unknown time zone', () => {
+  expect(
+    contraceptionCourseSchema.safeParse(buildCourseLog({ reminderTimeZone: 'Europe/Nowhere' }).course).success,
+  ).toBe(false);
+});
+
+test.each([
+  ['2027-01-31', { yearCount: 0, monthCount: 0, dayCount: 0 }],
+  ['2027-02-28', { yearCount: 0, monthCount: 1, dayCount: 0 }],
+  ['2029-05-30', { yearCount: 2, monthCount: 3, dayCount: 30 }],
+])('the time in place from 31 January 2027 to %s is %j', (today, expectedTime) => {
+  expect(getTimeInPlace('2027-01-31', today)).toEqual(expectedTime);
+});
