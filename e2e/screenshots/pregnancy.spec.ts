@@ -76,6 +76,24 @@ captureStates({
     route: ['EndPregnancy'],
     prepareState: (app) => app.pressControl('switch', 'I gave birth'),
   },
+  'pregnancy-delete': {
+    launch: EARLY,
+    route: ['EndPregnancy'],
+    async prepareState(app) {
+      await app.pressControl('radio', 'Delete them');
+      await app.pressButton('Save');
+    },
+  },
+  'pregnancy-phone-number': {
+    launch: EARLY,
+    route: ['WarningSigns'],
+    async prepareState(app) {
+      await app.pressButton('Add your maternity unit’s number');
+      await app.enterText('Phone number', 'Midwife');
+      await app.pressButton('Save');
+    },
+  },
+  'pregnancy-unavailable': { launch: { scenario: 'pregnancy-loss' }, route: ['KickCounter'] },
   'pregnancy-home-after-loss': { launch: { scenario: 'pregnancy-loss' } },
   'pregnancy-list': { launch: { scenario: 'pregnancy-past' }, route: ['Pregnancies'] },
   'pregnancy-past': { launch: { scenario: 'pregnancy-past' }, route: ['PastPregnancy', PREGNANCY] },

@@ -95,6 +95,13 @@ describe('kick counter', () => {
     expect(wakeLock.lockCount).toBe(0);
   });
 
+  test('the history of a past pregnancy gives no advice about movement', async () => {
+    await openTool('KickHistory', { scenario: 'pregnancy-past' });
+
+    expect(screen.getByText('Usually 20 min')).toBeVisible();
+    expect(screen.queryByText(/^Less movement than usual/)).toBeNull();
+  });
+
   test('a kick can be removed from an earlier count', async () => {
     await openTool('KickHistory', { scenario: 'pregnancy-term' });
 

@@ -7,7 +7,7 @@ import { addDays, type LocalDate } from '@/domain/dates/localDate';
 import type { DayLog } from '@/domain/dayLog/dayLog';
 import { markNotPeriod } from '@/domain/dayLog/editBleeding';
 
-import type { EndedPregnancy } from './pregnancy';
+import type { EndedPregnancy, Pregnancy } from './pregnancy';
 
 type CycleCorrections = { dayLogs: DayLog[]; annotation: CycleAnnotation | undefined };
 
@@ -46,4 +46,9 @@ export function planCycleCorrections(
     dayLogs: sliceByDateRange(history.dayLogs, span).map(correctDayLog),
     annotation: { ...spanningCycle.annotation, inclusion: 'excluded', isReviewSeen: true, isAwaitingPeriod: true },
   };
+}
+
+/** The date of a birth whose postpartum pause still applies on `today`, and so must outlive the deletion. */
+export function findRecentBirthDate({ hasEndedInBirth, endDate }: Pregnancy, today: LocalDate): LocalDate | undefined {
+  return hasEndedInBirth && endDate && today <= addDays(endDate, POSTPARTUM_PAUSE_DAYS) ? endDate : undefined;
 }

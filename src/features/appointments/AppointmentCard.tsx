@@ -53,9 +53,16 @@ export function AppointmentCard({ appointment, pregnancy, isUpcoming }: Appointm
         </View>
         <Column gap={1} isFlexible>
           <Text variant="label">{title}</Text>
-          <Text variant="caption" color="textMuted">
-            {ageText ? `${timeText} · ${ageText}` : timeText}
-          </Text>
+          <Row isWrapping gap={8} style={styles.details}>
+            <Text variant="captionStrong" color={strong}>
+              {timeText}
+            </Text>
+            {ageText && (
+              <Text variant="caption" color="textMuted">
+                {ageText}
+              </Text>
+            )}
+          </Row>
         </Column>
         {hasReminder && <Icon icon={Bell} size={18} color="textMuted" />}
       </Row>
@@ -70,5 +77,6 @@ export function AppointmentCard({ appointment, pregnancy, isUpcoming }: Appointm
 
 const styles = StyleSheet.create({
   card: { gap: 10 },
+  details: { rowGap: 0 },
   date: { minWidth: 52, padding: 6, borderRadius: CONTROL_RADIUS, alignItems: 'center' },
 });

@@ -32,7 +32,7 @@ export function AppointmentTile({ pregnancyId }: { pregnancyId: string }): React
 
   return (
     <ToolTile
-      title={nextAppointment?.title ?? t`Appointments`}
+      title={nextAppointment?.title ?? t({ message: 'Visits', context: 'appointments' })}
       caption={nextAppointment ? formatStart(nextAppointment.startsAt) : t`None planned`}
       icon={Stethoscope}
       tone="accent"

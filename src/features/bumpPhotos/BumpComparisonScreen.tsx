@@ -40,7 +40,7 @@ export function BumpComparisonScreen({ route }: ScreenProps<'BumpComparison'>): 
     { label: t`Right photo`, photo: rightPhoto, index: rightIndex, onChange: setRightIndex },
   ];
   return (
-    <Screen title={t`Side by side`} glow="warning">
+    <Screen title={t`Side by side`} glow="accent">
       <Column gap={2} style={{ marginVertical: 20 }}>
         <Text
           variant="title"
@@ -53,7 +53,7 @@ export function BumpComparisonScreen({ route }: ScreenProps<'BumpComparison'>): 
       <Row gap={8} align="stretch">
         {panes.map(({ photo, ...stepper }) => (
           <Column key={stepper.label} isFlexible>
-            <PhotoFrame photoId={photo.id} variant="image" fit="cover" />
+            <PhotoFrame photoId={photo.id} variant="image" fit="cover" aspectRatio={1 / 2} />
             <PhotoCaption age={getGestationalAge(pregnancy, photo.date)} />
             <PhotoStepper photoCount={photos.length} {...stepper} />
           </Column>

@@ -12,14 +12,21 @@ import { useTheme } from '@/ui/theme/ThemeContext';
 
 import { usePhotoUri } from './usePhotoUri';
 
-type PhotoFrameProps = { photoId: string; variant: PhotoVariant; fit: 'cover' | 'contain' };
+const PORTRAIT_ASPECT_RATIO = 3 / 4;
 
-export function PhotoFrame({ photoId, variant, fit }: PhotoFrameProps): ReactElement {
+type PhotoFrameProps = { photoId: string; variant: PhotoVariant; fit: 'cover' | 'contain'; aspectRatio?: number };
+
+export function PhotoFrame({
+  photoId,
+  variant,
+  fit,
+  aspectRatio = PORTRAIT_ASPECT_RATIO,
+}: PhotoFrameProps): ReactElement {
   const { t } = useLingui();
   const { colors } = useTheme();
   const photo = usePhotoUri(photoId, variant);
   return (
-    <View style={[styles.frame, { backgroundColor: colors.surfaceMuted }]}>
+    <View style={[styles.frame, { aspectRatio, backgroundColor: colors.surfaceMuted }]}>
       {photo.status === 'loading' && <ActivityIndicator color={colors.textMuted} />}
       {photo.status === 'unreadable' && (
         <>
@@ -44,7 +51,6 @@ export function PhotoFrame({ photoId, variant, fit }: PhotoFrameProps): ReactEle
 
 const styles = StyleSheet.create({
   frame: {
-    aspectRatio: 3 / 4,
     borderRadius: CARD_RADIUS,
     overflow: 'hidden',
     alignItems: 'center',

@@ -1,8 +1,9 @@
-import { fromByteArray } from 'base64-js';
 import { useEffect, useState } from 'react';
 
 import type { PhotoRepository, PhotoVariant } from '@/services/PhotoRepository';
 import { useServices } from '@/services/ServicesContext';
+
+import { encodeDataUri } from './encodeDataUri';
 
 type PhotoUriState =
   { status: 'loading' } | { status: 'loaded'; uri: string } | { status: 'unreadable'; cause?: unknown };
@@ -14,9 +15,7 @@ async function readPhotoUri(
 ): Promise<PhotoUriState> {
   try {
     const bytes = await repository.readPhoto(photoId, variant);
-    return bytes
-      ? { status: 'loaded', uri: `data:image/jpeg;base64,${fromByteArray(bytes)}` }
-      : { status: 'unreadable' };
+    return bytes ? { status: 'loaded', uri: await encodeDataUri(bytes) } : { status: 'unreadable' };
   } catch (cause) {
     return { status: 'unreadable', cause };
   }

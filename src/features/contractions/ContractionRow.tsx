@@ -13,6 +13,8 @@ import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme/ThemeContext';
 import { joinLabels, Touchable } from '@/ui/Touchable';
 
+const MAXIMUM_BAR_WIDTH_PERCENT = 75;
+
 /** The start time, a bar for the duration, and the interval since the previous start. */
 export function ContractionRow({ contraction }: { contraction: MeasuredContraction }): ReactElement {
   const { t } = useLingui();
@@ -41,7 +43,7 @@ export function ContractionRow({ contraction }: { contraction: MeasuredContracti
               styles.bar,
               {
                 backgroundColor: colors.period,
-                width: `${Math.min(1, durationMilliseconds / PROLONGED_DURATION_MILLISECONDS) * 100}%`,
+                width: `${Math.min(1, durationMilliseconds / PROLONGED_DURATION_MILLISECONDS) * MAXIMUM_BAR_WIDTH_PERCENT}%`,
               },
             ]}
           />

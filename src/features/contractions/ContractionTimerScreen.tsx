@@ -4,6 +4,7 @@ import List from 'lucide-react-native/icons/list';
 import type { ReactElement } from 'react';
 
 import { MILLISECONDS_PER_SECOND } from '@/domain/dates/instant';
+import { MILLISECONDS_PER_DAY } from '@/domain/dates/localDate';
 import { analyzeContractions } from '@/domain/pregnancy/analyzeContractions';
 import { listFinishedContractions, measureContractions } from '@/domain/pregnancy/contraction';
 import { getGestationalAge } from '@/domain/pregnancy/gestation';
@@ -40,11 +41,17 @@ function ContractionTimer({ pregnancy }: { pregnancy: Pregnancy }): ReactElement
   const contractions = measureContractions(usePregnancyEntries('contractions', pregnancy.id));
   const analysis = analyzeContractions(contractions, age, now);
   const isRunning = analysis.runningContraction !== undefined;
-  const recentContractions = listFinishedContractions(contractions).slice(0, RECENT_CONTRACTION_COUNT);
+  const hasAlert = analysis.patternAlert !== null || analysis.prolongedContraction !== undefined;
+  // These rows show no date, so older contractions appear only in the history.
+  const recentContractions = listFinishedContractions(contractions)
+    .slice(0, RECENT_CONTRACTION_COUNT)
+    .filter(({ startedAt }) => now - startedAt < MILLISECONDS_PER_DAY);
   useWakeLock(isRunning || analysis.latestRunStartedAt !== undefined);
 
   return (
     <Screen
+      // Remounting scrolls to the top, where an alert appears.
+      key={String(hasAlert)}
       title={t`Contractions`}
       titleAction={
         <IconButton

@@ -15,6 +15,7 @@ import { InlineAction } from '@/ui/InlineAction';
 import { Column } from '@/ui/layout';
 import { ListGroup } from '@/ui/ListGroup';
 import { Notice } from '@/ui/Notice';
+import { KickDurationCard } from '@/ui/pregnancy/KickDurationCard';
 import { UnavailableScreen } from '@/ui/pregnancy/UnavailableScreen';
 import { Screen } from '@/ui/screen/Screen';
 import { Section } from '@/ui/Section';
@@ -64,9 +65,16 @@ function KickCounter({ pregnancy }: { pregnancy: Pregnancy }): ReactElement {
       />
       <KickRing kickCount={state?.kickCount ?? 0} elapsedMilliseconds={state?.elapsedMilliseconds ?? 0} />
       {state?.status === 'completed' ? (
-        <Text variant="heading" align="center" role="alert">
-          {formatKickResult(i18n, state)}
-        </Text>
+        <>
+          <Text variant="heading" align="center" role="alert">
+            {formatKickResult(i18n, state)}
+          </Text>
+          <Text
+            color="textMuted"
+            align="center"
+          >{t`Saved. Counting at the same time each day shows what’s usual for your baby.`}</Text>
+          <KickDurationCard sessions={sessions} isAdviceShown={false} />
+        </>
       ) : (
         <KickInstructions pregnancy={pregnancy} />
       )}

@@ -7,7 +7,7 @@ import { useFormats } from '@/i18n/LocaleProvider';
 import type { ScreenProps } from '@/services/routes/routeTypes';
 import { useTimeZone } from '@/services/TodayProvider';
 import { useNow } from '@/services/useNow';
-import { usePregnancyEntries } from '@/storage/pregnancyHooks';
+import { useOngoingPregnancy, usePregnancyEntries } from '@/storage/pregnancyHooks';
 import { EmptyState } from '@/ui/EmptyState';
 import { EntryList } from '@/ui/pregnancy/EntryList';
 import { KickDurationCard } from '@/ui/pregnancy/KickDurationCard';
@@ -21,6 +21,7 @@ export function KickHistoryScreen({ route, navigation }: ScreenProps<'KickHistor
   const timeZone = useTimeZone();
   const now = useNow(MILLISECONDS_PER_MINUTE);
   const sessions = usePregnancyEntries('kickSessions', route.params.pregnancyId);
+  const isOngoing = useOngoingPregnancy()?.id === route.params.pregnancyId;
   return (
     <Screen title={t`Kick counts`} isScrollable={false}>
       <EntryList
@@ -33,7 +34,7 @@ export function KickHistoryScreen({ route, navigation }: ScreenProps<'KickHistor
             onPress={() => navigation.navigate('KickSession', { sessionId: session.id })}
           />
         )}
-        header={<KickDurationCard sessions={sessions} />}
+        header={<KickDurationCard sessions={sessions} isAdviceShown={isOngoing} />}
         emptyState={
           <EmptyState
             icon={Footprints}

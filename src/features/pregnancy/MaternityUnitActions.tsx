@@ -10,6 +10,7 @@ import { Button, IconButton } from '@/ui/Button';
 import { useDialog } from '@/ui/dialogs/useDialog';
 import { Column, Row } from '@/ui/layout';
 import { CallButton } from '@/ui/pregnancy/CallButton';
+import { Text } from '@/ui/Text';
 
 import { PhoneNumberSheet } from './PhoneNumberSheet';
 
@@ -40,11 +41,14 @@ export function MaternityUnitActions({ pregnancy }: { pregnancy: Pregnancy }): R
     );
   }
   return (
-    <Row gap={8}>
-      <Column isFlexible>
-        <CallButton phoneNumber={phoneNumber} />
-      </Column>
-      <IconButton label={t`Change the number`} icon={Pencil} variant="soft" onPress={editPhoneNumber} />
-    </Row>
+    <>
+      <Text variant="captionStrong" color="textMuted">{t`Your maternity unit`}</Text>
+      <Row gap={8}>
+        <Column isFlexible>
+          <CallButton phoneNumber={phoneNumber} />
+        </Column>
+        <IconButton label={t`Change the number`} icon={Pencil} variant="soft" onPress={editPhoneNumber} />
+      </Row>
+    </>
   );
 }

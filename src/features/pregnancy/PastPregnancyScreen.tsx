@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import Leaf from 'lucide-react-native/icons/leaf';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
@@ -16,12 +17,14 @@ import { patchSettings, putRecord } from '@/storage/changes';
 import { useOngoingPregnancy } from '@/storage/pregnancyHooks';
 import { useRecord, useRecords } from '@/storage/readHooks';
 import { useSaveChanges } from '@/storage/useSaveChanges';
+import { IconEmblem } from '@/ui/illustrations/IconEmblem';
+import { Column } from '@/ui/layout';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { DateField } from '@/ui/PickerFields';
-import { PageTitle } from '@/ui/screen/PageTitle';
 import { Screen } from '@/ui/screen/Screen';
 import { SwitchRow } from '@/ui/SwitchRow';
+import { Text } from '@/ui/Text';
 
 import { formatPregnancySpan } from './formatPregnancySpan';
 import { PregnancyEntryRows } from './PregnancyEntryRows';
@@ -64,10 +67,15 @@ function PastPregnancyDetails({ pregnancy }: { pregnancy: EndedPregnancy }): Rea
 
   return (
     <>
-      <PageTitle
-        overline={formatPregnancySpan(formats, pregnancy)}
-        title={formatGestationalAge(i18n, getGestationalAge(pregnancy, endDate))}
-      />
+      <IconEmblem icon={Leaf} />
+      <Column gap={2} style={{ marginBottom: 8 }}>
+        <Text variant="title" role="heading" align="center">
+          {formatPregnancySpan(formats, pregnancy)}
+        </Text>
+        <Text color="textMuted" align="center">
+          {formatGestationalAge(i18n, getGestationalAge(pregnancy, endDate))}
+        </Text>
+      </Column>
       <DateField
         label={t({ message: 'Ended on', context: 'pregnancy' })}
         value={endDate}

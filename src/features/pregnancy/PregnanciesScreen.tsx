@@ -10,6 +10,7 @@ import type { ScreenProps } from '@/services/routes/routeTypes';
 import { useOngoingPregnancy } from '@/storage/pregnancyHooks';
 import { useRecords } from '@/storage/readHooks';
 import { EmptyState } from '@/ui/EmptyState';
+import { IconEmblem } from '@/ui/illustrations/IconEmblem';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { Screen } from '@/ui/screen/Screen';
@@ -45,6 +46,7 @@ export function PregnanciesScreen({ navigation }: ScreenProps<'Pregnancies'>): R
           message={t`To follow a pregnancy, switch the mode on Today.`}
         />
       )}
+      {!ongoingPregnancy && pastPregnancies.length > 0 && <IconEmblem icon={Leaf} />}
       {pastPregnancies.length > 0 && (
         <Section title={t`Past pregnancies`}>
           <ListGroup>

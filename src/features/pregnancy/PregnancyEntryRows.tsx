@@ -1,3 +1,4 @@
+import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
@@ -43,7 +44,7 @@ export function PregnancyEntryRows({ pregnancyId }: { pregnancyId: string }): Re
         <ListRow
           key={routeName}
           {...content}
-          value={String(entryCount)}
+          subtitle={t`${plural(entryCount, { one: '# entry', other: '# entries' })}`}
           onPress={() => navigation.navigate(routeName, { pregnancyId })}
         />
       ))}

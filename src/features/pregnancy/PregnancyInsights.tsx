@@ -18,7 +18,7 @@ function PregnancyCards({ pregnancy }: { pregnancy: Pregnancy }): ReactElement {
   return (
     <>
       <MilestonesCard pregnancy={pregnancy} />
-      <KickDurationCard sessions={sessions} />
+      <KickDurationCard sessions={sessions} isAdviceShown />
       <SymptomWeeksCard pregnancy={pregnancy} />
     </>
   );

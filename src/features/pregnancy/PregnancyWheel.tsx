@@ -20,6 +20,8 @@ import { getSizeComparison } from './getSizeComparison';
 import { SizePicture } from './SizePicture';
 import { RING_SIZE, WeekRing } from './WeekRing';
 
+const MAXIMUM_LARGE_AGE_LENGTH = 18;
+
 function getCountdownMessage(remainingDays: number): MessageDescriptor {
   const dayCount = Math.abs(remainingDays);
   if (remainingDays === 0) {
@@ -58,7 +60,7 @@ export function PregnancyWheel({ pregnancy }: { pregnancy: Pregnancy }): ReactEl
           variant="heading"
           align="center"
           allowFontScaling={false}
-          style={[styles.age, isCompact && styles.compactAge]}
+          style={[styles.age, (isCompact || ageText.length > MAXIMUM_LARGE_AGE_LENGTH) && styles.compactAge]}
         >
           {ageText}
         </Text>
@@ -82,5 +84,5 @@ const styles = StyleSheet.create({
   wheel: { width: '100%', maxWidth: RING_SIZE, alignSelf: 'center' },
   center: { aspectRatio: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 42, paddingBottom: 14 },
   age: { marginTop: 6, marginBottom: 2 },
-  compactAge: { fontSize: 18 },
+  compactAge: { fontSize: 17 },
 });

@@ -1,7 +1,13 @@
+import { getYear } from '@/domain/dates/months';
 import type { EndedPregnancy } from '@/domain/pregnancy/pregnancy';
 import type { Formats } from '@/i18n/createFormats';
 
-/** "March 2025 – December 2025". */
-export function formatPregnancySpan({ formatDate, formatDateTitle }: Formats, pregnancy: EndedPregnancy): string {
-  return `${formatDateTitle(pregnancy.gestationalStartDate, 'monthWithYear')} – ${formatDate(pregnancy.endDate, 'monthWithYear')}`;
+/** "Mar 2025 – Dec 2025". */
+export function formatPregnancySpan(
+  { formatDateTitle }: Formats,
+  { gestationalStartDate, endDate }: EndedPregnancy,
+): string {
+  return [gestationalStartDate, endDate]
+    .map((date) => `${formatDateTitle(date, 'monthShort')} ${getYear(date)}`)
+    .join(' – ');
 }

@@ -1,10 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
 
-import { planCycleCorrections } from '@/domain/pregnancy/planCycleCorrections';
+import { findRecentBirthDate, planCycleCorrections } from '@/domain/pregnancy/planCycleCorrections';
 import { type EndedPregnancy, hasPregnancyEnded, type Pregnancy } from '@/domain/pregnancy/pregnancy';
 import { useServices } from '@/services/ServicesContext';
 import { useToday } from '@/services/TodayProvider';
-import { type Change, putDayLog, putRecord } from '@/storage/changes';
+import { type Change, patchSettings, putDayLog, putRecord } from '@/storage/changes';
 import { useCycleHistory } from '@/storage/cycleHooks';
 import { deleteOrphanedPhotos, listPregnancyDeletions } from '@/storage/pregnancyDeletion';
 import { useStore } from '@/storage/StoreProvider';
@@ -30,11 +30,18 @@ export function usePregnancyDeletion(): DeletePregnancy {
   }
 
   return async (pregnancy, otherChanges = []) => {
+    const reportedBirthDate = findRecentBirthDate(pregnancy, today);
+    const consequences = hasPregnancyEnded(pregnancy)
+      ? t`Its dates, pregnancy tests, photos, appointments, kicks and contractions are deleted for good. Your other daily logs stay, and that time is left out of your cycle statistics.`
+      : t`Its dates, photos, appointments, kicks and contractions are deleted for good. Your cycle continues as if it had never been set up.`;
     const isConfirmed = await requestConfirmation({
       title: t`Delete this pregnancy?`,
-      message: hasPregnancyEnded(pregnancy)
-        ? t`Its dates, pregnancy tests, photos, appointments, kicks and contractions are deleted for good. Your other daily logs stay, and that time is left out of your cycle statistics.`
-        : t`Its dates, photos, appointments, kicks and contractions are deleted for good. Your cycle continues as if it had never been set up.`,
+      message: [
+        consequences,
+        reportedBirthDate && t`The date of the birth is kept, so that bleeding after it isn’t taken for a period.`,
+      ]
+        .filter(Boolean)
+        .join(' '),
       confirmLabel: t`Delete for good`,
       isDestructive: true,
     });
@@ -45,6 +52,7 @@ export function usePregnancyDeletion(): DeletePregnancy {
     const isSaved = await saveChanges([
       ...listPregnancyDeletions(store, pregnancy.id),
       ...cycleChanges,
+      ...(reportedBirthDate ? [patchSettings('profile', { reportedBirthDate })] : []),
       ...otherChanges,
     ]);
     if (isSaved) {

@@ -17,8 +17,10 @@ import { joinLabels } from '@/ui/Touchable';
 const MINIMUM_SESSION_COUNT = 2;
 const MAXIMUM_SESSION_COUNT = 10;
 
+type KickDurationCardProps = { sessions: readonly KickSession[]; isAdviceShown: boolean };
+
 /** A chart of the latest sessions that reached 10 kicks. Renders nothing below two of them. */
-export function KickDurationCard({ sessions }: { sessions: readonly KickSession[] }): ReactElement | null {
+export function KickDurationCard({ sessions, isAdviceShown }: KickDurationCardProps): ReactElement | null {
   const { t, i18n } = useLingui();
   const { colors } = useTheme();
   const { formatDate } = useFormats();
@@ -51,10 +53,12 @@ export function KickDurationCard({ sessions }: { sessions: readonly KickSession[
           },
         }}
       />
-      <Text
-        variant="caption"
-        color="textMuted"
-      >{t`Less movement than usual? Call your maternity unit now, whatever the count.`}</Text>
+      {isAdviceShown && (
+        <Text
+          variant="caption"
+          color="textMuted"
+        >{t`Less movement than usual? Call your maternity unit now, whatever the count.`}</Text>
+      )}
     </Card>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useCardStyle } from '@/ui/Card';
 import { type IconComponent, IconTile } from '@/ui/Icon';
@@ -7,23 +7,25 @@ import { Column } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import type { Tone } from '@/ui/theme/palette';
 import { joinLabels, type PressHandler, Touchable } from '@/ui/Touchable';
-import { useIsCompact } from '@/ui/useIsCompact';
+
+// In a narrower window, the longest titles do not fit beside the icon.
+const MINIMUM_HORIZONTAL_LAYOUT_WIDTH = 390;
 
 type ToolTileProps = { title: string; caption: string; icon: IconComponent; tone: Tone; onPress: PressHandler };
 
 /** A shortcut on the pregnancy Home. It fills the height of its `Grid` cell. */
 export function ToolTile({ title, caption, icon, tone, onPress }: ToolTileProps): ReactElement {
   const cardStyle = useCardStyle();
-  const isCompact = useIsCompact();
+  const { width, fontScale } = useWindowDimensions();
   return (
     <Touchable
       label={joinLabels(title, caption)}
       onPress={() => onPress()}
-      style={[cardStyle, styles.tile, !isCompact && styles.horizontal]}
+      style={[cardStyle, styles.tile, width / fontScale >= MINIMUM_HORIZONTAL_LAYOUT_WIDTH && styles.horizontal]}
     >
       <IconTile icon={icon} tone={tone} size={38} />
       <Column gap={0} style={styles.text}>
-        <Text variant="label" numberOfLines={1} adjustsFontSizeToFit minimumFontScale={0.8} style={styles.title}>
+        <Text variant="label" numberOfLines={1} style={styles.title}>
           {title}
         </Text>
         <Text variant="caption" color="textMuted">
