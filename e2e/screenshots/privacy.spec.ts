@@ -95,6 +95,13 @@ captureStates({
       await openNewBackup(app, PASSPHRASE);
     },
   },
+  'privacy-restore-review-photos': {
+    launch: { scenario: 'pregnancy' },
+    async prepareState(app) {
+      await saveBackup(app);
+      await openNewBackup(app, PASSPHRASE);
+    },
+  },
   'privacy-delete': { launch: REGULAR, route: ['DeleteData'] },
   'privacy-delete-report': {
     launch: REGULAR,

@@ -28,8 +28,8 @@ export const expoAuthenticator: Authenticator = {
     }
     return level === SecurityLevel.SECRET ? 'passcode' : 'biometrics';
   },
-  async authenticateUser({ message, cancelLabel, allowsPasscode }) {
-    const result = await authenticateAsync({
+  authenticateUser({ message, cancelLabel, allowsPasscode }) {
+    const pendingResult = authenticateAsync({
       promptMessage: message,
       cancelLabel,
       disableDeviceFallback: !allowsPasscode,
@@ -37,7 +37,11 @@ export const expoAuthenticator: Authenticator = {
       // An empty label hides the passcode button on iOS.
       ...(!allowsPasscode && { fallbackLabel: '' }),
     });
-    return result.success ? 'authenticated' : (RESULT_BY_ERROR[result.error] ?? 'failed');
+    return pendingResult.then(
+      (result) => (result.success ? 'authenticated' : (RESULT_BY_ERROR[result.error] ?? 'failed')),
+      // Android rejects when it has no activity to show the prompt in.
+      () => 'unavailable',
+    );
   },
   hashPin: (pin, salt) => digestStringAsync(CryptoDigestAlgorithm.SHA256, `${salt}:${pin}`),
 };

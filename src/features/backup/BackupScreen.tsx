@@ -25,7 +25,8 @@ export function BackupScreen(): ReactElement {
   const patchBackupStatus = usePatchSettings('backupStatus');
   const showToast = useShowToast();
   const [draft, setDraft] = useState({ passphrase: '', confirmation: '' });
-  const closeScreen = useDiscardGuard(state.status === 'editing' && draft.passphrase !== '');
+  const isFormShown = state.status === 'editing' || state.status === 'failed';
+  const closeScreen = useDiscardGuard(isFormShown && draft.passphrase !== '');
 
   async function recordBackup(lastBackupAt: Instant): Promise<void> {
     if (await patchBackupStatus({ lastBackupAt, firstChangeAt: undefined, suggestionDismissedAt: undefined })) {
@@ -37,7 +38,7 @@ export function BackupScreen(): ReactElement {
   if (state.status === 'writing') {
     return <ProgressStep title={t`Encrypting your backup`} fraction={state.fraction} />;
   }
-  if (state.status !== 'shared') {
+  if (isFormShown) {
     return (
       <BackupForm
         draft={draft}

@@ -27,7 +27,7 @@ export function BackupSuggestion(): ReactElement | null {
       message={t`Your recent entries exist only on this phone. A backup keeps them safe if it’s lost.`}
       onDismiss={() => patchBackupStatus({ suggestionDismissedAt: now })}
     >
-      <Button label={t`Make a backup`} size="small" onPress={() => navigation.navigate('Backup')} />
+      <Button label={t`Make a backup`} variant="outline" size="small" onPress={() => navigation.navigate('Backup')} />
     </Notice>
   );
 }

@@ -14,11 +14,11 @@ import type { ReactElement } from 'react';
 import type { FileProblem } from '@/storage/backup/findFileProblem';
 import { useDatabaseState } from '@/storage/StoreProvider';
 import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
+import { IconList } from '@/ui/IconList';
 import { PhoneScene } from '@/ui/illustrations/PhoneScene';
 import { Column } from '@/ui/layout';
-import { ListGroup } from '@/ui/ListGroup';
-import { ListRow } from '@/ui/ListRow';
 import { Notice } from '@/ui/Notice';
 import { PageTitle } from '@/ui/screen/PageTitle';
 import { Screen } from '@/ui/screen/Screen';
@@ -72,11 +72,15 @@ function RestoreIntroduction(): ReactElement {
     <>
       <PhoneScene icon={Moon} file={{ icon: LockKeyhole, direction: 'incoming' }} />
       <PageTitle title={t`Bring your history back`} description={t`Nothing on this phone changes until you confirm.`} />
-      <ListGroup>
-        <ListRow icon={FileSearch} title={t`Choose your backup file`} />
-        <ListRow icon={KeyRound} title={t`Enter its passphrase`} />
-        <ListRow icon={Eye} title={t`Check what it holds`} />
-      </ListGroup>
+      <Card>
+        <IconList
+          items={[
+            { icon: FileSearch, text: t`Choose your backup file` },
+            { icon: KeyRound, text: t`Enter its passphrase` },
+            { icon: Eye, text: t`Check what it holds` },
+          ]}
+        />
+      </Card>
     </>
   );
 }

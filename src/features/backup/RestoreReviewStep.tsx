@@ -2,15 +2,13 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
-import { toLocalDate } from '@/domain/dates/instant';
+import { type Instant, toLocalDate } from '@/domain/dates/instant';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useTimeZone } from '@/services/TodayProvider';
-import { BACKUP_TABLE_IDS } from '@/storage/backup/backupTables';
-import { compareRows } from '@/storage/backup/compareRows';
-import type { VerifiedBackup } from '@/storage/backup/verifyBackup';
-import { useDatabaseState, useStore } from '@/storage/StoreProvider';
+import type { RowComparison } from '@/storage/backup/compareRows';
+import { useDatabaseState } from '@/storage/StoreProvider';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { FieldError } from '@/ui/FieldError';
@@ -21,14 +19,23 @@ import type { PressHandler } from '@/ui/Touchable';
 
 import { ComparisonTable } from './ComparisonTable';
 
-type RestoreReviewStepProps = { backup: VerifiedBackup; hasFailed?: boolean; onConfirm: PressHandler };
+type RestoreReviewStepProps = {
+  createdAt: Instant;
+  comparison: RowComparison;
+  hasFailed: boolean;
+  onConfirm: PressHandler;
+};
 
-export function RestoreReviewStep({ backup, hasFailed, onConfirm }: RestoreReviewStepProps): ReactElement {
+export function RestoreReviewStep({
+  createdAt,
+  comparison,
+  hasFailed,
+  onConfirm,
+}: RestoreReviewStepProps): ReactElement {
   const { t } = useLingui();
-  const store = useStore();
   const isReadable = useDatabaseState().unreadableReason === null;
-  const date = useFormats().formatDate(toLocalDate(backup.createdAt, useTimeZone()), 'longWithYear');
-  const [{ counts, lostRowCount }] = useState(() => compareRows(backup.rows, store.getStoredRows(BACKUP_TABLE_IDS)));
+  const date = useFormats().formatDate(toLocalDate(createdAt, useTimeZone()), 'longWithYear');
+  const { counts, lostRowCount } = comparison;
   const isDestructive = lostRowCount > 0 || !isReadable;
   const warning = isReadable
     ? t`${plural(lostRowCount, {

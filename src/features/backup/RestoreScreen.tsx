@@ -41,7 +41,8 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactElem
     case 'review':
       return (
         <RestoreReviewStep
-          backup={state.backup}
+          createdAt={state.backup.createdAt}
+          comparison={state.comparison}
           hasFailed={state.hasFailed}
           onConfirm={() => replaceData(state.backup)}
         />

@@ -5,6 +5,8 @@ import type { PickedFile } from '@/services/FilePicker';
 import { useReauthentication } from '@/services/ReauthenticationContext';
 import { useServices } from '@/services/ServicesContext';
 import { useShowToast } from '@/services/ToastProvider';
+import { BACKUP_TABLE_IDS } from '@/storage/backup/backupTables';
+import { compareRows, type RowComparison } from '@/storage/backup/compareRows';
 import { findFileProblem } from '@/storage/backup/findFileProblem';
 import { restoreBackup } from '@/storage/backup/restoreBackup';
 import { type VerifiedBackup, verifyBackup } from '@/storage/backup/verifyBackup';
@@ -16,7 +18,7 @@ type RestoreState =
   | { step: 'file'; problem?: RestoreProblem }
   | { step: 'passphrase'; file: PickedFile; hasFailed?: boolean }
   | { step: 'verifying' | 'restoring'; fraction: number }
-  | { step: 'review'; backup: VerifiedBackup; hasFailed?: boolean }
+  | { step: 'review'; backup: VerifiedBackup; comparison: RowComparison; hasFailed: boolean }
   | { step: 'restored' };
 
 type RestoreFlow = {
@@ -54,13 +56,18 @@ export function useRestoreFlow(): RestoreFlow {
     return pickAndCheckFile().catch(() => setState({ step: 'file', problem: 'unreadable' }));
   }
 
+  function showReview(backup: VerifiedBackup, { hasFailed = false } = {}): void {
+    const comparison = compareRows(backup.rows, store.getStoredRows(BACKUP_TABLE_IDS));
+    setState({ step: 'review', backup, comparison, hasFailed });
+  }
+
   async function openBackup(file: PickedFile, passphrase: string): Promise<void> {
     setState({ step: 'verifying', fraction: 0 });
     const result = await verifyBackup(backupArchive, { uri: file.uri, passphrase }, (fraction) =>
       setState({ step: 'verifying', fraction }),
     );
     if (result.status === 'verified') {
-      setState({ step: 'review', backup: result.backup });
+      showReview(result.backup);
     } else if (result.status === 'decryptionFailed') {
       setState({ step: 'passphrase', file, hasFailed: true });
     } else {
@@ -77,7 +84,7 @@ export function useRestoreFlow(): RestoreFlow {
       setState({ step: 'restoring', fraction }),
     );
     if (status === 'writeFailed') {
-      setState({ step: 'review', backup, hasFailed: true });
+      showReview(backup, { hasFailed: true });
       return;
     }
     if (unreadableReason) {

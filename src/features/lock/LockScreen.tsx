@@ -12,12 +12,12 @@ import { MoonOverHills } from '@/ui/illustrations/MoonOverHills';
 import { Column } from '@/ui/layout';
 import { Tag } from '@/ui/Tag';
 import { Text } from '@/ui/Text';
-import { useIsCompact } from '@/ui/useIsCompact';
 
 import { ForgottenPinView } from './ForgottenPinView';
 import { useLock } from './LockContext';
 import { AppEmblem, LockLayout } from './LockLayout';
 import { PinChallenge } from './PinChallenge';
+import { useIsShortScreen } from './useIsShortScreen';
 
 const PROMPT_ERRORS: Partial<Record<AuthenticationResult, MessageDescriptor>> = {
   failed: msg`Your phone couldn’t confirm that it’s you. Try again.`,
@@ -42,7 +42,7 @@ function DeviceUnlockView(): ReactElement {
 
 function PinUnlockView(): ReactElement {
   const { t } = useLingui();
-  const isCompact = useIsCompact();
+  const isShortScreen = useIsShortScreen();
   const [isPinForgotten, setIsPinForgotten] = useState(false);
   if (isPinForgotten) {
     return <ForgottenPinView onCancel={() => setIsPinForgotten(false)} />;
@@ -50,8 +50,8 @@ function PinUnlockView(): ReactElement {
   return (
     <LockLayout>
       <Column justify="center" style={{ flexGrow: 1 }}>
-        <MoonOverHills maximumWidth={isCompact ? 90 : 150} />
-        <Text variant={isCompact ? 'heading' : 'title'} role="heading" align="center">{t`Enter your PIN`}</Text>
+        <MoonOverHills maximumWidth={isShortScreen ? 90 : 150} />
+        <Text variant={isShortScreen ? 'heading' : 'title'} role="heading" align="center">{t`Enter your PIN`}</Text>
         <PinChallenge />
       </Column>
       <Button label={t`Forgot your PIN?`} variant="text" onPress={() => setIsPinForgotten(true)} />

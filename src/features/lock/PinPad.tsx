@@ -12,7 +12,8 @@ import { Text } from '@/ui/Text';
 import { CARD_SHADOW, PILL_RADIUS } from '@/ui/theme/metrics';
 import { useTheme } from '@/ui/theme/ThemeContext';
 import { type PressHandler, Touchable } from '@/ui/Touchable';
-import { useIsCompact } from '@/ui/useIsCompact';
+
+import { useIsShortScreen } from './useIsShortScreen';
 
 const DIGIT_ROWS = ['123', '456', '789'];
 
@@ -45,7 +46,7 @@ export function PinPad({ onComplete, onBiometricsPress, message, isDisabled }: P
   const { colors } = useTheme();
   const { haptics } = useServices();
   const [digits, setDigits] = useState('');
-  const keyStyle = [styles.key, { height: useIsCompact() ? 52 : 72 }];
+  const keyStyle = [styles.key, { height: useIsShortScreen() ? 52 : 72 }];
 
   async function appendDigit(digit: string): Promise<void> {
     const pin = digits + digit;

@@ -1,6 +1,6 @@
 import type { PhotoVariant, StoredPhoto } from '@/services/PhotoRepository';
 import type { ContentWithPhotos, StoredRow, StoredRowChange } from '@/services/RecordRepository';
-import type { SqlDatabase } from '@/services/SqlDatabase';
+import type { SqlDatabase, SqlValue } from '@/services/SqlDatabase';
 
 // Three parameters per row stay below SQLite's lowest default limit of 999.
 const ROWS_PER_INSERT = 300;
@@ -27,8 +27,21 @@ export async function writeSchemaVersion(database: SqlDatabase, schemaVersion: n
   await database.executeScript(`PRAGMA user_version = ${schemaVersion}`);
 }
 
+/**
+ * When the last page that a query reads fails authentication, SQLCipher returns zeros for it and rejects only the next
+ * statement. The second read makes this call reject instead.
+ */
+async function getAuthenticatedRows<Row>(database: SqlDatabase, sql: string, parameters?: SqlValue[]): Promise<Row[]> {
+  const rows = await database.getRows<Row>(sql, parameters);
+  await readSchemaVersion(database);
+  return rows;
+}
+
 export function readRows(database: SqlDatabase): Promise<StoredRow[]> {
-  return database.getRows('SELECT table_id AS tableId, row_id AS rowId, data FROM records ORDER BY table_id, row_id');
+  return getAuthenticatedRows(
+    database,
+    'SELECT table_id AS tableId, row_id AS rowId, data FROM records ORDER BY table_id, row_id',
+  );
 }
 
 /** `changes` must hold at most one change per row. */
@@ -64,9 +77,8 @@ export async function writeContent(database: SqlDatabase, content: ContentWithPh
 }
 
 export async function readPhoto(database: SqlDatabase, id: string, variant: PhotoVariant): Promise<Uint8Array | null> {
-  const [row] = await database.getRows<{ bytes: Uint8Array }>(`SELECT ${variant} AS bytes FROM photos WHERE id = ?`, [
-    id,
-  ]);
+  const sql = `SELECT ${variant} AS bytes FROM photos WHERE id = ?`;
+  const [row] = await getAuthenticatedRows<{ bytes: Uint8Array }>(database, sql, [id]);
   return row?.bytes ?? null;
 }
 

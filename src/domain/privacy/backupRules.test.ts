@@ -1,0 +1,31 @@
+import { MILLISECONDS_PER_DAY } from '@/domain/dates/localDate';
+
+import { getBackupFileName, isBackupSuggested, isPassphraseLongEnough } from './backupRules';
+
+const THIRTY_DAYS = 30 * MILLISECONDS_PER_DAY;
+
+test.each([
+  ['1234567', false],
+  ['12345678', true],
+  ['        ', false],
+  ['🌙🌙🌙🌙', false],
+])('"%s" is long enough: %p', (passphrase, expected) => {
+  expect(isPassphraseLongEnough(passphrase)).toBe(expected);
+});
+
+test.each([
+  ['no change since an old backup', false, { lastBackupAt: 0 }, 10 * THIRTY_DAYS],
+  ['a change just under 30 days old', false, { firstChangeAt: 1 }, THIRTY_DAYS],
+  ['a change 30 days old', true, { firstChangeAt: 0 }, THIRTY_DAYS],
+  ['a dismissal just under 30 days old', false, { firstChangeAt: 0, suggestionDismissedAt: 1 }, THIRTY_DAYS],
+  ['a dismissal 30 days old', true, { firstChangeAt: 0, suggestionDismissedAt: THIRTY_DAYS }, 2 * THIRTY_DAYS],
+])('with %s, a backup is suggested: %p', (_description, expected, backupStatus, now) => {
+  expect(isBackupSuggested(backupStatus, now)).toBe(expected);
+});
+
+test.each([
+  [true, 'notes-2027-05-12.backup'],
+  [false, 'almanac-2027-05-12.backup'],
+])('when isDiscreet is %p, the file is named %s', (isDiscreet, expectedName) => {
+  expect(getBackupFileName('2027-05-12', isDiscreet)).toBe(expectedName);
+});
