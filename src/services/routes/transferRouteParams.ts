@@ -1,3 +1,4 @@
 export type TransferRouteParams = {
   Import: undefined;
+  Export: undefined;
 };
