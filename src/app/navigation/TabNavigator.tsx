@@ -15,7 +15,7 @@ const Tab = createBottomTabNavigator<TabParams>();
 export function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      screenOptions={{ headerShown: false }}
       screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
       tabBar={(props) => <TabBar {...props} />}
     >
