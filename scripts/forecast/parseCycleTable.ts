@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 
 const REQUIRED_COLUMNS = ['participant', 'cycle_number', 'cycle_length'];
-const MISSING_VALUE_PATTERN = /^(|-|n\/?a|null)$/i;
+const MISSING_VALUE_PATTERN = /^(|-|#?n\/?a|nan|null)$/i;
 // A spreadsheet can write 28 as "28.0" or "28,00". Three zeros could be a thousands group, so they do not match.
 const WHOLE_NUMBER_PATTERN = /^\d+([.,]00?)?$/;
 
@@ -32,7 +32,7 @@ function parseRow(row: readonly string[], columns: readonly string[]): StudyCycl
   }
 
   const participant = readText('participant');
-  if (participant === '') {
+  if (MISSING_VALUE_PATTERN.test(participant)) {
     throw new RangeError(`participant must not be empty ${location}`);
   }
   const cycleNumber = readPositiveInteger('cycle_number');
@@ -48,7 +48,12 @@ function parseRow(row: readonly string[], columns: readonly string[]): StudyCycl
 
 /** The cycles of each participant in `csvText`, in order of `cycle_number`. Throws a `RangeError` for invalid content. */
 export function parseCycleTable(csvText: string): StudyCycle[][] {
-  const { data: rows } = Papa.parse<string[]>(csvText, { skipEmptyLines: 'greedy', transform: (text) => text.trim() });
+  // Papa Parse assumes one kind of line ending per file.
+  const normalizedText = csvText.normalize('NFKC').replaceAll(/\r\n?/g, '\n');
+  const { data: rows } = Papa.parse<string[]>(normalizedText, {
+    skipEmptyLines: 'greedy',
+    transform: (text) => text.trim(),
+  });
   const headerIndex = rows.findIndex((row) =>
     REQUIRED_COLUMNS.every((column) => row.map(normalizeColumnName).includes(column)),
   );

@@ -13,9 +13,9 @@ export function isEligibleCycle(cycle: Cycle): cycle is CompletedCycle {
   return isCompletedCycle(cycle) && cycle.exclusionReason === null;
 }
 
-/** True when `cycle` overlaps a pregnancy or a postpartum pause. */
-export function isPregnancyCycle({ exclusionReason }: Cycle): boolean {
-  return exclusionReason === 'pregnancy' || exclusionReason === 'postpartum';
+/** True when `cycle` overlaps a pregnancy, even a deleted one, or a postpartum pause. */
+export function isPregnancyCycle({ exclusionReason, annotation }: Cycle): boolean {
+  return exclusionReason === 'pregnancy' || exclusionReason === 'postpartum' || annotation.isAwaitingPeriod === true;
 }
 
 /** True when `cycle` overlaps a pregnancy, a postpartum pause or hormonal contraception. */

@@ -1,7 +1,7 @@
 import { countOccurrences } from '@/domain/collections/countOccurrences';
 import { getSum } from '@/domain/statistics/descriptiveStatistics';
 
-import { getCircularShiftPValue, type WindowSample } from './circularShiftTest';
+import { countInsideWindow, getCircularShiftPValue, type WindowSample } from './circularShiftTest';
 import type { CycleDays } from './cycleDays';
 import { listSubjects, type Subject } from './subjects';
 
@@ -24,68 +24,69 @@ const WINDOWS: PatternWindow[] = [
 
 export type Pattern = { subject: Subject; window: PatternWindow; matchingCycleCount: number; cycleCount: number };
 
-type IndexedCycle = { days: CycleDays; dayIndexesBySubject: Map<Subject, number[]> };
-
-/** The occurrences of one subject in one cycle. The window runs from `startIndex` up to, not including, `endIndex`. */
-type CycleOccurrences = {
-  days: CycleDays;
-  dayIndexes: readonly number[];
-  startIndex: number;
-  endIndex: number;
-  insideCount: number;
+type IndexedCycle = {
+  dayCount: number;
+  dayIndexesBySubject: Map<Subject, number[]>;
+  /** Element `index` is the number of logged days before day `index`, for indexes from 0 to `dayCount`. */
+  loggedDayCounts: number[];
 };
+
+type CycleSample = WindowSample & Pick<IndexedCycle, 'loggedDayCounts'>;
+
+type Candidate = { pattern: Pattern; pValue: number };
 
 function indexCycle(days: CycleDays): IndexedCycle {
   const dayIndexesBySubject = new Map<Subject, number[]>();
+  const loggedDayCounts = [0];
   days.forEach((day, index) => {
+    loggedDayCounts.push((loggedDayCounts[index] ?? 0) + (day ? 1 : 0));
     for (const subject of day ? listSubjects(day) : []) {
-      dayIndexesBySubject.set(subject, [...(dayIndexesBySubject.get(subject) ?? []), index]);
+      const dayIndexes = dayIndexesBySubject.get(subject) ?? [];
+      dayIndexes.push(index);
+      dayIndexesBySubject.set(subject, dayIndexes);
     }
   });
-  return { days, dayIndexesBySubject };
+  return { dayCount: days.length, dayIndexesBySubject, loggedDayCounts };
 }
 
-function locateOccurrences(cycle: IndexedCycle, subject: Subject, window: PatternWindow): CycleOccurrences {
-  const { days, dayIndexesBySubject } = cycle;
-  const periodIndex = window.firstOffset < 0 ? days.length : 0;
-  const startIndex = Math.max(0, periodIndex + window.firstOffset);
-  const endIndex = Math.max(0, Math.min(days.length, periodIndex + window.lastOffset + 1));
-  const dayIndexes = dayIndexesBySubject.get(subject) ?? [];
-  const insideCount = dayIndexes.filter((index) => index >= startIndex && index < endIndex).length;
-  return { days, dayIndexes, startIndex, endIndex, insideCount };
+function buildSample(cycle: IndexedCycle, subject: Subject, window: PatternWindow): CycleSample {
+  const { dayCount, dayIndexesBySubject, loggedDayCounts } = cycle;
+  const periodIndex = window.firstOffset < 0 ? dayCount : 0;
+  return {
+    dayCount,
+    loggedDayCounts,
+    dayIndexes: dayIndexesBySubject.get(subject) ?? [],
+    startIndex: Math.max(0, periodIndex + window.firstOffset),
+    endIndex: Math.max(0, Math.min(dayCount, periodIndex + window.lastOffset + 1)),
+  };
 }
 
-function hasElevatedRate(cycles: readonly CycleOccurrences[]): boolean {
-  const insideCount = getSum(cycles.map((cycle) => cycle.insideCount));
-  const insideDayCount = getSum(cycles.map(({ startIndex, endIndex }) => endIndex - startIndex));
-  const outsideCount = getSum(cycles.map(({ dayIndexes }) => dayIndexes.length)) - insideCount;
-  const outsideDayCount = getSum(cycles.map(({ days }) => days.length)) - insideDayCount;
+function removeUnloggedDays(sample: CycleSample): WindowSample {
+  function toLoggedIndex(index: number): number {
+    return sample.loggedDayCounts[index] ?? 0;
+  }
+  return {
+    dayCount: toLoggedIndex(sample.dayCount),
+    dayIndexes: sample.dayIndexes.map(toLoggedIndex),
+    startIndex: toLoggedIndex(sample.startIndex),
+    endIndex: toLoggedIndex(sample.endIndex),
+  };
+}
+
+function hasElevatedRate(samples: readonly WindowSample[], insideCount: number): boolean {
+  const insideDayCount = getSum(samples.map(({ startIndex, endIndex }) => endIndex - startIndex));
+  const outsideCount = getSum(samples.map(({ dayIndexes }) => dayIndexes.length)) - insideCount;
+  const outsideDayCount = getSum(samples.map(({ dayCount }) => dayCount)) - insideDayCount;
   return insideCount * outsideDayCount >= MINIMUM_RATE_RATIO * outsideCount * insideDayCount;
-}
-
-function buildSample(cycle: CycleOccurrences, population: 'allDays' | 'loggedDays'): WindowSample {
-  const sample: WindowSample = { before: [], inside: [], after: [] };
-  cycle.days.forEach((day, index) => {
-    if (day !== null || population === 'allDays') {
-      const laterPart = index < cycle.endIndex ? sample.inside : sample.after;
-      (index < cycle.startIndex ? sample.before : laterPart).push(Number(cycle.dayIndexes.includes(index)));
-    }
-  });
-  return sample;
 }
 
 /**
  * Among all days, a user who logs only during periods would appear to have every symptom then. Among logged days, one
  * who logs only symptoms and periods would appear to have them between periods. A pattern must hold in both.
  */
-function getPValue(cycles: readonly CycleOccurrences[]): number {
-  return Math.max(
-    getCircularShiftPValue(cycles.map((cycle) => buildSample(cycle, 'allDays'))),
-    getCircularShiftPValue(cycles.map((cycle) => buildSample(cycle, 'loggedDays'))),
-  );
+function getPValue(samples: readonly CycleSample[]): number {
+  return Math.max(getCircularShiftPValue(samples), getCircularShiftPValue(samples.map(removeUnloggedDays)));
 }
-
-type Candidate = { pattern: Pattern; pValue: number };
 
 function compareCandidates(first: Candidate, second: Candidate): number {
   return first.pValue - second.pValue;
@@ -95,10 +96,11 @@ function findBestCandidate(cycles: readonly IndexedCycle[], subject: Subject): C
   const cycleCount = cycles.length;
   const minimumCycleCount = Math.max(MINIMUM_PATTERN_CYCLE_COUNT, cycleCount * MINIMUM_CYCLE_SHARE);
   const candidates = WINDOWS.flatMap((window) => {
-    const occurrences = cycles.map((cycle) => locateOccurrences(cycle, subject, window));
-    const matchingCycleCount = occurrences.filter(({ insideCount }) => insideCount > 0).length;
-    return matchingCycleCount >= minimumCycleCount && hasElevatedRate(occurrences)
-      ? [{ pattern: { subject, window, matchingCycleCount, cycleCount }, pValue: getPValue(occurrences) }]
+    const samples = cycles.map((cycle) => buildSample(cycle, subject, window));
+    const insideCounts = samples.map(countInsideWindow);
+    const matchingCycleCount = insideCounts.filter((count) => count > 0).length;
+    return matchingCycleCount >= minimumCycleCount && hasElevatedRate(samples, getSum(insideCounts))
+      ? [{ pattern: { subject, window, matchingCycleCount, cycleCount }, pValue: getPValue(samples) }]
       : [];
   });
   return candidates.sort(compareCandidates)[0];

@@ -1,5 +1,5 @@
 import type { Cycle } from '@/domain/cycle/cycleAnalysis';
-import { isEligibleCycle, isInterruptedCycle } from '@/domain/cycle/cycleKinds';
+import { isCompletedCycle, isEligibleCycle, isInterruptedCycle } from '@/domain/cycle/cycleKinds';
 import { RECENT_CYCLE_COUNT } from '@/domain/cycle/lengthStatistics';
 import { getDaysBetween, type LocalDate } from '@/domain/dates/localDate';
 import type { DayLog } from '@/domain/dayLog/dayLog';
@@ -24,7 +24,7 @@ export type NotablePoint =
 type NotableInput = { cycle: Cycle; cycles: readonly Cycle[]; cycleDayLogs: readonly DayLog[]; today: LocalDate };
 
 function findLengthPoint({ cycle, cycles }: NotableInput): NotablePoint | null {
-  if (!isEligibleCycle(cycle)) return null;
+  if (!isCompletedCycle(cycle) || isInterruptedCycle(cycle)) return null;
   const position = getRangePosition(cycle.lengthDays, TYPICAL_CYCLE_LENGTH);
   if (position !== 'within') return { type: position === 'below' ? 'shortCycle' : 'longCycle' };
 

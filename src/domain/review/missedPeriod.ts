@@ -1,8 +1,12 @@
-import type { CycleAnalysis } from '@/domain/cycle/cycleAnalysis';
+import type { Cycle, CycleAnalysis } from '@/domain/cycle/cycleAnalysis';
 import { type CompletedCycle, isCompletedCycle } from '@/domain/cycle/cycleKinds';
 import { RECENT_CYCLE_COUNT } from '@/domain/cycle/lengthStatistics';
 import { addDays, type LocalDate } from '@/domain/dates/localDate';
 import type { NoticeDismissal } from '@/domain/notices/noticeDismissal';
+
+export function hasProbableMissedPeriod(cycle: Cycle): cycle is CompletedCycle {
+  return cycle.exclusionReason === 'probableMissedPeriod';
+}
 
 export function getMissedPeriodNoticeId({ startDate }: CompletedCycle): string {
   return `missedPeriod:${startDate}`;
@@ -25,6 +29,6 @@ export function findRecentMissedPeriod(
   return cycles
     .filter(isCompletedCycle)
     .slice(-RECENT_CYCLE_COUNT)
-    .filter((cycle) => cycle.exclusionReason === 'probableMissedPeriod')
+    .filter(hasProbableMissedPeriod)
     .findLast((cycle) => !dismissals.some(({ id }) => id === getMissedPeriodNoticeId(cycle)));
 }

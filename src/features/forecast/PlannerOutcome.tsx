@@ -21,10 +21,10 @@ import { useAnnouncement } from '@/ui/useAnnouncement';
 import { PlannerChart } from './PlannerChart';
 import { ANSWER_STYLES, getChanceMessage, getExplanationMessage, UNKNOWN_MESSAGES } from './plannerMessages';
 
-type OutcomePanelProps = PropsWithChildren<{ title: string; message: string; tone: Tone }>;
+type OutcomePanelProps = PropsWithChildren<{ title: string; chance?: string; message: string; tone: Tone }>;
 
-function OutcomePanel({ title, message, tone, children }: OutcomePanelProps): ReactElement {
-  useAnnouncement(joinLabels(title, message));
+function OutcomePanel({ title, chance, message, tone, children }: OutcomePanelProps): ReactElement {
+  useAnnouncement(joinLabels(title, message, chance));
   return (
     <Card tone={tone} gap={8} style={{ borderRadius: CONTROL_RADIUS, padding: 14 }}>
       <Column gap={2}>
@@ -32,6 +32,7 @@ function OutcomePanel({ title, message, tone, children }: OutcomePanelProps): Re
           {title}
         </Text>
         <Text>{message}</Text>
+        {chance !== undefined && <Text variant="label">{chance}</Text>}
       </Column>
       {children}
     </Card>
@@ -73,7 +74,7 @@ export function PlannerOutcome({ range }: { range: DateRange }): ReactElement {
   return (
     <>
       <PlannerChart chart={result.chart} range={range} />
-      <OutcomePanel tone={tone} title={i18n._(title)} message={`${explanation} ${i18n._(getChanceMessage(result))}`}>
+      <OutcomePanel tone={tone} title={i18n._(title)} message={explanation} chance={i18n._(getChanceMessage(result))}>
         {result.period.isRoughGuess && (
           <Text variant="caption">{t`With a margin this wide, the date is a rough guess.`}</Text>
         )}

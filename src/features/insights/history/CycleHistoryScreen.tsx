@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Cycle } from '@/domain/cycle/cycleAnalysis';
-import { isCompletedCycle } from '@/domain/cycle/cycleKinds';
+import { hasProbableMissedPeriod } from '@/domain/review/missedPeriod';
 import { MissedPeriodQuestion } from '@/features/insights/MissedPeriodQuestion';
 import { TimelineLegend } from '@/features/insights/TimelineBar';
 import { useToday } from '@/services/TodayProvider';
@@ -24,9 +24,7 @@ function HistoryItem({ cycle, scaleDays }: { cycle: Cycle; scaleDays: number }):
   return (
     <Column gap={8} style={styles.item}>
       <CycleRow cycle={cycle} scaleDays={scaleDays} />
-      {isCompletedCycle(cycle) && cycle.exclusionReason === 'probableMissedPeriod' && (
-        <MissedPeriodQuestion cycle={cycle} />
-      )}
+      {hasProbableMissedPeriod(cycle) && <MissedPeriodQuestion cycle={cycle} />}
     </Column>
   );
 }

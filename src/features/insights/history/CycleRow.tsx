@@ -33,7 +33,7 @@ export function CycleRow({ cycle, scaleDays }: { cycle: Cycle; scaleDays: number
     return <ListRow title={datesText} subtitle={t`Predictions are paused`} />;
   }
   if (isPregnancyCycle(cycle)) {
-    return <ListRow title={datesText} subtitle={exclusionText} />;
+    return <ListRow title={datesText} subtitle={i18n._(EXCLUSION_MESSAGES.pregnancy)} />;
   }
   const lengthText = i18n._(isCurrent ? getCycleDayMessage(timeline.dayCount) : getDayCountMessage(timeline.dayCount));
   return (

@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 
 import { type CompletedCycle, isInterruptedCycle } from '@/domain/cycle/cycleKinds';
 import { EXCLUSION_MESSAGES } from '@/features/insights/cycleMessages';
-import { MissedPeriodQuestion } from '@/features/insights/MissedPeriodQuestion';
 import { useSetCycleInclusion } from '@/features/insights/useSetCycleInclusion';
 import { Notice } from '@/ui/Notice';
 import { SwitchRow } from '@/ui/SwitchRow';
@@ -21,14 +20,11 @@ export function CycleInclusion({ cycle }: { cycle: CompletedCycle }): ReactEleme
     return <Notice tone="neutral" icon={Info} message={explanation} />;
   }
   return (
-    <>
-      {exclusionReason === 'probableMissedPeriod' && <MissedPeriodQuestion cycle={cycle} />}
-      <SwitchRow
-        title={t`Count in predictions`}
-        subtitle={explanation}
-        isOn={exclusionReason === null}
-        onChange={setInclusion}
-      />
-    </>
+    <SwitchRow
+      title={t`Count in predictions`}
+      subtitle={explanation}
+      isOn={exclusionReason === null}
+      onChange={setInclusion}
+    />
   );
 }

@@ -3,6 +3,8 @@ import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import type { ReactElement } from 'react';
 
 import { isCompletedCycle, isPregnancyCycle } from '@/domain/cycle/cycleKinds';
+import { hasProbableMissedPeriod } from '@/domain/review/missedPeriod';
+import { MissedPeriodQuestion } from '@/features/insights/MissedPeriodQuestion';
 import type { ScreenProps } from '@/services/routes/routeTypes';
 import { useCycleAnalysis } from '@/storage/cycleHooks';
 import { useIsPremium } from '@/storage/readHooks';
@@ -35,6 +37,7 @@ export function CycleReviewScreen({ route, navigation }: ScreenProps<'CycleRevie
   return (
     <Screen title={t`Cycle review`} glow="period">
       <ReviewLength cycle={cycle} />
+      {hasProbableMissedPeriod(cycle) && <MissedPeriodQuestion cycle={cycle} />}
       {isPremium && <ReviewDetails cycle={cycle} />}
       {isCompletedCycle(cycle) && <CycleInclusion cycle={cycle} />}
       {!isPremium && <LockedReviewDetails />}

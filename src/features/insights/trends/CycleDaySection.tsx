@@ -1,12 +1,13 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
+import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import type { ReactElement } from 'react';
 
 import { MAXIMUM_ENERGY, MAXIMUM_PAIN } from '@/domain/dayLog/dayLog';
 import { summarizeByCycleDay } from '@/domain/insights/summarizeByCycleDay';
 import { LevelCard } from '@/features/insights/LevelCard';
 import { useCycleAnalysis } from '@/storage/cycleHooks';
-import { Card } from '@/ui/Card';
+import { ListRow } from '@/ui/ListRow';
 import { Section } from '@/ui/Section';
 
 import { FrequencyCard } from './FrequencyCard';
@@ -19,7 +20,8 @@ export function CycleDaySection(): ReactElement {
   const cycleCount = cycles.length;
   if (cycleCount === 0) {
     return (
-      <Card
+      <ListRow
+        icon={ChartNoAxesColumn}
         title={t`By cycle day`}
         subtitle={t`Appears after one complete cycle with symptoms, mood, pain or energy logged.`}
       />

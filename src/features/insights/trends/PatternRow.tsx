@@ -13,10 +13,10 @@ import { describeSubject } from './subjectLabels';
 function getEvidenceMessage({ window, matchingCycleCount: count, cycleCount }: Pattern): MessageDescriptor {
   if (window.firstOffset >= 0) {
     const dayRange = `${window.firstOffset + 1}–${window.lastOffset + 1}`;
-    return msg`Came on days ${dayRange} of your cycle, in ${count} of your last ${cycleCount} cycles.`;
+    return msg`Logged on days ${dayRange} of your cycle, in ${count} of your last ${cycleCount} cycles.`;
   }
   const dayRange = `${-window.lastOffset}–${-window.firstOffset}`;
-  return msg`Came ${dayRange} days before your period, in ${count} of your last ${cycleCount} cycles.`;
+  return msg`Logged ${dayRange} days before your period, in ${count} of your last ${cycleCount} cycles.`;
 }
 
 type PatternRowProps = { pattern: Pattern; value?: string; onPress?: PressHandler };

@@ -6,12 +6,21 @@ import { selectInsightCycles } from '@/domain/insights/selectInsightCycles';
 import { useCycleAnalysis } from '@/storage/cycleHooks';
 import { useRecords } from '@/storage/readHooks';
 
-// Home and Insights are both mounted during a save, and share one computation.
+function areDaysEqual(first: CycleDays, second: CycleDays | undefined): boolean {
+  return first.length === second?.length && first.every((day, index) => day === second[index]);
+}
+
+// Most saves change only the current cycle. A stable identity then skips the pattern search and the charts.
+const getStableCycles = memoizeOne(
+  (cycles: CycleDays[]) => cycles,
+  ([cycles], [lastCycles]) =>
+    cycles.length === lastCycles.length && cycles.every((days, index) => areDaysEqual(days, lastCycles[index])),
+);
 const getSharedInsightCycles = memoizeOne(selectInsightCycles);
 const getSharedPatterns = memoizeOne(findPatterns);
 
 export function useInsightCycles(): CycleDays[] {
-  return getSharedInsightCycles(useCycleAnalysis(), useRecords('dayLogs'));
+  return getStableCycles(getSharedInsightCycles(useCycleAnalysis(), useRecords('dayLogs')));
 }
 
 export function usePatterns(): Pattern[] {
