@@ -7,6 +7,7 @@ const REPORTS = {
   polish: { scenario: 'doctor-report', language: 'pl' },
   pregnancy: { scenario: 'pregnancy' },
   'interrupted-history': { scenario: 'interrupted-history', language: 'de' },
+  hormones: { scenario: 'pill' },
   baby: { scenario: 'baby-year' },
   perimenopause: { scenario: 'perimenopause-bleeding' },
 };

@@ -13,7 +13,7 @@ const AD_CATALOG: readonly Ad[] = [
     destination: { type: 'Premium' },
     textByLanguage: {
       en: { title: 'Pay once, keep it for good', message: 'Premium removes this banner.' },
-      de: { title: 'Einmal zahlen, für immer behalten', message: 'Premium entfernt dieses Banner.' },
+      de: { title: 'Ein Kauf, für immer', message: 'Premium entfernt dieses Banner.' },
       fr: { title: 'Un seul achat, pour toujours', message: 'Premium retire cette bannière.' },
       es: { title: 'Un solo pago, para siempre', message: 'Premium quita este anuncio.' },
       pt: { title: 'Paga uma vez, fica para sempre', message: 'O Premium remove este anúncio.' },

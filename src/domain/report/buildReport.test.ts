@@ -68,6 +68,11 @@ describe('bleeding and pain', () => {
     expect(buildTestReport({ dayLogs }).nonMenstrualBleeding.betweenPeriods).toEqual(['2027-03-16']);
   });
 
+  test('spotting on the day of the report is bleeding between periods', () => {
+    const dayLogs = [...buildCycles([28, 28]), buildDayLog({ date: '2027-05-12', flow: 'spotting' })];
+    expect(buildTestReport({ dayLogs }).nonMenstrualBleeding.betweenPeriods).toEqual(['2027-05-12']);
+  });
+
   test('spotting after the menopause marker counts only as bleeding after menopause', () => {
     const { nonMenstrualBleeding } = buildTestReport({
       profile: { menopauseMarkerDate: '2027-02-05' },

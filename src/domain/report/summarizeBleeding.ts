@@ -2,7 +2,7 @@ import type { Cycle, CycleHistory } from '@/domain/cycle/cycleAnalysis';
 import { isPregnancyCycle } from '@/domain/cycle/cycleKinds';
 import { type BleedingContext, getBleedingContext } from '@/domain/cycle/getBleedingContext';
 import { listInterruptions } from '@/domain/cycle/listInterruptions';
-import type { LocalDate } from '@/domain/dates/localDate';
+import { addDays, DAYS_PER_WEEK, type LocalDate } from '@/domain/dates/localDate';
 import { type DayLog, isBleedingFlow } from '@/domain/dayLog/dayLog';
 import { listIntermenstrualDates } from '@/domain/notices/listIntermenstrualDates';
 import { hasFlowEntry } from '@/domain/perimenopause/getMenopauseMarker';
@@ -31,8 +31,12 @@ export function listNonMenstrualBleeding(
   { history, cycles, today }: { history: CycleHistory; cycles: readonly Cycle[]; today: LocalDate },
 ): NonMenstrualBleeding {
   const interruptions = listInterruptions(history, today);
+  // With `today` as the end, the last days' spotting would be omitted as the possible start of the next period.
+  const currentCycleEndDate = addDays(today, DAYS_PER_WEEK);
   const intermenstrualDates = new Set(
-    cycles.flatMap((cycle) => (isPregnancyCycle(cycle) ? [] : listIntermenstrualDates(cycle, history.dayLogs, today))),
+    cycles.flatMap((cycle) =>
+      isPregnancyCycle(cycle) ? [] : listIntermenstrualDates(cycle, history.dayLogs, currentCycleEndDate),
+    ),
   );
   const bleeding: NonMenstrualBleeding = { betweenPeriods: [], pregnancy: [], postpartum: [], afterMenopause: [] };
   for (const { date } of dayLogs.filter(hasFlowEntry)) {

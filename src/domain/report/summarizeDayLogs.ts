@@ -18,7 +18,7 @@ type HotFlashMonth = {
   hormoneTherapyDayCount: number;
 };
 
-export type WorstPain = { pain: number; date: LocalDate };
+type WorstPain = { pain: number; date: LocalDate };
 
 export type DayLogSummary = {
   loggedDayCount: number;

@@ -1,8 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ExternalLink from 'lucide-react-native/icons/external-link';
-import Palette from 'lucide-react-native/icons/palette';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -10,15 +9,13 @@ import type { Ad } from '@/domain/premium/adCatalog';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useServices } from '@/services/ServicesContext';
 import { Icon } from '@/ui/Icon';
-import { Column, Row } from '@/ui/layout';
+import { Column } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { CARD_PADDING, CARD_RADIUS } from '@/ui/theme/metrics';
 import { useTheme } from '@/ui/theme/ThemeContext';
 import { joinLabels, Touchable } from '@/ui/Touchable';
 
 import { useVisibleAd } from './useVisibleAd';
-
-const DESTINATION_ICONS = { Premium: Sparkles, Themes: Palette, link: ExternalLink };
 
 /** Outlined and flat, so that it cannot be mistaken for one of the user's own cards. */
 export function AdBanner(): ReactElement | null {
@@ -48,18 +45,16 @@ export function AdBanner(): ReactElement | null {
       onPress={() => openDestination(ad)}
       style={[styles.banner, { borderColor: colors.border }]}
     >
-      <Icon icon={DESTINATION_ICONS[ad.destination.type]} color="textMuted" />
+      <Text variant="footnote" color="textMuted" style={[styles.label, { backgroundColor: colors.surfaceMuted }]}>
+        {label}
+      </Text>
       <Column gap={0} isFlexible>
-        <Row isWrapping justify="space-between" gap={8} style={{ rowGap: 0 }}>
-          <Text variant="captionStrong">{title}</Text>
-          <Text variant="footnote" color="textMuted" style={[styles.label, { backgroundColor: colors.surfaceMuted }]}>
-            {label}
-          </Text>
-        </Row>
+        <Text variant="captionStrong">{title}</Text>
         <Text variant="caption" color="textMuted">
           {message}
         </Text>
       </Column>
+      <Icon icon={ad.destination.type === 'link' ? ExternalLink : ChevronRight} size={17} color="textMuted" />
     </Touchable>
   );
 }
@@ -74,5 +69,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: CARD_RADIUS,
   },
-  label: { paddingHorizontal: 7, paddingVertical: 1, borderRadius: 6, overflow: 'hidden' },
+  label: { flexShrink: 0, paddingHorizontal: 8, paddingVertical: 3, borderRadius: 8, overflow: 'hidden' },
 });

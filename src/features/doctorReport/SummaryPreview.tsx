@@ -29,7 +29,7 @@ function FactCell({ fact, absentValueText }: { fact: SummaryFact; absentValueTex
       accessible
       aria-label={joinLabels(label, value ?? absentValueText, detail)}
       gap={1}
-      style={{ width: fontScale > COMPACT_FONT_SCALE ? '100%' : '50%', paddingRight: 6 }}
+      style={{ flexBasis: fontScale > COMPACT_FONT_SCALE ? '100%' : '40%', flexGrow: 1 }}
     >
       <Text variant="caption" color="textMuted">
         {label}
@@ -72,7 +72,7 @@ export function SummaryPreview({ report, locale }: SummaryPreviewProps): ReactEl
           <Text variant="captionStrong" color="accent" role="heading">
             {group.title}
           </Text>
-          <Row isWrapping align="flex-start" gap={0} style={{ rowGap: 10 }}>
+          <Row isWrapping align="flex-start" gap={14}>
             {group.facts.map((fact) => (
               <FactCell key={fact.label} fact={fact} absentValueText={absentValueText} />
             ))}

@@ -28,8 +28,8 @@ export function useReportExport(): ReportExport {
       baseName: `${isDiscreet ? APP_NAME : locale.i18n._(REPORT_TITLE)} ${report.createdDate}`,
       pageLayout: getPageLayout(locale.regionCode),
     };
-    const pdf = await services.pdfExporter.exportPdf({ ...file, html: renderReportHtml(report, locale, file) });
-    await shareTemporaryFile(services, pdf);
+    const pdfFile = await services.pdfExporter.exportPdf({ ...file, html: renderReportHtml(report, locale, file) });
+    await shareTemporaryFile(services, pdfFile);
   }
 
   async function exportReport(report: Report, locale: ReportLocale): Promise<void> {

@@ -20,7 +20,7 @@ function createLightPalette({ light, periodHue, fertileHue }: ThemeDefinition): 
     text: convertOklchToHex(0.25, accentChroma * 0.3, accentHue),
     textMuted: convertOklchToHex(0.46, accentChroma * 0.25, accentHue),
     accent: convertOklchToHex(...light.accent),
-    accentSoft: convertOklchToHex(softLightness - 0.01, Math.min(0.045, accentChroma * 0.5), accentHue),
+    accentSoft: convertOklchToHex(softLightness - 0.01, Math.min(0.04, accentChroma * 0.38), accentHue),
     onAccent: '#FFFFFF',
     period: convertOklchToHex(0.5, 0.175, periodHue),
     periodSoft: convertOklchToHex(softLightness, 0.036, periodHue),

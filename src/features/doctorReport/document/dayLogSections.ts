@@ -12,7 +12,7 @@ import { getSymptomLabel, MOOD_LABELS } from '@/i18n/dayLogLabels';
 import { createMarkup, type MarkupValue } from './createMarkup';
 import { renderTable } from './renderTable';
 import type { ReportLocale } from './reportLocale';
-import { getLoggedDayShareMessage } from './reportMessages';
+import { formatLoggedDayShare } from './reportMessages';
 
 function renderFrequencies(
   header: MessageDescriptor,
@@ -25,7 +25,7 @@ function renderFrequencies(
     [header, msg`How often`, msg`Share of logged days`],
     occurrences.map(({ value, count }) => [
       value,
-      i18n._(getLoggedDayShareMessage(count, loggedDayCount)),
+      formatLoggedDayShare(i18n, count, loggedDayCount),
       createMarkup`<div class="share"><div style="width: ${Math.round((100 * count) / loggedDayCount)}%"></div></div>`,
     ]),
   );

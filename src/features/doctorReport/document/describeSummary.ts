@@ -9,7 +9,7 @@ import { getDayCountMessage } from '@/i18n/cycleLabels';
 
 import { listStatusFacts } from './listStatusFacts';
 import type { ReportLocale } from './reportLocale';
-import { getLoggedDayShareMessage, REPORT_TITLE } from './reportMessages';
+import { formatLoggedDayShare, REPORT_TITLE } from './reportMessages';
 import type { FactGroup, SummaryFact } from './summaryFact';
 
 type Summary = { title: string; subtitle: string; absentValueText: string; groups: FactGroup[] };
@@ -37,7 +37,7 @@ function describeDayShare(
     label: i18n._(label),
     ...(dayCount > 0 && {
       value: i18n._(getDayCountMessage(dayCount)),
-      detail: i18n._(getLoggedDayShareMessage(dayCount, report.loggedDayCount)),
+      detail: formatLoggedDayShare(i18n, dayCount, report.loggedDayCount),
     }),
   };
 }
@@ -88,7 +88,7 @@ function listPainFacts(report: Report, locale: ReportLocale): SummaryFact[] {
         detail: locale.formatDate(worstPain.date, 'shortWithYear'),
       }),
     },
-    describeDayShare(msg`Medication`, getSum(medications.map(({ count }) => count)), report, locale),
+    describeDayShare(msg`Medication taken`, getSum(medications.map(({ count }) => count)), report, locale),
   ];
 }
 

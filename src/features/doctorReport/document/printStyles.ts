@@ -28,7 +28,8 @@ export function renderStyleSheet({ widthPoints, heightPoints, marginPoints }: Pa
     h2, h3, .introduction { break-after: avoid; }
     header { display: flex; justify-content: space-between; align-items: flex-end; gap: 24px; margin-bottom: 24px; }
     header strong { font-size: 14px; }
-    section { margin-bottom: 22px; }
+    section { margin-bottom: 22px; orphans: 1; widows: 1; }
+    section:last-child { margin-bottom: 0; }
     .name-line { flex: 0 0 200px; border-top: 1px solid ${COLORS.textMuted}; padding-top: 2px; }
     .facts { display: flex; gap: 16px; margin-top: 10px; }
     .facts > div { flex: 1 1 0; max-width: 33%; }
@@ -41,6 +42,7 @@ export function renderStyleSheet({ widthPoints, heightPoints, marginPoints }: Pa
     figure.half { display: inline-block; width: 50%; padding-right: 8px; vertical-align: top; }
     svg { display: block; width: 100%; height: auto; }
     table { width: 100%; margin-top: 4px; border-collapse: collapse; table-layout: fixed; }
+    table + table { margin-top: 14px; }
     th, td { padding: 5px 10px 5px 0; border-bottom: 1px solid ${COLORS.border}; text-align: left; }
     th { font-size: 11px; vertical-align: bottom; }
     td { vertical-align: top; white-space: pre-wrap; overflow-wrap: anywhere; }

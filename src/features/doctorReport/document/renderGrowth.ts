@@ -7,6 +7,7 @@ import { formatAge, getBabyName, getPercentileMessage, GROWTH_INDICATOR_LABELS }
 
 import { createMarkup, type MarkupValue } from './createMarkup';
 import { renderTable } from './renderTable';
+import { renderWeightChart } from './renderWeightChart';
 import type { ReportLocale } from './reportLocale';
 
 function renderGrowthValue(
@@ -40,7 +41,9 @@ export function renderGrowth({ growth }: Report, locale: ReportLocale): MarkupVa
       ...GROWTH_INDICATORS.map((indicator) => renderGrowthValue(baby, measurement, indicator, locale)),
     ]);
     const headers = [msg`Date`, msg`Age`, ...GROWTH_INDICATORS.map((indicator) => GROWTH_INDICATOR_LABELS[indicator])];
-    return createMarkup`<h3>${i18n._(msg`${name}, date of birth ${date}`)}</h3>${renderTable(i18n, headers, rows)}`;
+    return createMarkup`<h3>${i18n._(msg`${name}, date of birth ${date}`)}</h3>
+      ${renderWeightChart(baby, measurements, locale)}
+      ${renderTable(i18n, headers, rows)}`;
   });
   return [growth.some(({ baby }) => baby.sex) && createMarkup`<p class="introduction">${source}</p>`, tables];
 }
