@@ -2,7 +2,7 @@ import type { CycleAnalysis } from '@/domain/cycle/cycleAnalysis';
 import { MINIMUM_START_INTERVAL_DAYS } from '@/domain/cycle/detectPeriods';
 import { addDays, type DateRange, getLaterDate } from '@/domain/dates/localDate';
 
-/** The margin around the next predicted start, without the days on which no new cycle can start. */
+/** The margin around the next predicted start. A rough guess is cut so that it cannot overlap the last period. */
 export function findNextPeriodRange({ predictions, cycles }: CycleAnalysis): DateRange | null {
   const [prediction] = predictions;
   if (!prediction) {

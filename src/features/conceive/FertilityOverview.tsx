@@ -38,7 +38,7 @@ export function FertilityOverview({ outlook, badge }: FertilityOverviewProps): R
           <Text variant="display" align="center" style={isCompact && styles.smallFigure}>
             {figure}
           </Text>
-          <Text variant="caption" color="textMuted" align="center">
+          <Text variant="caption" color="textMuted" align="center" style={styles.detail}>
             {detail}
           </Text>
         </View>
@@ -60,5 +60,6 @@ export function FertilityOverview({ outlook, badge }: FertilityOverviewProps): R
 const styles = StyleSheet.create({
   summary: { paddingTop: 36, paddingHorizontal: 20 },
   smallFigure: { fontSize: 40, lineHeight: 48 },
+  detail: { marginTop: 4 },
   dates: { rowGap: 0 },
 });

@@ -4,7 +4,7 @@ import Thermometer from 'lucide-react-native/icons/thermometer';
 import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { type ChartPage, listChartPages } from '@/domain/conceive/listChartPages';
-import { getDaysBetween } from '@/domain/dates/localDate';
+import { getDaysBetween, getEarlierDate } from '@/domain/dates/localDate';
 import type { Ovulation } from '@/domain/ovulation/ovulation';
 import { useFormats } from '@/i18n/LocaleProvider';
 import type { ScreenProps } from '@/services/routes/routeTypes';
@@ -38,19 +38,25 @@ function useOverline({ cycle }: ChartPage, ovulation: Ovulation | null): string 
     : t`Cycle day ${cycleDay}`;
 }
 
-function CyclePage({ page, pager }: { page: ChartPage; pager: ReactNode }): ReactElement {
+function useTitle(ovulation: Ovulation | null): string {
   const { t } = useLingui();
+  const { formatDate } = useFormats();
+  const today = useToday();
+  if (ovulation?.evidence === 'temperature') return t`Ovulation confirmed`;
+  if (ovulation?.evidence === 'ovulationTest') return t`Ovulation test positive`;
+  if (!ovulation || ovulation.date < today) return t`Ovulation not confirmed`;
+  const date = formatDate(ovulation.date, 'short');
+  return t`Ovulation estimated for ${date}`;
+}
+
+function CyclePage({ page, pager }: { page: ChartPage; pager: ReactNode }): ReactElement {
   const chart = useTemperatureChart(page);
   const { ovulation, fertileWindow } = chart;
   const overline = useOverline(page, ovulation);
-  const titles = {
-    temperature: t`Ovulation confirmed`,
-    ovulationTest: t`Ovulation test positive`,
-    calendar: t`Ovulation not confirmed`,
-  };
+  const title = useTitle(ovulation);
   return (
     <>
-      <PageTitle overline={overline} title={titles[ovulation?.evidence ?? 'calendar']} />
+      <PageTitle overline={overline} title={title} />
       {pager}
       <InteractiveChartCard chart={chart} />
       {ovulation && fertileWindow && <BestDaysCard ovulation={ovulation} />}
@@ -61,7 +67,8 @@ function CyclePage({ page, pager }: { page: ChartPage; pager: ReactNode }): Reac
 export function FertilityScreen({ route, navigation }: ScreenProps<'Fertility'>): ReactElement {
   const { t } = useLingui();
   const { formatDate, formatDateRange } = useFormats();
-  const pages = listChartPages(useCycleAnalysis().cycles, useToday());
+  const today = useToday();
+  const pages = listChartPages(useCycleAnalysis().cycles, today);
   const [pageStartDate, setPageStartDate] = useState(route.params?.cycleStartDate);
   const page = pages.find(({ range }) => range.startDate === pageStartDate) ?? pages.at(-1);
   if (!page) {
@@ -82,7 +89,7 @@ export function FertilityScreen({ route, navigation }: ScreenProps<'Fertility'>)
   const pager = (
     <StepNavigator
       title={page.cycle.endDate === null ? t`This cycle` : t`Cycle from ${date}`}
-      caption={formatDateRange(page.range)}
+      caption={formatDateRange({ ...page.range, endDate: getEarlierDate(page.range.endDate, today) })}
       previousLabel={t`Earlier chart`}
       nextLabel={t`Later chart`}
       hasPrevious={pageIndex > 0}

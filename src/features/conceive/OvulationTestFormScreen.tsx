@@ -2,7 +2,6 @@ import { useLingui } from '@lingui/react/macro';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 
-import type { LocalDate } from '@/domain/dates/localDate';
 import type { ScreenProps } from '@/services/routes/routeTypes';
 import { useToday } from '@/services/TodayProvider';
 import { useRecord } from '@/storage/readHooks';
@@ -30,7 +29,7 @@ export function OvulationTestFormScreen({ route }: ScreenProps<'OvulationTestFor
   const isReplacingResult = (!isEditing || isMoved) && storedResult !== undefined && storedResult !== result;
 
   async function saveTest(): Promise<void> {
-    const dates: LocalDate[] = isMoved ? [initialDate, date] : [date];
+    const dates = isMoved ? [initialDate, date] : [date];
     const isSaved = await updateDayLogs(
       dates,
       (dayLog) => ({ ...dayLog, ovulationTest: dayLog.date === date ? result : undefined }),

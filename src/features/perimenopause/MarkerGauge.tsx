@@ -48,7 +48,7 @@ export function MarkerGauge({ fraction, figure, caption, tag }: MarkerGaugeProps
             fill="none"
           />
         ))}
-        <Path d={getDotsPath(MONTH_POINTS.slice(elapsedPointCount), 2.2)} fill={colors.textMuted} />
+        {fraction < 1 && <Path d={getDotsPath(MONTH_POINTS.slice(elapsedPointCount), 2.2)} fill={colors.textMuted} />}
         <Path d={getDotsPath(MONTH_POINTS.slice(0, elapsedPointCount), 2.2)} fill={colors.onAccent} />
       </Svg>
       <Text variant="display" align="center">

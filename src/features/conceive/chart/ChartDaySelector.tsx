@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -23,8 +23,11 @@ export function ChartDaySelector({ days, dayWidth, selectedDate, onSelect }: Cha
   const { t } = useLingui();
   const { colors } = useTheme();
   const { formatDate, formatTemperature } = useFormats();
+  // Releasing a mouse after a drag presses the day on which the drag began. That press is ignored.
+  const [hasDragged, setHasDragged] = useState(false);
 
-  function selectDayAt(x: number): void {
+  function selectDraggedDay(x: number): void {
+    setHasDragged(true);
     const day = days[Math.floor(x / dayWidth)];
     if (day) {
       onSelect(day.date);
@@ -36,7 +39,7 @@ export function ChartDaySelector({ days, dayWidth, selectedDate, onSelect }: Cha
     failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     onUpdate: ({ x }) => {
       'worklet';
-      scheduleOnRN(selectDayAt, x);
+      scheduleOnRN(selectDraggedDay, x);
     },
   });
   return (
@@ -53,7 +56,8 @@ export function ChartDaySelector({ days, dayWidth, selectedDate, onSelect }: Cha
               reading?.type === 'disturbed' && t`Disturbed reading`,
             )}
             aria-checked={date === selectedDate}
-            onPress={() => onSelect(date)}
+            onPressIn={() => setHasDragged(false)}
+            onPress={() => (hasDragged ? setHasDragged(false) : onSelect(date))}
             style={[styles.day, { width: dayWidth }, date === selectedDate && { borderColor: colors.textMuted }]}
           />
         ))}

@@ -18,10 +18,9 @@ export function SignGrid({ days, dayWidth }: { days: readonly ChartDay[]; dayWid
   return (
     <View aria-hidden>
       {SIGN_ROWS.map(({ label, icon, color, strokeWidth, getMarkPath }) => {
-        const markPaths = days.map(({ dayLog }, index) => {
-          const markPath = getMarkPath(dayLog);
-          return markPath ? `M${(index + 0.5) * dayWidth} ${ROW_HEIGHT / 2}${markPath}` : '';
-        });
+        const markPaths = days.map(
+          ({ dayLog }, index) => `M${(index + 0.5) * dayWidth} ${ROW_HEIGHT / 2}${getMarkPath(dayLog) ?? ''}`,
+        );
         return (
           <Row key={label.id} gap={0} style={{ borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.border }}>
             <View style={{ width: PLOT_MARGINS.left, paddingLeft: 6 }}>
