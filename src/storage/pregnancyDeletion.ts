@@ -1,5 +1,3 @@
-import type { PhotoRepository } from '@/services/PhotoRepository';
-
 import { type Change, deleteRecord } from './changes';
 import { type RecordStore } from './RecordStore';
 
@@ -7,7 +5,7 @@ const PREGNANCY_ENTRY_TABLE_IDS = ['kickSessions', 'contractions', 'appointments
 
 export type PregnancyEntryTableId = (typeof PREGNANCY_ENTRY_TABLE_IDS)[number];
 
-/** The changes that delete a pregnancy and its entries. Call `deleteOrphanedPhotos` after they are committed. */
+/** The changes that delete a pregnancy and its entries. Save them with `useSaveDeletions`. */
 export function listPregnancyDeletions(store: RecordStore, pregnancyId: string): Change[] {
   const entryDeletions = PREGNANCY_ENTRY_TABLE_IDS.flatMap((tableId) =>
     store
@@ -16,13 +14,4 @@ export function listPregnancyDeletions(store: RecordStore, pregnancyId: string):
       .map((entry) => deleteRecord(tableId, entry.id)),
   );
   return [...entryDeletions, deleteRecord('pregnancies', pregnancyId)];
-}
-
-/** Deletes the image bytes that no `bumpPhotos` record refers to, including any left by an interrupted save. */
-export async function deleteOrphanedPhotos(store: RecordStore, photoRepository: PhotoRepository): Promise<void> {
-  for (const photoId of await photoRepository.listPhotoIds()) {
-    if (!store.getRecord('bumpPhotos', photoId)) {
-      await photoRepository.deletePhoto(photoId);
-    }
-  }
 }

@@ -301,6 +301,20 @@ describe('bump photos', () => {
     expect(await services.photoRepository.listPhotoIds()).toEqual(['photo-0', 'photo-1', 'photo-2', 'photo-3']);
   });
 
+  test('the bytes are deleted when a failed deletion is retried', async () => {
+    const services = await openTool('BumpPhotos', { scenario: 'pregnancy' });
+    await pressButton('Bump photo, 23 weeks, 1 day');
+    await pressButton('Delete photo');
+    services.disk.isFull = true;
+    await pressButton('Delete');
+    await flushPendingWork();
+
+    services.disk.isFull = false;
+    await pressButton('Try again');
+
+    expect(await services.photoRepository.listPhotoIds()).not.toContain('photo-4');
+  });
+
   test('the comparison shows the days between the two chosen photos', async () => {
     await openTool('BumpComparison', { scenario: 'pregnancy' });
 

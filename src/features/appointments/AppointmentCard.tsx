@@ -53,7 +53,7 @@ export function AppointmentCard({ appointment, pregnancy, isUpcoming }: Appointm
         </View>
         <Column gap={1} isFlexible>
           <Text variant="label">{title}</Text>
-          <Row isWrapping gap={8} style={styles.details}>
+          <Row isWrapping gap={0} style={{ columnGap: 8 }}>
             <Text variant="captionStrong" color={strong}>
               {timeText}
             </Text>
@@ -77,6 +77,5 @@ export function AppointmentCard({ appointment, pregnancy, isUpcoming }: Appointm
 
 const styles = StyleSheet.create({
   card: { gap: 10 },
-  details: { rowGap: 0 },
   date: { minWidth: 52, padding: 6, borderRadius: CONTROL_RADIUS, alignItems: 'center' },
 });

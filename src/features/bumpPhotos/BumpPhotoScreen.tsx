@@ -4,14 +4,12 @@ import type { ReactElement } from 'react';
 
 import { getGestationalAge } from '@/domain/pregnancy/gestation';
 import type { ScreenProps } from '@/services/routes/routeTypes';
-import { useServices } from '@/services/ServicesContext';
 import { useToday } from '@/services/TodayProvider';
 import { deleteRecord, putRecord } from '@/storage/changes';
-import { deleteOrphanedPhotos } from '@/storage/pregnancyDeletion';
 import { usePregnancyEntries } from '@/storage/pregnancyHooks';
 import { useRecord } from '@/storage/readHooks';
-import { useStore } from '@/storage/StoreProvider';
 import { useSaveChanges } from '@/storage/useSaveChanges';
+import { useSaveDeletions } from '@/storage/useSaveDeletions';
 import { IconButton } from '@/ui/Button';
 import { useConfirmation } from '@/ui/dialogs/useConfirmation';
 import { DateField } from '@/ui/PickerFields';
@@ -24,9 +22,8 @@ import { PhotoStepper } from './PhotoStepper';
 
 export function BumpPhotoScreen({ route, navigation }: ScreenProps<'BumpPhoto'>): ReactElement {
   const { t } = useLingui();
-  const { photoRepository } = useServices();
   const today = useToday();
-  const store = useStore();
+  const saveDeletions = useSaveDeletions();
   const saveChanges = useSaveChanges();
   const requestConfirmation = useConfirmation();
   const { pregnancyId, photoId } = route.params;
@@ -46,12 +43,9 @@ export function BumpPhotoScreen({ route, navigation }: ScreenProps<'BumpPhoto'>)
       confirmLabel: t`Delete`,
       isDestructive: true,
     });
-    if (!isConfirmed) {
-      return;
-    }
-    navigation.goBack();
-    if (await saveChanges([deleteRecord('bumpPhotos', photoId)])) {
-      await deleteOrphanedPhotos(store, photoRepository);
+    if (isConfirmed) {
+      navigation.goBack();
+      await saveDeletions([deleteRecord('bumpPhotos', photoId)]);
     }
   }
 

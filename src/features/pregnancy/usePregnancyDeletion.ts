@@ -2,13 +2,12 @@ import { useLingui } from '@lingui/react/macro';
 
 import { findRecentBirthDate, planCycleCorrections } from '@/domain/pregnancy/planCycleCorrections';
 import { type EndedPregnancy, hasPregnancyEnded, type Pregnancy } from '@/domain/pregnancy/pregnancy';
-import { useServices } from '@/services/ServicesContext';
 import { useToday } from '@/services/TodayProvider';
 import { type Change, patchSettings, putDayLog, putRecord } from '@/storage/changes';
 import { useCycleHistory } from '@/storage/cycleHooks';
-import { deleteOrphanedPhotos, listPregnancyDeletions } from '@/storage/pregnancyDeletion';
+import { listPregnancyDeletions } from '@/storage/pregnancyDeletion';
 import { useStore } from '@/storage/StoreProvider';
-import { useSaveChanges } from '@/storage/useSaveChanges';
+import { useSaveDeletions } from '@/storage/useSaveDeletions';
 import { useConfirmation } from '@/ui/dialogs/useConfirmation';
 
 /** Resolves to true once the user has confirmed and the deletion is committed together with `otherChanges`. */
@@ -17,11 +16,10 @@ type DeletePregnancy = (pregnancy: Pregnancy, otherChanges?: Change[]) => Promis
 /** A pregnancy without `endDate` was set up by mistake, so its deletion leaves the cycle history unchanged. */
 export function usePregnancyDeletion(): DeletePregnancy {
   const { t } = useLingui();
-  const { photoRepository } = useServices();
   const today = useToday();
   const store = useStore();
   const history = useCycleHistory();
-  const saveChanges = useSaveChanges();
+  const saveDeletions = useSaveDeletions();
   const requestConfirmation = useConfirmation();
 
   function listCycleChanges(pregnancy: EndedPregnancy): Change[] {
@@ -49,15 +47,11 @@ export function usePregnancyDeletion(): DeletePregnancy {
       return false;
     }
     const cycleChanges = hasPregnancyEnded(pregnancy) ? listCycleChanges(pregnancy) : [];
-    const isSaved = await saveChanges([
+    return saveDeletions([
       ...listPregnancyDeletions(store, pregnancy.id),
       ...cycleChanges,
       ...(reportedBirthDate ? [patchSettings('profile', { reportedBirthDate })] : []),
       ...otherChanges,
     ]);
-    if (isSaved) {
-      await deleteOrphanedPhotos(store, photoRepository);
-    }
-    return isSaved;
   };
 }

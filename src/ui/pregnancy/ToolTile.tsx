@@ -17,13 +17,14 @@ type ToolTileProps = { title: string; caption: string; icon: IconComponent; tone
 export function ToolTile({ title, caption, icon, tone, onPress }: ToolTileProps): ReactElement {
   const cardStyle = useCardStyle();
   const { width, fontScale } = useWindowDimensions();
+  const isHorizontal = width / fontScale >= MINIMUM_HORIZONTAL_LAYOUT_WIDTH;
   return (
     <Touchable
       label={joinLabels(title, caption)}
       onPress={() => onPress()}
-      style={[cardStyle, styles.tile, width / fontScale >= MINIMUM_HORIZONTAL_LAYOUT_WIDTH && styles.horizontal]}
+      style={[cardStyle, styles.tile, isHorizontal && styles.horizontal, { padding: isHorizontal ? 10 : 14 }]}
     >
-      <IconTile icon={icon} tone={tone} size={38} />
+      <IconTile icon={icon} tone={tone} size={36} />
       <Column gap={0} style={styles.text}>
         <Text variant="label" numberOfLines={1} style={styles.title}>
           {title}
@@ -37,7 +38,7 @@ export function ToolTile({ title, caption, icon, tone, onPress }: ToolTileProps)
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, gap: 8, paddingHorizontal: 11, paddingVertical: 14 },
+  tile: { flexGrow: 1, gap: 8, minHeight: 70 },
   horizontal: { flexDirection: 'row', alignItems: 'center' },
   text: { flexShrink: 1 },
   title: { fontSize: 15 },
