@@ -11,7 +11,7 @@ const MINIMUM_RATE_RATIO = 2;
 const FAMILYWISE_ERROR_RATE = 0.05;
 
 /** Inclusive offsets in days from the first day of a period: 0 is that day, and -1 is the day before it. */
-export type PatternWindow = { firstOffset: number; lastOffset: number };
+type PatternWindow = { firstOffset: number; lastOffset: number };
 
 // On equal evidence the earlier entry wins, so a window precedes any that contains it.
 const WINDOWS: PatternWindow[] = [

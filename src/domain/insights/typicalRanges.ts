@@ -1,4 +1,4 @@
-export type LengthRange = { minimum: number; maximum: number };
+type LengthRange = { minimum: number; maximum: number };
 
 // FIGO 2018 limits for adults, in days. FIGO sets no lower limit for a period.
 export const TYPICAL_CYCLE_LENGTH: LengthRange = { minimum: 24, maximum: 38 };

@@ -18,7 +18,7 @@ const REPEATED_CYCLE_COUNT = 2;
 export type HealthNoticeType = 'longBleeding' | 'absentPeriod' | 'intermenstrualBleeding' | 'severePain';
 
 /** `evidenceDate` is the earliest day that the notice rests on. */
-export type HealthNotice = { id: string; type: HealthNoticeType; evidenceDate: LocalDate };
+type HealthNotice = { id: string; type: HealthNoticeType; evidenceDate: LocalDate };
 
 type NoticeInput = {
   history: CycleHistory;

@@ -11,7 +11,7 @@ const FREQUENT_SYMPTOM_COUNT = 5;
 const FLOW_LEVELS: Partial<Record<Flow, number>> = { light: 1, medium: 2, heavy: 3 };
 
 /** The Premium part of a review. Each `count` is a number of days. */
-export type CycleReview = {
+type CycleReview = {
   heaviestCycleDay: number | null;
   highestPain: Peak | null;
   medications: Occurrence<string>[];

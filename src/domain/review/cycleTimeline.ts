@@ -4,7 +4,7 @@ import { describeFertility } from '@/domain/cycle/describeFertility';
 import { addDays, type DateRange, getDaysBetween, type LocalDate } from '@/domain/dates/localDate';
 
 /** Index 0 is cycle day 1. `endIndex` is exclusive. */
-export type IndexRange = { startIndex: number; endIndex: number };
+type IndexRange = { startIndex: number; endIndex: number };
 
 export type CycleTimeline = { dayCount: number; periodDayCount: number; fertileRange: IndexRange | null };
 

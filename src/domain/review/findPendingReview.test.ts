@@ -18,6 +18,14 @@ test('the end of the period of 26 April opens the review of 29 March to 25 April
   expect(findReview('2027-05-01').cycle).toMatchObject({ startDate: '2027-03-29', endDate: '2027-04-25' });
 });
 
+test('a review is still pending on cycle day 60', () => {
+  expect(findReview('2027-06-24').cycle.startDate).toBe('2027-03-29');
+});
+
+test('no review is pending on cycle day 61', () => {
+  expect(findReview('2027-06-25')).toBeNull();
+});
+
 test('seeing the latest review leaves none pending for older cycles', () => {
   const { seenAnnotation } = findReview('2027-05-01');
   expect(findReview('2027-05-01', { cycleAnnotations: [seenAnnotation] })).toBeNull();

@@ -2,6 +2,8 @@ import type { Cycle, CycleAnalysis } from '@/domain/cycle/cycleAnalysis';
 import type { CycleAnnotation } from '@/domain/cycle/cycleAnnotation';
 import { isPregnancyCycle } from '@/domain/cycle/cycleKinds';
 
+const LAST_PENDING_CYCLE_DAY = 60;
+
 /** Saving `seenAnnotation` clears the pending review. */
 type PendingReview = { cycle: Cycle; seenAnnotation: CycleAnnotation };
 
@@ -9,9 +11,11 @@ type PendingReview = { cycle: Cycle; seenAnnotation: CycleAnnotation };
  * The end of the latest period opens the review of the cycle before it, or of its own cycle after a first-ever
  * period. `isReviewSeen` is stored with that latest period, so the first cycle is offered again once it is complete.
  */
-export function findPendingReview({ cycles, status }: CycleAnalysis): PendingReview | null {
+export function findPendingReview({ cycles, cycleDay }: CycleAnalysis): PendingReview | null {
   const currentCycle = cycles.at(-1);
-  if (status === 'paused' || !currentCycle?.period.hasEnded || currentCycle.annotation.isReviewSeen) {
+  // `cycleDay` is null while predictions are paused.
+  const isRecent = cycleDay !== null && cycleDay <= LAST_PENDING_CYCLE_DAY;
+  if (!isRecent || !currentCycle?.period.hasEnded || currentCycle.annotation.isReviewSeen) {
     return null;
   }
   const cycle = cycles.at(-2) ?? currentCycle;
