@@ -50,6 +50,16 @@ function createTwinData({ today, now, timeZone }: ScenarioContext): SampleData {
 export const BABY_SCENARIOS: Record<string, Scenario> = {
   'baby-newborn': ({ today }) => ({ profile: POSTPARTUM_PROFILE, babies: [createBaby(today, 1)] }),
   'baby-six-weeks': (context) => createBabyData(context, createBaby(context.today, 44)),
+  'baby-us-units': (context) => ({
+    ...createBabyData(context, createBaby(context.today, 130)),
+    profile: {
+      ...POSTPARTUM_PROFILE,
+      volumeUnit: 'fluidOunce',
+      weightUnit: 'pound',
+      lengthUnit: 'inch',
+      hourCycle: 'h12',
+    },
+  }),
   'baby-twins': createTwinData,
   'baby-year': (context) => ({ profile: POSTPARTUM_PROFILE, ...generateBabyYear(context) }),
   'postpartum-no-date': () => ({ profile: POSTPARTUM_PROFILE }),

@@ -17,6 +17,11 @@ captureStates({
     },
   },
   'baby-home-twins': { launch: TWINS },
+  'baby-home-quadruplets': {
+    launch: { scenario: 'empty' },
+    route: ['BabySetup', { birthDate: '2027-05-10', babyCount: 4 }],
+    prepareState: (app) => app.pressButton('Continue'),
+  },
   'baby-sheet-bottle': { launch: SIX_WEEKS, prepareState: (app) => app.pressButton('Log a bottle') },
   'baby-sheet-diaper': { launch: SIX_WEEKS, prepareState: (app) => app.pressButton('Log a diaper') },
   'baby-sheet-long-feed': {
@@ -48,6 +53,11 @@ captureStates({
     launch: { scenario: 'baby-year' },
     route: ['Growth', BABY],
     prepareState: (app) => app.pressControl('radio', 'Length'),
+  },
+  'baby-growth-pounds': { launch: { scenario: 'baby-us-units' }, route: ['Growth', BABY] },
+  'baby-form-pounds': {
+    launch: { scenario: 'baby-us-units' },
+    route: ['MeasurementForm', { ...BABY, entryId: 'baby-a-growth-42' }],
   },
   'baby-growth-no-sex': { launch: TWINS, route: ['Growth', { babyId: 'baby-b' }] },
   'baby-growth-empty': { launch: NEWBORN, route: ['Growth', BABY] },

@@ -270,6 +270,16 @@ describe('growth', () => {
     ]);
   });
 
+  test('the birth weight is dated on the day of birth', async () => {
+    const services = await renderRoute('Growth');
+    await pressButton('Add the birth weight');
+    await enterText('Weight', '3450');
+    await pressButton('Save');
+    expect(await readRecords(services, 'growthMeasurements')).toMatchObject([
+      { date: '2027-05-01', weightGrams: 3450 },
+    ]);
+  });
+
   test('an empty measurement is refused', async () => {
     await renderRoute('MeasurementForm');
     await pressButton('Save');
@@ -334,6 +344,15 @@ describe('profiles', () => {
     await pressControl('radio', '1');
     await pressButton('Continue');
     expect(await readRecords(services, 'babies')).toEqual([BABY]);
+  });
+
+  test('a profile that is added later takes over the reported birth date', async () => {
+    const services = await renderPostpartum({ babies: [], profile: { reportedBirthDate: '2027-05-03' } });
+    await openRoute('BabyProfile');
+    await pressButton('Save');
+    const store = await readCommittedStore(services);
+    expect(store.getRecords('babies')).toMatchObject([{ birthDate: '2027-05-03' }]);
+    expect(store.getSettings('profile').reportedBirthDate).toBeUndefined();
   });
 
   test('the breastfeeding timer can be hidden', async () => {

@@ -71,6 +71,15 @@ test('an unlogged day does not lower the daily mean', () => {
   expect(getDailyMean(days, 'sleepMilliseconds')).toBe(1.5 * HOUR);
 });
 
+test('a day with only breast feeds counts as 0 in the bottle mean', () => {
+  const feeds = [
+    { type: 'breast', startedAt: parseInstant('2027-05-10 08:00') },
+    { type: 'bottle', startedAt: parseInstant('2027-05-11 08:00'), volumeMilliliters: 100 },
+  ];
+  const days = ['2027-05-10', '2027-05-11'].map((date) => buildDay(date, { feeds }));
+  expect(getDailyMean(days, 'bottleMilliliters')).toBe(50);
+});
+
 test('the daily mean is null without entries', () => {
   expect(getDailyMean([buildDay('2027-05-12')], 'feedCount')).toBeNull();
 });

@@ -1,9 +1,10 @@
 import { getMean, getSum } from '@/domain/statistics/descriptiveStatistics';
 
+import type { CareCategory } from './baby';
 import type { CareDay } from './describeCareDay';
 import { getBreastMilliseconds } from './feedTimer';
 
-export type CareTotals = {
+type CareTotals = {
   feedCount: number;
   breastMilliseconds: number;
   bottleMilliliters: number;
@@ -12,6 +13,16 @@ export type CareTotals = {
   wetCount: number;
   dirtyCount: number;
   sleepMilliseconds: number;
+};
+
+const CATEGORY_BY_FIELD: Record<keyof CareTotals, CareCategory> = {
+  feedCount: 'feeds',
+  breastMilliseconds: 'feeds',
+  bottleMilliliters: 'feeds',
+  diaperCount: 'diapers',
+  wetCount: 'diapers',
+  dirtyCount: 'diapers',
+  sleepMilliseconds: 'sleeps',
 };
 
 export function getCareTotals({ feeds, diapers, sleepIntervals }: CareDay): CareTotals {
@@ -26,10 +37,10 @@ export function getCareTotals({ feeds, diapers, sleepIntervals }: CareDay): Care
   };
 }
 
-/** The mean over the `days` on which `field` was logged, because an unlogged day is not a zero. Null without any. */
+/** Omits the `days` with no entry in the category of `field`: an unlogged day is not a zero. Null if all are 0. */
 export function getDailyMean(days: readonly CareDay[], field: keyof CareTotals): number | null {
-  const loggedValues = days.map((day) => getCareTotals(day)[field]).filter((value) => value > 0);
-  return loggedValues.length === 0 ? null : getMean(loggedValues);
+  const values = days.filter((day) => day[CATEGORY_BY_FIELD[field]].length > 0).map((day) => getCareTotals(day)[field]);
+  return getSum(values) === 0 ? null : getMean(values);
 }
 
 /** The whole duration of the longest finished sleep that overlaps `days`. Null without any. */

@@ -14,7 +14,7 @@ const CURVE_DEFINITIONS = [
 /** `value` is in grams or millimeters. */
 export type GrowthPoint = { ageDays: number; value: number };
 
-export type PercentileCurve = { percentile: number; points: GrowthPoint[] };
+type PercentileCurve = { percentile: number; points: GrowthPoint[] };
 
 export function getValueAtZScore({ power, median, variation }: LmsParameters, zScore: number): number {
   return median * (1 + power * variation * zScore) ** (1 / power);

@@ -57,11 +57,11 @@ export function RecoveryLog(): ReactElement {
             }
           />
         </LabeledControl>
+        {bleedingContext && isBleedingFlow(flow) && <BleedingAdvice context={bleedingContext} />}
         <LabeledControl label={t`Mood`}>
           <MoodChips value={mood} onChange={(value) => saveFields({ mood: value })} />
         </LabeledControl>
       </Card>
-      {bleedingContext && isBleedingFlow(flow) && <BleedingAdvice context={bleedingContext} />}
       {hasPersistentLowMood(history.dayLogs, today) && (
         <Notice
           icon={HeartHandshake}

@@ -1,11 +1,8 @@
-import type { MessageDescriptor } from '@lingui/core';
-import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { POSTPARTUM_PAUSE_DAYS } from '@/domain/cycle/listInterruptions';
-import { getDaysBetween, type LocalDate } from '@/domain/dates/localDate';
+import type { LocalDate } from '@/domain/dates/localDate';
 import { formatAge } from '@/i18n/babyLabels';
 import { useToday } from '@/services/TodayProvider';
 import { Button } from '@/ui/Button';
@@ -13,18 +10,7 @@ import { MoonOverHills } from '@/ui/illustrations/MoonOverHills';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 
-const EARLY_RECOVERY_DAYS = 14;
-
-/** The messages mention no baby and assume no feeling about the birth. */
-export function getRecoveryMessage(birthDate: LocalDate, today: LocalDate): MessageDescriptor {
-  const dayCount = getDaysBetween(birthDate, today);
-  if (dayCount < EARLY_RECOVERY_DAYS) {
-    return msg`Bleeding, cramps and soreness are usual now, and should ease day by day. Rest when you can.`;
-  }
-  return dayCount <= POSTPARTUM_PAUSE_DAYS
-    ? msg`Bleeding usually gets lighter over these weeks. It’s a good time to book your own checkup.`
-    : msg`Recovery has no deadline. Pain, leaking or low mood can be treated, so tell your doctor or midwife.`;
-}
+import { getRecoveryMessage } from './getRecoveryMessage';
 
 /** Leads Home when the latest birth has no baby profile. */
 export function RecoveryOverview({ birthDate }: { birthDate: LocalDate | undefined }): ReactElement {
@@ -35,6 +21,9 @@ export function RecoveryOverview({ birthDate }: { birthDate: LocalDate | undefin
     <Column gap={14} style={{ paddingVertical: 8 }}>
       <MoonOverHills maximumWidth={210} />
       <Column gap={4}>
+        {birthDate !== undefined && birthDate < today && (
+          <Text variant="caption" color="textMuted" align="center">{t`Since the birth`}</Text>
+        )}
         <Text variant="title" align="center">
           {birthDate ? formatAge(i18n, birthDate, today) : t`One day at a time`}
         </Text>

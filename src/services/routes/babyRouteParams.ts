@@ -15,5 +15,6 @@ export type BabyRouteParams = {
   FeedForm: BabyEntryParams;
   DiaperForm: BabyEntryParams;
   SleepForm: BabyEntryParams;
-  MeasurementForm: BabyEntryParams;
+  /** A new measurement is dated `date`, or today. */
+  MeasurementForm: BabyEntryParams & { date?: LocalDate };
 };

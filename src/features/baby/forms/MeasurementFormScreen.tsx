@@ -43,7 +43,7 @@ export function MeasurementFormScreen({ route }: ScreenProps<'MeasurementForm'>)
   const draft = useEntryDraft(
     'growthMeasurements',
     route.params,
-    ({ storedEntry, id, babyId }) => storedEntry ?? { id, babyId, date: today },
+    ({ storedEntry, id, babyId }) => storedEntry ?? { id, babyId, date: route.params.date ?? today },
   );
   const { entry: measurement, setEntry: setMeasurement } = draft;
   return (

@@ -46,7 +46,7 @@ export function SleepFormScreen({ route }: ScreenProps<'SleepForm'>): ReactEleme
       <Text variant="title" align="center">
         {isChronological(sleep) ? formatDuration(i18n, getSleepMilliseconds(sleep, now)) : t`Check the times`}
       </Text>
-      <Card gap={8}>
+      <Card gap={16}>
         <InstantField
           label={t`Fell asleep`}
           value={sleep.startedAt}

@@ -30,7 +30,8 @@ export function GrowthCard({ baby }: { baby: Baby }): ReactElement {
   const reading = useLatestReading(baby, indicator);
   const points = listGrowthPoints(baby, useBabyRecords('growthMeasurements', baby.id), indicator);
   const ageDays = points.at(-1)?.ageDays ?? getDaysBetween(baby.birthDate, today);
-  const unit = getGrowthUnit(formats, indicator).symbol;
+  const indicatorLabel = i18n._(GROWTH_INDICATOR_LABELS[indicator]);
+  const quantity = `${indicatorLabel} (${getGrowthUnit(formats, indicator).symbol})`;
   return (
     <Card>
       <SegmentedControl
@@ -55,17 +56,12 @@ export function GrowthCard({ baby }: { baby: Baby }): ReactElement {
       {(reading ?? baby.sex) && (
         <Column gap={4}>
           <Chart
-            label={joinLabels(
-              t`Growth curve`,
-              i18n._(GROWTH_INDICATOR_LABELS[indicator]),
-              reading?.valueText,
-              reading?.percentileText,
-            )}
+            label={joinLabels(t`Growth curve`, indicatorLabel, reading?.valueText, reading?.percentileText)}
             option={createGrowthChartOption({ points, indicator, sex: baby.sex, ageDays, formats, colors })}
             height={280}
           />
           <Text variant="caption" color="textMuted" align="center">
-            {baby.sex ? t`${unit} by age in months, with WHO percentiles` : t`${unit} by age in months`}
+            {baby.sex ? t`${quantity} by age in months, with WHO percentiles` : t`${quantity} by age in months`}
           </Text>
         </Column>
       )}

@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import ChartSpline from 'lucide-react-native/icons/chart-spline';
 import Plus from 'lucide-react-native/icons/plus';
@@ -47,6 +48,7 @@ function PercentileNotice({ baby }: { baby: Baby }): ReactElement {
 
 function MeasurementList({ baby }: { baby: Baby }): ReactElement {
   const { t } = useLingui();
+  const navigation = useNavigation();
   const measurements = useBabyRecords('growthMeasurements', baby.id);
   const header = (
     <Column style={{ paddingTop: 8, paddingBottom: SECTION_GAP }}>
@@ -67,7 +69,13 @@ function MeasurementList({ baby }: { baby: Baby }): ReactElement {
           tone="period"
           title={t`Nothing logged yet`}
           message={t`Start with the birth weight. Each measurement appears on the WHO growth curves.`}
-        />
+        >
+          <Button
+            label={t`Add the birth weight`}
+            variant="soft"
+            onPress={() => navigation.navigate('MeasurementForm', { babyId: baby.id, date: baby.birthDate })}
+          />
+        </EmptyState>
       }
       ListFooterComponent={
         <Text variant="caption" color="textMuted" align="center" style={{ paddingVertical: SECTION_GAP }}>

@@ -8,7 +8,7 @@ import { formatAge } from '@/i18n/babyLabels';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useCardStyle } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
-import { Column, Grid, Row } from '@/ui/layout';
+import { Column, Row } from '@/ui/layout';
 import { RowContent } from '@/ui/ListRow';
 import { Text } from '@/ui/Text';
 import { SECTION_GAP } from '@/ui/theme/metrics';
@@ -37,9 +37,9 @@ export function MeasurementCard({ baby, measurement }: { baby: Baby; measurement
         <RowContent title={dateText} value={ageText} subtitle={measurement.note} />
         <Icon icon={ChevronRight} color="textMuted" />
       </Row>
-      <Grid minimumItemWidth={formats.weightUnit === 'pound' ? 110 : 78} gap={6}>
+      <Row isWrapping align="flex-start" gap={6}>
         {readings.map(({ label, valueText, percentileText }) => (
-          <Column key={label} gap={0}>
+          <Column key={label} gap={0} style={{ flexGrow: 1, minWidth: '29%' }}>
             <Text variant="caption" color="textMuted">
               {label}
             </Text>
@@ -51,7 +51,7 @@ export function MeasurementCard({ baby, measurement }: { baby: Baby; measurement
             )}
           </Column>
         ))}
-      </Grid>
+      </Row>
     </Touchable>
   );
 }

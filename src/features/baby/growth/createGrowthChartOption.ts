@@ -79,7 +79,12 @@ export function createGrowthChartOption({
       interval: Math.ceil(spanMonths / MAXIMUM_AXIS_INTERVAL_COUNT),
       splitLine: { show: false },
     },
-    yAxis: { type: 'value', scale: true, minInterval: 1 },
+    yAxis: {
+      type: 'value',
+      scale: true,
+      minInterval: 0.5,
+      axisLabel: { formatter: (value) => formats.formatNumber(value, 1) },
+    },
     series: [...bands, ...percentileLines, measuredLine],
   };
 }

@@ -55,15 +55,9 @@ function useBabyStatus(babyId: string): BabyStatus {
   };
 }
 
-function BabyStatusTab({
-  baby,
-  isSelected,
-  onPress,
-}: {
-  baby: Baby;
-  isSelected: boolean;
-  onPress: () => void;
-}): ReactElement {
+type BabyStatusTabProps = { baby: Baby; hasIcon: boolean; isSelected: boolean; onPress: () => void };
+
+function BabyStatusTab({ baby, hasIcon, isSelected, onPress }: BabyStatusTabProps): ReactElement {
   const { i18n } = useLingui();
   const { colors } = useTheme();
   const cardStyle = useCardStyle();
@@ -76,9 +70,13 @@ function BabyStatusTab({
       isSelected={isSelected}
       onPress={onPress}
       containerStyle={styles.cell}
-      style={[cardStyle, styles.tab, { borderColor: isSelected ? colors.accent : colors.surface }]}
+      style={[
+        cardStyle,
+        styles.tab,
+        { padding: hasIcon ? 14 : 8, borderColor: isSelected ? colors.accent : colors.surface },
+      ]}
     >
-      <IconTile icon={icon} tone={tone} />
+      {hasIcon && <IconTile icon={icon} tone={tone} />}
       <Column gap={0} style={styles.text}>
         <Text variant="heading" align="center" numberOfLines={1}>
           {name}
@@ -101,11 +99,13 @@ export function BabyStatusTabs({ babies, selectedBabyId, onSelect }: BabyStatusT
   const { t } = useLingui();
   return (
     <Column role="radiogroup" aria-label={t`Baby`}>
-      <Grid minimumItemWidth={76} gap={babies.length > 2 ? 6 : undefined}>
+      <Grid>
         {babies.map((baby) => (
           <BabyStatusTab
             key={baby.id}
             baby={baby}
+            // Two rows of tabs with icons would push the logging controls out of view.
+            hasIcon={babies.length === 2}
             isSelected={baby.id === selectedBabyId}
             onPress={() => onSelect(baby.id)}
           />
@@ -117,7 +117,7 @@ export function BabyStatusTabs({ babies, selectedBabyId, onSelect }: BabyStatusT
 
 const styles = StyleSheet.create({
   cell: { flexGrow: 1 },
-  tab: { flexGrow: 1, alignItems: 'center', gap: 8, borderWidth: 2, paddingHorizontal: 4 },
+  tab: { flexGrow: 1, alignItems: 'center', gap: 8, borderWidth: 2 },
   text: { alignSelf: 'stretch' },
   time: { fontVariant: ['tabular-nums'], minHeight: 21 },
 });

@@ -30,7 +30,7 @@ export function BottleIllustration({ volumeMilliliters }: { volumeMilliliters: n
             y={BODY_BOTTOM - fillHeight}
             width={SIZE}
             height={fillHeight}
-            fill={isDark ? colors.textMuted : colors.surface}
+            fill={isDark ? colors.text : colors.surface}
           />
         </G>
         <G stroke={colors.warning} strokeWidth={2.5} strokeLinecap="round" strokeLinejoin="round" fill="none">

@@ -66,7 +66,7 @@ export function WeekRhythmCard({ babyId }: { babyId: string }): ReactElement {
   const { t } = useLingui();
   const days = useRecentCareDays(babyId, DAYS_PER_WEEK);
   return (
-    <Card title={t`Last 7 days`} accessory={<RhythmLegend />} gap={6} style={styles.card}>
+    <Card title={t`Last 7 days`} accessory={<RhythmLegend />} gap={6} style={{ paddingTop: 14, paddingBottom: 12 }}>
       <View>
         {days.map((day) => (
           <RhythmRow key={day.date} day={day} />
@@ -80,7 +80,6 @@ export function WeekRhythmCard({ babyId }: { babyId: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: 14, paddingBottom: 12 },
   marker: { height: 7, borderRadius: 3.5 },
   weekday: { width: WEEKDAY_WIDTH },
   axis: { marginLeft: WEEKDAY_WIDTH, marginTop: 2 },

@@ -3,10 +3,11 @@ import BabyIcon from 'lucide-react-native/icons/baby';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 
+import { findLatestBirth } from '@/domain/baby/findLatestBirth';
 import type { ScreenProps } from '@/services/routes/routeTypes';
 import { useServices } from '@/services/ServicesContext';
-import { putRecord } from '@/storage/changes';
-import { useRecords } from '@/storage/readHooks';
+import { useCycleHistory } from '@/storage/cycleHooks';
+import { useStore } from '@/storage/StoreProvider';
 import { useSaveChanges } from '@/storage/useSaveChanges';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
@@ -16,6 +17,7 @@ import { Screen } from '@/ui/screen/Screen';
 import { SwitchRow } from '@/ui/SwitchRow';
 
 import { type BabyDraft, BabyFields, BirthDateField } from './BabyFields';
+import { putBabies } from './putBabies';
 import { resolveBabyName } from './resolveBabyName';
 import { useBabyDeletion } from './useBabyDeletion';
 
@@ -24,13 +26,18 @@ export function BabyProfileScreen({ route }: ScreenProps<'BabyProfile'>): ReactE
   const { randomSource } = useServices();
   const saveChanges = useSaveChanges();
   const deleteBaby = useBabyDeletion();
-  const babies = useRecords('babies');
+  const store = useStore();
+  const history = useCycleHistory();
+  const { babies } = history;
+  const latestBirth = findLatestBirth(history);
+  const suggestedBirthDate = latestBirth?.babies.length === 0 ? latestBirth.date : undefined;
   const [storedBaby] = useState(babies.find(({ id }) => id === route.params?.babyId));
   const [initialDraft] = useState<BabyDraft>(() => storedBaby ?? { id: randomSource.createId(), name: '' });
   const [draft, setDraft] = useState(initialDraft);
-  const [birthDate, setBirthDate] = useState(storedBaby?.birthDate);
+  const [initialBirthDate] = useState(storedBaby?.birthDate ?? suggestedBirthDate);
+  const [birthDate, setBirthDate] = useState(initialBirthDate);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const closeScreen = useDiscardGuard(draft !== initialDraft || birthDate !== storedBaby?.birthDate);
+  const closeScreen = useDiscardGuard(draft !== initialDraft || birthDate !== initialBirthDate);
 
   async function saveProfile(): Promise<void> {
     setIsSubmitted(true);
@@ -39,7 +46,7 @@ export function BabyProfileScreen({ route }: ScreenProps<'BabyProfile'>): ReactE
     }
     const babyIds = [...new Set([...babies.map(({ id }) => id), draft.id])];
     const name = resolveBabyName(i18n, draft.name, babyIds.indexOf(draft.id) + 1, babyIds.length);
-    if (await saveChanges([putRecord('babies', { ...draft, name, birthDate })], { undoMessage: t`Profile saved` })) {
+    if (await saveChanges(putBabies(store, [{ ...draft, name, birthDate }]), { undoMessage: t`Profile saved` })) {
       closeScreen();
     }
   }

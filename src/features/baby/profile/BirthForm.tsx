@@ -4,7 +4,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import type { Baby } from '@/domain/baby/baby';
 import type { LocalDate } from '@/domain/dates/localDate';
 import { useServices } from '@/services/ServicesContext';
-import { deleteRecord, patchSettings, putRecord } from '@/storage/changes';
+import { deleteRecord, patchSettings } from '@/storage/changes';
 import { useStore } from '@/storage/StoreProvider';
 import { useSaveChanges } from '@/storage/useSaveChanges';
 import { Button } from '@/ui/Button';
@@ -16,6 +16,7 @@ import { SegmentedControl } from '@/ui/SegmentedControl';
 
 import { type BabyDraft, BabyFields, BirthDateField } from './BabyFields';
 import { listEntryDeletions } from './listEntryDeletions';
+import { putBabies } from './putBabies';
 import { resolveBabyName } from './resolveBabyName';
 
 const BABY_COUNTS = [1, 2, 3, 4];
@@ -55,7 +56,7 @@ export function BirthForm({ title, header, initialValues, onChangeBaby, onSaved 
     // An earlier save of this form can have stored more babies. A baby with entries is never deleted here.
     const unusedDrafts = drafts.slice(babies.length).filter(({ id }) => listEntryDeletions(store, id).length === 0);
     const isSaved = await saveChanges([
-      ...babies.map((baby) => putRecord('babies', baby)),
+      ...putBabies(store, babies),
       ...unusedDrafts.map(({ id }) => deleteRecord('babies', id)),
       patchSettings('profile', {
         mode: 'postpartum',
