@@ -80,12 +80,15 @@ type DiscreetPreviewProps = {
   only?: 'notification' | 'calendarEvent';
   /** Replaces the default example, a period reminder. */
   reminder?: ReminderContent;
+  /** Replaces the example's predicted start. */
+  date?: LocalDate;
 };
 
 /** A notification and a calendar event, with the texts that the device would show. */
-export function DiscreetPreview({ isDiscreet, only, reminder }: DiscreetPreviewProps): ReactElement {
+export function DiscreetPreview({ isDiscreet, only, reminder, date }: DiscreetPreviewProps): ReactElement {
   const { colors } = useTheme();
-  const startDate = addDays(useToday(), EXAMPLE_DAY_COUNT);
+  const today = useToday();
+  const startDate = date ?? addDays(today, EXAMPLE_DAY_COUNT);
   const content = reminder ?? {
     type: 'periodSoon',
     startDate,
@@ -93,7 +96,7 @@ export function DiscreetPreview({ isDiscreet, only, reminder }: DiscreetPreviewP
     isWithdrawalBleed: false,
   };
   return (
-    <Card tone="accent" gap={10} style={styles.wallpaper}>
+    <Card tone="accent" gap={10} style={{ overflow: 'hidden', paddingTop: 22, paddingBottom: 46 }}>
       <View aria-hidden style={styles.hills}>
         <Svg width="100%" height="100%" viewBox="0 0 350 90" preserveAspectRatio="none">
           <Path d="M0 30C60 0 110 50 180 28S290 0 350 18V90H0Z" fill={colors.accent} opacity={0.2} />
@@ -107,7 +110,6 @@ export function DiscreetPreview({ isDiscreet, only, reminder }: DiscreetPreviewP
 }
 
 const styles = StyleSheet.create({
-  wallpaper: { overflow: 'hidden', paddingTop: 22, paddingBottom: 34 },
   hills: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 90 },
   example: { borderRadius: 18, padding: 12, boxShadow: '0 4px 14px rgba(42, 30, 38, 0.12)' },
   date: { minWidth: 38 },

@@ -32,6 +32,7 @@ export function useReminderIntroduction(reminders: readonly Reminder[]): void {
   const { hasSeenIntroduction } = useSettings('reminderState');
   const routeKey = useSyncExternalStore(subscribeToRouteChanges, getInterruptibleRouteKey);
   const [launchTypes, setLaunchTypes] = useState(() => new Set(reminders.map(({ type }) => type)));
+  // Once the plan is empty, as after deleting all data, every type is new again.
   if (reminders.length === 0 && launchTypes.size > 0) {
     setLaunchTypes(new Set());
   }

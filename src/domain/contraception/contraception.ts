@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import { instantSchema, localTimeSchema } from '@/domain/dates/instant';
+import { isKnownTimeZone } from '@/domain/dates/isKnownTimeZone';
 import { localDateSchema } from '@/domain/dates/localDate';
-import { getUtcOffsetMilliseconds } from '@/domain/dates/utcOffset';
 
 export const CONTRACEPTION_METHODS = [
   'pill',
@@ -13,15 +13,6 @@ export const CONTRACEPTION_METHODS = [
   'copperIud',
   'implant',
 ] as const;
-
-function isKnownTimeZone(timeZone: string): boolean {
-  try {
-    getUtcOffsetMilliseconds(0, timeZone);
-    return true;
-  } catch {
-    return false;
-  }
-}
 
 /** One continuous use of one method. */
 export const contraceptionCourseSchema = z.strictObject({
@@ -60,7 +51,7 @@ export const contraceptionEventSchema = z.strictObject({
   date: localDateSchema,
   type: z.enum(['taken', 'changed', 'inserted', 'removed', 'checked']),
   occurredAt: instantSchema.optional(),
-  /** When a pill was due, so that a later change of `reminderTime` does not make it late. */
+  /** When the dose was due, if known. It is stored so that a later change of `reminderTime` makes nothing late. */
   dueAt: instantSchema.optional(),
 });
 

@@ -1,5 +1,5 @@
 import { sliceByDateRange } from '@/domain/collections/binarySearch';
-import { type Instant, MILLISECONDS_PER_HOUR, toLocalDate } from '@/domain/dates/instant';
+import { type Instant, toLocalDate } from '@/domain/dates/instant';
 import type { LocalDate } from '@/domain/dates/localDate';
 
 import type { ContraceptionCourse, ContraceptionEvent } from './contraception';
@@ -7,9 +7,6 @@ import { EVENT_TYPES_BY_METHOD } from './dose';
 import type { CourseLog } from './doseSchedule';
 import { getDueInstant } from './doseTime';
 import { getPackDay } from './packSchedule';
-
-// The shortest tolerance of any pill, that of the traditional progestin-only pills.
-const LATE_PILL_MILLISECONDS = 3 * MILLISECONDS_PER_HOUR;
 
 export type EventFields = Pick<ContraceptionEvent, 'id' | 'type'> & { doseDate: LocalDate; occurredAt: Instant };
 
@@ -64,8 +61,4 @@ export function findEventError(log: CourseLog, event: ContraceptionEvent, now: I
   }
   const isDuplicate = listEventsOnDate(log, event.date).some(({ id, type }) => id !== event.id && type === event.type);
   return isDuplicate ? 'duplicate' : null;
-}
-
-export function isEventLate({ occurredAt, dueAt }: ContraceptionEvent): boolean {
-  return occurredAt !== undefined && dueAt !== undefined && occurredAt - dueAt > LATE_PILL_MILLISECONDS;
 }

@@ -3,7 +3,7 @@ import { buildCourseLog, parseWallClock } from '@test/reminderBuilders';
 import { contraceptionCourseSchema } from './contraception';
 import { restartPack } from './courseDraft';
 import { findDose, findDoseEvent, listDoses } from './doseSchedule';
-import { getDueTime, getZoneChangeGapMilliseconds } from './doseTime';
+import { getDueTime, getZoneChangeGapMilliseconds, setDueTime } from './doseTime';
 import { getTimeInPlace } from './getTimeInPlace';
 
 const JUNE = { startDate: '2027-06-01', endDate: '2027-06-30' };
@@ -84,6 +84,20 @@ test.each([
 ])('a patch change on %s logs the dose of 8 June: %s', (date, isExpected) => {
   const log = buildCourseLog({ method: 'patch' }, { [date]: 'changed' });
   expect(findDoseEvent(log, findDose(log, '2027-06-08')) !== undefined).toBe(isExpected);
+});
+
+test('a patch change that was logged six days late does not log the next one early', () => {
+  const { course, events } = buildCourseLog({ method: 'patch' }, { '2027-06-14': 'changed' });
+  const times = { dueAt: parseWallClock('2027-06-08 09:00'), occurredAt: parseWallClock('2027-06-14 12:00') };
+  const log = { course, events: [{ ...events[0], ...times }] };
+  expect(findDoseEvent(log, findDose(log, '2027-06-15'))).toBeUndefined();
+});
+
+test.each([
+  ['America/New_York', '08:00', { reminderTime: '08:00', reminderTimeZone: 'America/New_York' }],
+  ['Pacific/Honolulu', '20:00', { reminderTime: '08:00', reminderTimeZone: 'Europe/Berlin' }],
+])('a pill from Berlin that is set in %s to %s becomes %j', (timeZone, time, expectedFields) => {
+  expect(setDueTime(buildCourseLog().course, time, '2027-06-08', timeZone)).toMatchObject(expectedFields);
 });
 
 test('a later pill does not log an earlier one', () => {

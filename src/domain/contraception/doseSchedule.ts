@@ -3,6 +3,7 @@ import { addDays, type DateRange, DAYS_PER_WEEK, listDates, type LocalDate } fro
 
 import type { ContraceptionCourse, ContraceptionEvent } from './contraception';
 import { type Dose, type DoseAction, LOGGING_RULES } from './dose';
+import { isEventLate } from './isEventLate';
 import { getPackDay, getPackRegimen } from './packSchedule';
 
 /** A course with the events of all courses, in ascending date order. */
@@ -80,7 +81,9 @@ export function findDoseEvent({ course, events }: CourseLog, dose: Dose): Contra
   const earliestDate = addDays(dose.date, -rule.maximumEarlyDays);
   const event = events
     .slice(findPartitionIndex(events, ({ date }) => date >= earliestDate))
-    .find(({ courseId, type }) => courseId === course.id && type === rule.eventType);
+    .filter(({ courseId, type }) => courseId === course.id && type === rule.eventType)
+    // The late event of one dose must not pass for the early event of the next, which would cancel its reminder.
+    .find((candidate) => candidate.date >= dose.date || !isEventLate(course.method, candidate));
   return course.method === 'pill' && event?.date !== dose.date ? undefined : event;
 }
 

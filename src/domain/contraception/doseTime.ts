@@ -14,6 +14,28 @@ export function getDueTime(course: ContraceptionCourse, date: LocalDate, deviceT
   return toLocalTime(getDueInstant(course, date, deviceTimeZone), deviceTimeZone);
 }
 
+/**
+ * Makes doses due at `time` on the device's clock. After travel, a pill can fall on another local date than its own;
+ * adopting `deviceTimeZone` would then shift it by a whole day, so it keeps its zone.
+ */
+export function setDueTime(
+  course: ContraceptionCourse,
+  time: LocalTime,
+  today: LocalDate,
+  deviceTimeZone: string,
+): ContraceptionCourse {
+  function getShiftMilliseconds(candidate: ContraceptionCourse): number {
+    return Math.abs(getDueInstant(candidate, today, deviceTimeZone) - getDueInstant(course, today, deviceTimeZone));
+  }
+  const localCourse = { ...course, reminderTime: time, reminderTimeZone: deviceTimeZone };
+  const convertedTime = toLocalTime(toInstant(today, time, deviceTimeZone), course.reminderTimeZone);
+  const convertedCourse = { ...course, reminderTime: convertedTime };
+  const isAway = course.method === 'pill' && course.reminderTimeZone !== deviceTimeZone;
+  return isAway && getShiftMilliseconds(convertedCourse) < getShiftMilliseconds(localCourse)
+    ? convertedCourse
+    : localCourse;
+}
+
 /** The one interval between two pills that a move to `deviceTimeZone` causes. Null when the move changes nothing. */
 export function getZoneChangeGapMilliseconds(
   course: ContraceptionCourse,

@@ -1,7 +1,8 @@
 import { buildCourseLog, parseWallClock } from '@test/reminderBuilders';
 
-import { createEvent, isEventLate } from './doseEvents';
+import { createEvent } from './doseEvents';
 import { findUnloggedPreviousPill, getActionableDose, getDoseStatus } from './getDoseStatus';
+import { isEventLate } from './isEventLate';
 import { listPackCells } from './listPackCells';
 import { getPackDay } from './packSchedule';
 
@@ -57,7 +58,7 @@ describe('a pill', () => {
     ['2027-06-08 12:00', false],
     ['2027-06-08 12:01', true],
   ])('of 09:00 taken at %s is late: %s', (occurredAt, isExpected) => {
-    expect(isEventLate(buildPillEvent(buildCourseLog(), '2027-06-08', occurredAt))).toBe(isExpected);
+    expect(isEventLate('pill', buildPillEvent(buildCourseLog(), '2027-06-08', occurredAt))).toBe(isExpected);
   });
 
   test.each([

@@ -1,8 +1,9 @@
 import { addDays, type LocalDate } from '@/domain/dates/localDate';
 
 import type { ContraceptionEvent } from './contraception';
-import { isEventLate, listEventsOnDate } from './doseEvents';
+import { listEventsOnDate } from './doseEvents';
 import { type CourseLog, isDateTracked } from './doseSchedule';
+import { isEventLate } from './isEventLate';
 import type { PackDay } from './packSchedule';
 
 export type PackCellState = 'taken' | 'late' | 'notLogged' | 'untracked' | 'pending' | 'break';
@@ -20,7 +21,7 @@ export function listPackCells(log: CourseLog, packDay: PackDay): PackCell[] {
 
   function getCellState(dayNumber: number, date: LocalDate, event?: ContraceptionEvent): PackCellState {
     const isBreak = dayNumber > packDay.activeDayCount;
-    if (event) return isEventLate(event) && !isBreak ? 'late' : 'taken';
+    if (event) return isEventLate('pill', event) && !isBreak ? 'late' : 'taken';
     if (isBreak) return 'break';
     if (dayNumber >= packDay.dayNumber) return 'pending';
     return isDateTracked(log.course, date) ? 'notLogged' : 'untracked';

@@ -67,7 +67,7 @@ export function CalendarSyncScreen(): ReactElement {
   const { t, i18n } = useLingui();
   const { isEnabled, includesFertileWindows, account, problem } = useSettings('calendarLink');
   const { isDiscreet } = useProfile();
-  const hiddenReason = useCycleAnalysis().fertileWindowHiddenReason;
+  const { predictions, fertileWindowHiddenReason: hiddenReason } = useCycleAnalysis();
   const patchLink = usePatchSettings('calendarLink');
   const patchProfile = usePatchSettings('profile');
   const enableSync = useEnableSync();
@@ -75,7 +75,7 @@ export function CalendarSyncScreen(): ReactElement {
   return (
     <Screen title={t`Calendar sync`}>
       <CalendarSyncNotice />
-      <DiscreetPreview only="calendarEvent" isDiscreet={isDiscreet} />
+      <DiscreetPreview only="calendarEvent" isDiscreet={isDiscreet} date={predictions[0]?.startDate} />
       <ListGroup>
         <SwitchRow
           icon={CalendarSync}

@@ -1,6 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
-import Clock from 'lucide-react-native/icons/clock';
 import Pill from 'lucide-react-native/icons/pill';
 import type { ReactElement } from 'react';
 
@@ -48,8 +47,7 @@ function DoseCard({ log }: { log: CourseLog }): ReactElement {
       {unloggedPill && (
         <Button
           label={t`Previous pill not logged`}
-          icon={Clock}
-          variant="soft"
+          variant={state === 'overdue' ? 'outline' : 'soft'}
           tone="warning"
           size="small"
           onPress={() => navigation.navigate('ContraceptionEntry', { courseId, date: unloggedPill.date })}

@@ -12,6 +12,7 @@ import { useCourseLog } from '@/storage/contraceptionHooks';
 import { useRecords } from '@/storage/readHooks';
 import { Card } from '@/ui/Card';
 
+import { formatCourseSummary } from './courseLabels';
 import { EventRow } from './EventRow';
 import { MethodRow } from './MethodRow';
 
@@ -28,7 +29,9 @@ function UnloggedDoseRow({ date }: { date: LocalDate }): ReactElement | null {
     <Card>
       <MethodRow
         method={log.course.method}
-        title={i18n._(DOSE_ACTION_LABELS[dose.action])}
+        title={
+          log.course.method === 'pill' ? formatCourseSummary(i18n, log.course) : i18n._(DOSE_ACTION_LABELS[dose.action])
+        }
         subtitle={isFuture ? t`Planned for this day` : t`Not logged`}
         onPress={() =>
           isFuture || dose.action === 'replaceDevice'

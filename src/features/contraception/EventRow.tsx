@@ -5,7 +5,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 
 import type { ContraceptionEvent } from '@/domain/contraception/contraception';
-import { isEventLate } from '@/domain/contraception/doseEvents';
+import { isEventLate } from '@/domain/contraception/isEventLate';
 import { getPackDay } from '@/domain/contraception/packSchedule';
 import { toLocalDate, toLocalTime } from '@/domain/dates/instant';
 import { getEventLabel } from '@/i18n/contraceptionLabels';
@@ -25,7 +25,7 @@ export function EventRow({ event }: { event: ContraceptionEvent }): ReactElement
   if (!course) {
     return null;
   }
-  const isLate = isEventLate(event);
+  const isLate = isEventLate(course.method, event);
   const pillNumber = course.method === 'pill' ? getPackDay(course, date)?.dayNumber : undefined;
   const hasTime = occurredAt !== undefined;
   return (

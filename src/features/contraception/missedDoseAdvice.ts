@@ -66,34 +66,30 @@ const RING_ADVICE: MissedDoseAdvice = {
   cases: listDelayCases(msg`Put in a ring now.`),
 };
 
+const CLINIC_STEPS = [msg`Call your doctor or clinic today.`, msg`Use condoms until they say you can stop.`];
+
 const INJECTION_ADVICE: MissedDoseAdvice = {
   title: msg`Late for an injection?`,
   leafletNote: msg`How late an injection can be depends on the product.`,
   cases: [
     {
       situation: msg`The date has passed`,
-      steps: [
-        msg`Call your doctor or clinic today.`,
-        msg`Use condoms until they say you can stop.`,
-        msg`You may need a pregnancy test first.`,
-      ],
+      steps: [...CLINIC_STEPS, msg`You may need a pregnancy test first.`],
     },
   ],
 };
-
-const CLINIC_STEPS = [msg`Call your doctor or clinic today.`, msg`Use condoms until they say you can stop.`];
 
 function createDeviceAdvice(displacedSituation: MessageDescriptor): MissedDoseAdvice {
   return {
     title: msg`Overdue or out of place?`,
     leafletNote: msg`How long it lasts depends on the product and the country.`,
     cases: [
-      { situation: msg`The date has passed`, steps: CLINIC_STEPS },
-      { situation: displacedSituation, steps: CLINIC_STEPS },
       {
         situation: msg`Strong pain, fever, heavy bleeding or a positive pregnancy test`,
         steps: [msg`Get medical help now.`],
       },
+      { situation: msg`The date has passed`, steps: CLINIC_STEPS },
+      { situation: displacedSituation, steps: CLINIC_STEPS },
     ],
   };
 }

@@ -3,6 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import { LOGGING_RULES } from '@/domain/contraception/dose';
 import { createEvent } from '@/domain/contraception/doseEvents';
 import { findDose, findDoseEvent } from '@/domain/contraception/doseSchedule';
+import { getDueInstant } from '@/domain/contraception/doseTime';
 import { findCurrentCourse } from '@/domain/contraception/findActiveCourse';
 import type { LocalDate } from '@/domain/dates/localDate';
 import { getEventLabel } from '@/i18n/contraceptionLabels';
@@ -28,7 +29,9 @@ export function useLogDose(): (doseDate: LocalDate) => Promise<void> {
       return;
     }
     const fields = { id: randomSource.createId(), type, doseDate, occurredAt: clock.getNow() };
-    await saveChanges([putRecord('contraceptionEvents', createEvent(log, fields, clock.getTimeZone()))], {
+    const timeZone = clock.getTimeZone();
+    const event = { ...createEvent(log, fields, timeZone), dueAt: getDueInstant(log.course, doseDate, timeZone) };
+    await saveChanges([putRecord('contraceptionEvents', event)], {
       undoMessage: i18n._(getEventLabel(log.course.method, type)),
     });
   };

@@ -4,7 +4,7 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import type { ReactElement } from 'react';
 
-import { getDueTime } from '@/domain/contraception/doseTime';
+import { getDueTime, setDueTime } from '@/domain/contraception/doseTime';
 import { hasScheduledBreak } from '@/domain/contraception/packSchedule';
 import { REPEAT_DELAY_MINUTES } from '@/domain/reminders/listDoseReminders';
 import { useTimeZone, useToday } from '@/services/TodayProvider';
@@ -29,7 +29,7 @@ export function ReminderFields({ draft, onChange }: DraftFieldsProps): ReactElem
       <TimeRow
         title={t({ message: 'Time', context: 'time of day' })}
         value={getDueTime(draft, today, timeZone)}
-        onChange={(reminderTime) => onChange({ ...draft, reminderTime, reminderTimeZone: timeZone })}
+        onChange={(time) => onChange({ ...draft, ...setDueTime(draft, time, today, timeZone) })}
       />
       {draft.isReminderEnabled && (
         <SwitchRow

@@ -69,10 +69,12 @@ const DRAWINGS: Record<ContraceptionMethod, (colors: Palette) => ReactElement> =
     </G>
   ),
   implant: (colors) => (
-    <G transform="rotate(-40 32 32)">
-      <Circle cx={32} cy={32} r={21} fill={colors.luteal} stroke="none" />
-      <Path d="M23 21q9-5 18 0M23 43q9 5 18 0" strokeDasharray="0.1 4.6" strokeWidth={2.2} />
-      <Rect x={3} y={28.5} width={58} height={7} rx={3.5} fill={colors.surface} />
+    <G>
+      <Path
+        d="M5 35c9-6 24-6 34 1l2-15c-4 0-7-2-7-6s3-7 8-7s8 3 10 8c3 9 6 20 6 29c0 6-3 9-9 10c-13 2-32 2-44-1"
+        fill={colors.luteal}
+      />
+      <Rect x={13} y={41} width={26} height={5.4} rx={2.7} fill={colors.surface} />
     </G>
   ),
 };
