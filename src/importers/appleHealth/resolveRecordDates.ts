@@ -1,4 +1,5 @@
 import { type Instant, toLocalDate } from '@/domain/dates/instant';
+import { isKnownTimeZone } from '@/domain/dates/isKnownTimeZone';
 import {
   type DateRange,
   fromEpochDay,
@@ -23,15 +24,6 @@ function parseTimestamp(text = ''): Timestamp | null {
     return null;
   }
   return { instant, offsetMilliseconds: Date.parse(`${date}T${time}Z`) - instant };
-}
-
-function isKnownTimeZone(timeZone: string): boolean {
-  try {
-    getUtcOffsetMilliseconds(0, timeZone);
-    return true;
-  } catch {
-    return false;
-  }
 }
 
 /** The written offset is that of the export, not of the record, so a zone's own rules are more accurate. */
