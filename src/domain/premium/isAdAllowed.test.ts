@@ -26,7 +26,6 @@ function buildHomeState({ contraceptionEvents = [], dismissals = [], ...tables }
 test.each([
   ['with regular cycles', {}],
   ['in conceive mode', { profile: { mode: 'conceive' } }],
-  ['in perimenopause mode', { profile: { mode: 'perimenopause' } }],
   ['a year and a day after a loss', { pregnancies: [{ ...LOSS, endDate: '2026-05-11' }], dayLogs: PERIOD_AFTER_LOSS }],
   [
     'after a health notice was dismissed',
@@ -46,6 +45,7 @@ test.each([
 test.each([
   ['in pregnancy mode', { profile: { mode: 'pregnancy' } }],
   ['in postpartum mode', { profile: { mode: 'postpartum' } }],
+  ['in perimenopause mode', { profile: { mode: 'perimenopause' } }],
   ['a year after a loss', { pregnancies: [LOSS], dayLogs: PERIOD_AFTER_LOSS }],
   ['after a hidden loss', { pregnancies: [{ ...LOSS, isHidden: true }], dayLogs: PERIOD_AFTER_LOSS }],
   ['after a positive pregnancy test', { dayLogs: [buildDayLog({ date: '2027-02-01', pregnancyTest: 'positive' })] }],
@@ -55,10 +55,7 @@ test.each([
   ],
   ['beside a health notice', { dayLogs: buildPeriod('2027-05-01', 10) }],
   ['beside an overdue pill', { contraceptionCourses: [PILL_COURSE] }],
-  [
-    'after the menopause marker',
-    { profile: { mode: 'perimenopause', menopauseMarkerDate: '2027-01-01' }, dayLogs: [] },
-  ],
+  ['after the menopause marker', { profile: { menopauseMarkerDate: '2027-01-01' }, dayLogs: [] }],
 ])('no ad is allowed %s', (_description, tables) => {
   expect(isAdAllowed(buildHomeState(tables))).toBe(false);
 });

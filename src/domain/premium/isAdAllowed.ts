@@ -42,6 +42,8 @@ export function isAdAllowed(state: HomeState): boolean {
     // Covers the two modes with timers and baby buttons, and the year after a birth or a loss.
     areWarningSignsRelevant(history, today) ||
     hasPositiveTestWithinYear(state) ||
+    // This mode's Home always ends with advice to ask a doctor about contraception.
+    history.profile.mode === 'perimenopause' ||
     // Every pause comes with advice on bleeding or on the chance of pregnancy.
     analysis.status === 'paused' ||
     hasOverdueDose(state) ||
