@@ -22,6 +22,10 @@ export function createNodeSqlFile(filePath: string, onStatement?: (sql: string) 
       async function executeScript(sql: string): Promise<void> {
         onStatement?.(sql);
         database.exec(sql);
+        // expo-sqlite's page cache is 2 MB and this library's is 16 MB. The size can be set only after the key.
+        if (sql.includes('PRAGMA key')) {
+          database.exec('PRAGMA cache_size = -2000');
+        }
       }
 
       return {

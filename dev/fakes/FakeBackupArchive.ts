@@ -55,6 +55,8 @@ export class FakeBackupArchive implements BackupArchive {
       readRows: async () => rows,
       listPhotoIds: async () => Object.keys(photos),
       readPhoto: async (id, variant) => (photos[id] ? toByteArray(photos[id][variant]) : null),
+      // The checksum of the payload has already covered every photo.
+      verifyPhoto: async () => undefined,
       closeArchive: async () => undefined,
     };
   }

@@ -12,6 +12,8 @@ export interface BackupReader extends Pick<PhotoRepository, 'listPhotoIds' | 're
   schemaVersion: number;
   readCreationTime(): Promise<Instant>;
   readRows(): Promise<readonly StoredRow[]>;
+  /** Rejects when `readPhoto` would, but allocates no photo bytes. */
+  verifyPhoto(id: string): Promise<void>;
   closeArchive(): Promise<void>;
 }
 

@@ -277,7 +277,7 @@ describe('verification', () => {
     const file = await createBackup();
     let previousStatement = '';
     const { backupArchive } = await launchDevice(createTestDirectory(), (statement) => {
-      if (previousStatement.startsWith('SELECT image')) {
+      if (previousStatement.endsWith('FROM photos WHERE id = ?')) {
         throw new Error('file is not a database');
       }
       previousStatement = statement;

@@ -12,8 +12,8 @@ export function createPhotoLoaders(
   return photoIds.map((id, index) => async () => {
     const thumbnail = await source.readPhoto(id, 'thumbnail');
     const image = await source.readPhoto(id, 'image');
-    if (!ArrayBuffer.isView(thumbnail) || !ArrayBuffer.isView(image)) {
-      throw new TypeError(`thumbnail and image must be byte arrays; id is ${id}`);
+    if (thumbnail === null || image === null) {
+      throw new RangeError(`photoIds must name photos of source; received ${id}`);
     }
     onProgress?.((index + 1) / photoIds.length);
     return { id, thumbnail, image };

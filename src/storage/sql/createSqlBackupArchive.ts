@@ -3,7 +3,15 @@ import { isPassphraseLongEnough, MINIMUM_PASSPHRASE_LENGTH, normalizePassphrase 
 import type { BackupArchive, BackupContent, BackupFile, BackupReader } from '@/services/BackupArchive';
 import type { SqlDatabase, SqlDatabaseFile } from '@/services/SqlDatabase';
 
-import { createTables, readPhoto, readPhotoIds, readRows, readSchemaVersion, writeContent } from './recordStatements';
+import {
+  createTables,
+  readPhoto,
+  readPhotoIds,
+  readRows,
+  readSchemaVersion,
+  verifyPhoto,
+  writeContent,
+} from './recordStatements';
 
 /** Part of the file format: with another value, existing backups do not decrypt. */
 const KEY_DERIVATION_ITERATION_COUNT = 1_000_000;
@@ -50,6 +58,7 @@ export function createSqlBackupArchive(createSqlFile: (uri: string) => SqlDataba
         readRows: () => readRows(database),
         listPhotoIds: () => readPhotoIds(database),
         readPhoto: (id, variant) => readPhoto(database, id, variant),
+        verifyPhoto: (id) => verifyPhoto(database, id),
         closeArchive: () => database.closeConnection(),
       };
     } catch (error) {

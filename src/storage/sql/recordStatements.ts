@@ -82,6 +82,15 @@ export async function readPhoto(database: SqlDatabase, id: string, variant: Phot
   return row?.bytes ?? null;
 }
 
+/** `substr` makes SQLite read and authenticate every page of both variants, without copying them to JavaScript. */
+export async function verifyPhoto(database: SqlDatabase, id: string): Promise<void> {
+  const sql = 'SELECT substr(thumbnail, -1) AS thumbnail, substr(image, -1) AS image FROM photos WHERE id = ?';
+  const [row] = await getAuthenticatedRows<Record<PhotoVariant, unknown>>(database, sql, [id]);
+  if (!ArrayBuffer.isView(row?.thumbnail) || !ArrayBuffer.isView(row.image)) {
+    throw new TypeError(`thumbnail and image must be non-empty BLOBs; id is ${id}`);
+  }
+}
+
 export async function readPhotoIds(database: SqlDatabase): Promise<string[]> {
   const rows = await database.getRows<{ id: string }>('SELECT id FROM photos ORDER BY id');
   return rows.map((row) => row.id);

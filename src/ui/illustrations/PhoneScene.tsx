@@ -10,7 +10,7 @@ const STARS = [
   { cx: 30, cy: 34, r: 2 },
   { cx: 52, cy: 70, r: 1.4 },
   { cx: 164, cy: 14, r: 1.4 },
-  { cx: 246, cy: 18, r: 1.6 },
+  { cx: 282, cy: 14, r: 1.6 },
   { cx: 330, cy: 76, r: 2 },
 ];
 
@@ -28,7 +28,7 @@ function Landscape(): ReactElement {
           </LinearGradient>
         </Defs>
         <Rect width={350} height={164} fill={`url(#${skyId})`} />
-        <Path d="M292 20a13 13 0 1 0 0 24a13 13 0 0 1 0-24Z" fill={moonColor} />
+        <Path d="M302 28a13 13 0 1 0 0 24a13 13 0 0 1 0-24Z" fill={moonColor} />
         {STARS.map((star) => (
           <Circle key={star.cx} {...star} fill={moonColor} />
         ))}
