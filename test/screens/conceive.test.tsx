@@ -189,7 +189,7 @@ describe('an ovulation test', () => {
   test('is added to the list', async () => {
     await renderConceiveMode();
 
-    await pressButton('Ovulation tests');
+    await pressButton(/^Ovulation tests/);
     await pressButton('Add a test');
     await pressControl('radio', /^Positive/);
     await pressButton('Save');

@@ -32,3 +32,9 @@ test('a withdrawal bleed gives no pregnancy test date', () => {
 
   expect(findPregnancyTestDate(analyzeCycles(history, '2027-05-12'))).toBeNull();
 });
+
+test('cycles too variable to date ovulation give no pregnancy test date', () => {
+  const history = buildCycleHistory({ dayLogs: buildCycles([21, 50, 28, 45, 24, 38]) });
+
+  expect(findPregnancyTestDate(analyzeCycles(history, '2027-05-12'))).toBeNull();
+});

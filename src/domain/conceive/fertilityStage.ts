@@ -31,7 +31,8 @@ export function findFertilityOutlook({ status, cycles, predictions }: CycleAnaly
   return { cycle, ovulation: cycle.ovulation, fertileWindow: cycle.fertileWindow, nextPeriod };
 }
 
-/** The first day on which a pregnancy test is useful: the day on which the period is expected. */
-export function findPregnancyTestDate({ predictions, hormonalCourse }: CycleAnalysis): LocalDate | null {
-  return hormonalCourse ? null : (predictions[0]?.startDate ?? null);
+/** The first useful day for a pregnancy test: the expected period date. Null when ovulation cannot be dated. */
+export function findPregnancyTestDate({ predictions }: CycleAnalysis): LocalDate | null {
+  const [nextPeriod] = predictions;
+  return nextPeriod?.ovulation ? nextPeriod.startDate : null;
 }

@@ -33,6 +33,9 @@ function CurrentChartCard({ page }: { page: ChartPage }): ReactElement {
           {i18n._(FERTILE_WINDOW_CAVEAT)}
         </Text>
       )}
+      {chart.days.every(({ reading }) => reading === null) && (
+        <Button label={t`Add a temperature`} size="small" onPress={() => navigation.navigate('TemperatureEntry')} />
+      )}
       <Button label={t`Open the chart`} variant="soft" size="small" onPress={() => navigation.navigate('Fertility')} />
     </TemperatureChartCard>
   );

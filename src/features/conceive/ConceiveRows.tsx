@@ -33,17 +33,20 @@ export function PregnancyTestRow(): ReactElement | null {
   const navigation = useNavigation();
   const { formatDate } = useFormats();
   const today = useToday();
-  const testDate = findPregnancyTestDate(useCycleAnalysis());
+  const analysis = useCycleAnalysis();
   const lastResult = useCurrentCycleDayLogs().findLast((dayLog) => dayLog.pregnancyTest)?.pregnancyTest;
-  if (testDate === null || lastResult === 'positive') {
+  const isBetweenPeriods = analysis.status !== 'stale' && analysis.cycles.at(-1)?.period.hasEnded;
+  if (!isBetweenPeriods || lastResult === 'positive') {
     return null;
   }
-  const date = formatDate(testDate, 'short');
-  const isTooEarly = today < testDate;
+  const testDate = findPregnancyTestDate(analysis);
+  const date = testDate && formatDate(testDate, 'short');
+  const timingText = date ? t`Pregnancy test from ${date}` : t`Pregnancy test 21 days after intercourse`;
+  const isTooEarly = testDate === null || today < testDate;
   return (
     <ListRow
       icon={CalendarHeart}
-      title={isTooEarly ? t`Pregnancy test from ${date}` : t`A pregnancy test is useful now`}
+      title={isTooEarly ? timingText : t`A pregnancy test is useful now`}
       subtitle={
         isTooEarly
           ? t`An earlier test can miss a pregnancy`
@@ -86,7 +89,7 @@ function OvulationTestsRow(): ReactElement {
       icon={TestTube}
       tone="fertile"
       title={t`Ovulation tests`}
-      subtitle={testCount > 0 ? summary : undefined}
+      subtitle={testCount > 0 ? summary : t`A positive test shows that ovulation is near`}
       onPress={() => navigation.navigate('OvulationTests')}
     />
   );
