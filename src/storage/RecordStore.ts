@@ -4,7 +4,7 @@ import type { RecordRepository, StoredRow, StoredRowChange } from '@/services/Re
 
 import type { Change } from './changes';
 import { createTaskQueue } from './createTaskQueue';
-import { DATA_CELL_ID, RowPersister } from './RowPersister';
+import { DATA_CELL_ID, getRowData, RowPersister } from './RowPersister';
 import { TableCache } from './TableCache';
 import {
   getTableSchema,
@@ -189,7 +189,7 @@ export class RecordStore {
   }
 
   private applyRow({ tableId, rowId, data }: StoredRowChange): void {
-    if (data === (this.store.getCell(tableId, rowId, DATA_CELL_ID) ?? null)) {
+    if (data === getRowData(this.store, tableId, rowId)) {
       return;
     }
     if (data === null) {

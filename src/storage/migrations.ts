@@ -1,6 +1,6 @@
 import type { StoredContent, StoredRow } from '@/services/RecordRepository';
 
-export type Migration = (rows: readonly StoredRow[]) => readonly StoredRow[];
+type Migration = (rows: readonly StoredRow[]) => readonly StoredRow[];
 
 /** Append-only. The migration at index `i` converts rows of schema version `i + 1` to version `i + 2`. */
 const MIGRATIONS: readonly Migration[] = [];
