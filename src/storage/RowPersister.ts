@@ -5,7 +5,7 @@ import type { RecordRepository, StoredRowChange } from '@/services/RecordReposit
 /** Each TinyBase row has one cell, the record as JSON, because building cells dominates the launch time. */
 export const DATA_CELL_ID = 'data';
 
-function getRowData(store: Store, tableId: string, rowId: string): string | null {
+export function getRowData(store: Store, tableId: string, rowId: string): string | null {
   return (store.getCell(tableId, rowId, DATA_CELL_ID) as string | undefined) ?? null;
 }
 
