@@ -40,13 +40,10 @@ function useOverline({ cycle }: ChartPage, ovulation: Ovulation | null): string 
 
 function useTitle(ovulation: Ovulation | null): string {
   const { t } = useLingui();
-  const { formatDate } = useFormats();
   const today = useToday();
   if (ovulation?.evidence === 'temperature') return t`Ovulation confirmed`;
   if (ovulation?.evidence === 'ovulationTest') return t`Ovulation test positive`;
-  if (!ovulation || ovulation.date < today) return t`Ovulation not confirmed`;
-  const date = formatDate(ovulation.date, 'short');
-  return t`Ovulation estimated for ${date}`;
+  return ovulation && ovulation.date >= today ? t`Ovulation expected` : t`Ovulation not confirmed`;
 }
 
 function CyclePage({ page, pager }: { page: ChartPage; pager: ReactNode }): ReactElement {
