@@ -1,6 +1,6 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
-import type { WakeLock } from '@/services/PregnancyServices';
+import type { WakeLock } from '@/services/WakeLock';
 
 let lockCount = 0;
 

@@ -1,6 +1,6 @@
 import { Linking } from 'react-native';
 
-import type { PhoneDialer } from '@/services/PregnancyServices';
+import type { PhoneDialer } from '@/services/PhoneDialer';
 
 export const nativePhoneDialer: PhoneDialer = {
   // `openURL` rejects when no installed app handles the `tel:` scheme.

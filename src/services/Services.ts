@@ -1,38 +1,57 @@
 import type { ComponentType } from 'react';
 
+import type { AdProvider } from './AdProvider';
+import type { Analytics } from './Analytics';
 import type { AppLifecycle } from './AppLifecycle';
+import type { AppSwitcherCover } from './AppSwitcherCover';
+import type { Authenticator } from './Authenticator';
+import type { BackupArchive } from './BackupArchive';
 import type { Clock } from './Clock';
+import type { DeviceCalendar } from './DeviceCalendar';
 import type { DeviceLocale } from './DeviceLocale';
 import type { FilePicker } from './FilePicker';
 import type { FileSharer } from './FileSharer';
 import type { Haptics } from './Haptics';
 import type { ChartSurfaceProps, DatePicker } from './NativeViews';
+import type { PaymentProvider } from './PaymentProvider';
+import type { PdfExporter } from './PdfExporter';
+import type { PhoneDialer } from './PhoneDialer';
+import type { PhotoPicker } from './PhotoPicker';
 import type { PhotoRepository } from './PhotoRepository';
-import type { PregnancyServices } from './PregnancyServices';
-import type { PremiumServices } from './PremiumServices';
-import type { PrivacyServices } from './PrivacyServices';
 import type { RandomSource } from './RandomSource';
 import type { RecordRepository } from './RecordRepository';
-import type { ReminderServices } from './ReminderServices';
+import type { ReminderScheduler } from './ReminderScheduler';
 import type { SecureStorage } from './SecureStorage';
 import type { TemporaryFiles } from './TemporaryFiles';
+import type { WakeLock } from './WakeLock';
+import type { WindowAppearance } from './WindowAppearance';
 
 /** Everything that touches the device. Each entry point passes one implementation to `<App>`. */
-export type Services = PrivacyServices &
-  ReminderServices &
-  PregnancyServices &
-  PremiumServices & {
-    clock: Clock;
-    appLifecycle: AppLifecycle;
-    deviceLocale: DeviceLocale;
-    haptics: Haptics;
-    randomSource: RandomSource;
-    secureStorage: SecureStorage;
-    recordRepository: RecordRepository;
-    photoRepository: PhotoRepository;
-    filePicker: FilePicker;
-    fileSharer: FileSharer;
-    temporaryFiles: TemporaryFiles;
-    datePicker: DatePicker;
-    ChartSurface: ComponentType<ChartSurfaceProps>;
-  };
+export type Services = {
+  clock: Clock;
+  appLifecycle: AppLifecycle;
+  deviceLocale: DeviceLocale;
+  haptics: Haptics;
+  randomSource: RandomSource;
+  secureStorage: SecureStorage;
+  recordRepository: RecordRepository;
+  photoRepository: PhotoRepository;
+  filePicker: FilePicker;
+  fileSharer: FileSharer;
+  temporaryFiles: TemporaryFiles;
+  analytics: Analytics;
+  appSwitcherCover: AppSwitcherCover;
+  authenticator: Authenticator;
+  backupArchive: BackupArchive;
+  reminderScheduler: ReminderScheduler;
+  deviceCalendar: DeviceCalendar;
+  photoPicker: PhotoPicker;
+  wakeLock: WakeLock;
+  phoneDialer: PhoneDialer;
+  paymentProvider: PaymentProvider;
+  adProvider: AdProvider;
+  pdfExporter: PdfExporter;
+  windowAppearance: WindowAppearance;
+  datePicker: DatePicker;
+  ChartSurface: ComponentType<ChartSurfaceProps>;
+};

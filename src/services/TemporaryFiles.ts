@@ -1,6 +1,6 @@
 /** Files in the app's cache directory, which is not encrypted. */
 export interface TemporaryFiles {
-  /** The URI at which the caller may create a file named `fileName`. Deletes an existing file of that name. */
+  /** The URI at which the caller may create a file named `fileName`. No file exists there yet. */
   reserveUri(fileName: string): string;
   /** Writes UTF-8 `text` and returns the file's URI. */
   writeText(fileName: string, text: string): Promise<string>;
