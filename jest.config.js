@@ -29,6 +29,8 @@ const sharedOptions = {
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@dev/(.*)$': '<rootDir>/dev/$1',
     '^@test/(.*)$': '<rootDir>/test/$1',
+    // zip.js exports these modules under the `import` condition only.
+    '^@zip.js/zip.js/(lib/.*)$': '<rootDir>/node_modules/@zip.js/zip.js/$1',
   },
   transform: { '\\.mjs$': babelTransform, '\\.po$': '<rootDir>/test/poTransformer.js' },
   transformIgnorePatterns: [
@@ -49,11 +51,15 @@ const nodeProject = {
 
 /** Screen tests (`*.test.tsx`) and adapter tests run on each platform's preset. */
 function createPlatformProject(platform) {
+  const [transformerPath, babelOptions] = babelTransform;
+  // Screens are tested as React Compiler emits them, because that is the code that ships.
+  const caller = { ...babelOptions.caller, platform, supportsReactCompiler: true };
   return {
     ...sharedOptions,
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.test.tsx', '<rootDir>/src/platform/**/*.test.ts'],
+    transform: { ...sharedOptions.transform, '\\.[jt]sx?$': [transformerPath, { ...babelOptions, caller }] },
     resolver: 'react-native-reanimated/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.js'],

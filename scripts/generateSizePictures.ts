@@ -1,4 +1,4 @@
-// Copies the pictures that the app uses from Fluent Emoji (MIT, Microsoft). Run: npx tsx scripts/generateSizePictures.ts
+// Copies the pictures that the app uses from Fluent Emoji (MIT, Microsoft).
 import { writeFileSync } from 'node:fs';
 
 import { icons as iconSet } from '@iconify-json/fluent-emoji-flat';
