@@ -43,3 +43,25 @@ export function measureHiddenHeight() {
   );
   return Math.max(0, ...scrollers.map((element) => element.scrollHeight - element.clientHeight));
 }
+
+/** Describes each control that has no spoken label, or a touch target under 44 points. */
+export function findInaccessibleControls() {
+  const minimumSize = 43.5;
+  const controls = [
+    ...document.querySelectorAll(
+      '[role=button], [role=radio], [role=checkbox], [role=switch], [role=tab], input, textarea',
+    ),
+  ]
+    .filter((element) => element.checkVisibility({ opacityProperty: true }) && !element.closest('[aria-hidden="true"]'))
+    .map((element) => ({ element, box: element.getBoundingClientRect() }));
+
+  return controls.flatMap(({ element, box }) => {
+    if (!element.ariaLabel) {
+      return [`no spoken label: ${element.outerHTML.slice(0, 80)}`];
+    }
+    // A row of seven or more days shares the width of the screen.
+    const isInRowOfDays = controls.filter((other) => other.box.top === box.top).length >= 7;
+    const isTooSmall = box.height < minimumSize || (box.width < minimumSize && !isInRowOfDays);
+    return isTooSmall ? [`touch target of ${box.width} by ${box.height}: ${element.ariaLabel}`] : [];
+  });
+}
