@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 
 import { BabyDayDetails } from '@/features/baby/BabyDayDetails';
 import { CalendarScreen } from '@/features/calendar/CalendarScreen';
+import { ConceiveDayDetails } from '@/features/conceive/ConceiveDayDetails';
 import { ContraceptionDayDetails } from '@/features/contraception/ContraceptionDayDetails';
+import { PerimenopauseDayDetails } from '@/features/perimenopause/PerimenopauseDayDetails';
 import { PregnancyDayDetails } from '@/features/pregnancy/PregnancyDayDetails';
 
 export function CalendarTab(): ReactElement {
@@ -10,6 +12,8 @@ export function CalendarTab(): ReactElement {
     <CalendarScreen
       renderDayDetails={(date) => (
         <>
+          <ConceiveDayDetails date={date} />
+          <PerimenopauseDayDetails date={date} />
           <PregnancyDayDetails date={date} />
           <BabyDayDetails date={date} />
           <ContraceptionDayDetails date={date} />

@@ -29,7 +29,7 @@ const DATE_STYLES = {
 // German writes a period after each day number of a range.
 const DAY_NUMBER_PATTERN = /\d+(\.?)/;
 
-export type DateStyle = keyof typeof DATE_STYLES;
+type DateStyle = keyof typeof DATE_STYLES;
 
 export type DateFormats = {
   formatDate: (date: LocalDate, style: DateStyle) => string;

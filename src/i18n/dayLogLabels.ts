@@ -45,7 +45,7 @@ export const SLEEP_QUALITY_LABELS: readonly MessageDescriptor[] = [
   msg({ message: 'Great', context: 'sleep quality' }),
 ];
 
-export const SYMPTOM_LABELS: Record<BuiltInSymptom, MessageDescriptor> = {
+const SYMPTOM_LABELS: Record<BuiltInSymptom, MessageDescriptor> = {
   cramps: msg`Cramps`,
   headache: msg`Headache`,
   fatigue: msg`Tiredness`,

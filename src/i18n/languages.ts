@@ -11,7 +11,7 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
   it: 'Italiano',
 };
 
-export function isLanguage(code: string): code is Language {
+function isLanguage(code: string): code is Language {
   return LANGUAGES.some((language) => language === code);
 }
 

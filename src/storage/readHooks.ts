@@ -7,7 +7,7 @@ import { useStore } from './StoreProvider';
 import type { RecordTableId, Settings, SettingsTableId, TableId, TableRecord } from './tables';
 
 /** Re-renders when a change to `tableId` changes the identity of what `selectValue` returns. */
-export function useTableSelector<Value>(tableId: TableId, selectValue: (store: RecordStore) => Value): Value {
+function useTableSelector<Value>(tableId: TableId, selectValue: (store: RecordStore) => Value): Value {
   const store = useStore();
   const subscribeToTable = useCallback(
     (listener: () => void) => store.addTableListener(tableId, listener),

@@ -17,7 +17,7 @@ import { joinLabels, type PressHandler, Touchable } from './Touchable';
 type PickerFieldProps = { label: string; spokenLabel?: string; valueText: string; onPress: PressHandler };
 
 /** A labelled value that opens a picker. */
-export function PickerField({ label, spokenLabel, valueText, onPress }: PickerFieldProps): ReactElement {
+function PickerField({ label, spokenLabel, valueText, onPress }: PickerFieldProps): ReactElement {
   const { colors } = useTheme();
   return (
     <Touchable

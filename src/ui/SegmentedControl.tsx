@@ -40,7 +40,7 @@ export function SegmentedControl<Value extends string | number>({
             containerStyle={styles.segment}
             style={styles.target}
           >
-            <View style={[styles.thumb, isSelected && selectedStyle]}>
+            <View style={[styles.thumb, options.length > 2 && styles.narrowThumb, isSelected && selectedStyle]}>
               <Text
                 variant="captionStrong"
                 color={isSelected ? selectedColor : 'textMuted'}
@@ -62,5 +62,6 @@ const styles = StyleSheet.create({
   segment: { flexGrow: 1 },
   target: { minHeight: MINIMUM_TOUCH_SIZE, minWidth: MINIMUM_TOUCH_SIZE, padding: 3 },
   thumb: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 10, borderRadius: 19 },
+  narrowThumb: { paddingHorizontal: 4 },
   label: { fontSize: 14 },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { CalendarSyncNotice } from '@/features/calendarSync/CalendarSyncNotice';
 import { HealthNotices } from '@/features/healthNotices/HealthNotices';
 import { PositiveTestOffer } from '@/features/modes/PositiveTestOffer';
 import { ReminderNotices } from '@/features/reminders/ReminderNotices';
@@ -11,6 +12,7 @@ export function HomeNotices(): ReactElement {
       <HealthNotices />
       <PositiveTestOffer />
       <ReminderNotices />
+      <CalendarSyncNotice />
     </>
   );
 }

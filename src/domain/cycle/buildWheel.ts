@@ -74,6 +74,12 @@ function buildCycleWheel(analysis: CycleAnalysis, cycle: Cycle, today: LocalDate
   };
 }
 
+/** On hormones without packs, the last bleed can be too long ago to draw. The ring then shows no bleeding. */
+function buildHormoneWheel(dayCount: number, cycleDay: number): Wheel {
+  const segments: WheelSegment[] = [{ type: 'hormones', startIndex: 0, endIndex: dayCount - 1 }];
+  return { dayCount, segments, todayIndex: dayCount - 1, dayNumber: cycleDay, ovulationIndex: null };
+}
+
 /** Null when there is no current cycle or pack to draw. */
 export function buildWheel(analysis: CycleAnalysis, today: LocalDate): Wheel | null {
   if (analysis.status === 'paused') {
@@ -82,6 +88,9 @@ export function buildWheel(analysis: CycleAnalysis, today: LocalDate): Wheel | n
   const packDay = analysis.hormonalCourse && getPackDay(analysis.hormonalCourse, today);
   if (packDay) {
     return buildPackWheel(analysis, packDay);
+  }
+  if (analysis.hormonalCourse && analysis.cycleDay !== null && analysis.predictions.length === 0) {
+    return buildHormoneWheel(Math.round(analysis.usualLengthDays), analysis.cycleDay);
   }
   const cycle = analysis.cycles.at(-1);
   return cycle ? buildCycleWheel(analysis, cycle, today) : null;

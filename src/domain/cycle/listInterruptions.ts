@@ -1,5 +1,6 @@
 import { isHormonalMethod } from '@/domain/contraception/contraception';
 import { addDays, type DateRange, getEarlierDate, type LocalDate } from '@/domain/dates/localDate';
+import { CONCEPTION_GESTATIONAL_DAY } from '@/domain/pregnancy/dating';
 
 import type { CycleHistory, InterruptionType } from './cycleAnalysis';
 
@@ -8,9 +9,6 @@ export type Interruption = DateRange & { type: InterruptionType };
 
 export const OPEN_END_DATE = '9999-12-31' as LocalDate;
 export const POSTPARTUM_PAUSE_DAYS = 42;
-
-// Gestational days 0 to 13 precede conception, and a scan can place day 0 before the last real period.
-const CONCEPTION_GESTATIONAL_DAY = 14;
 
 export function listBirthDates({
   profile,
@@ -29,6 +27,7 @@ export function listInterruptions(history: CycleHistory, today: LocalDate): Inte
   const pregnancies = history.pregnancies
     .filter((pregnancy) => pregnancy.gestationalStartDate <= today)
     .map(({ gestationalStartDate, endDate = OPEN_END_DATE }): Interruption => {
+      // A scan can place gestational day 0 before the last real period, so the span starts at conception.
       const conceptionDate = addDays(gestationalStartDate, CONCEPTION_GESTATIONAL_DAY);
       return { type: 'pregnancy', startDate: getEarlierDate(conceptionDate, endDate), endDate };
     });

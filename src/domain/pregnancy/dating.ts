@@ -9,7 +9,7 @@ export const EMBRYO_AGES_DAYS = [2, 3, 4, 5, 6];
 /** 44+0. An older start date is taken to be an input error. */
 const MAXIMUM_GESTATIONAL_DAY = 308;
 
-const CONCEPTION_GESTATIONAL_DAY = 14;
+export const CONCEPTION_GESTATIONAL_DAY = 14;
 
 export type DatingMethod = (typeof DATING_METHODS)[number];
 

@@ -15,11 +15,14 @@ import { Touchable } from '@/ui/Touchable';
 const BAR_HEIGHTS = [5, 9, 13];
 const FILLED_BAR_COUNTS: Record<Confidence, number> = { low: 1, medium: 2, high: 3 };
 
-export function ConfidenceBadge(): ReactElement {
+export function ConfidenceBadge(): ReactElement | null {
   const { t, i18n } = useLingui();
   const { colors } = useTheme();
   const navigation = useNavigation();
-  const { confidence } = useCycleAnalysis();
+  const { confidence, predictions } = useCycleAnalysis();
+  if (predictions.length === 0) {
+    return null;
+  }
   const label = i18n._(CONFIDENCE_LABELS[confidence]);
   return (
     <Touchable

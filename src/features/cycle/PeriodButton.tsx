@@ -18,7 +18,7 @@ const ACTION_LABELS: Record<PeriodAction, MessageDescriptor> = {
   startOverdue: msg`Log period`,
   continue: msg`Still bleeding`,
   logBleeding: msg`Log bleeding`,
-  edit: msg`Edit period`,
+  edit: msg`Edit the days`,
 };
 
 export function PeriodButton(): ReactElement | null {

@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 
+import { getPackRegimen } from '@/domain/contraception/packSchedule';
 import type { Wheel } from '@/domain/cycle/buildWheel';
 import { getDaysBetween } from '@/domain/dates/localDate';
 import { getYear } from '@/domain/dates/months';
@@ -21,7 +22,11 @@ export function useWheelText(wheel: Wheel): WheelText {
   const dayText = t`Day ${dayNumber}`;
   const [prediction] = predictions;
   if (!prediction) {
-    return { lead: t`Today`, figure: dayText, detail: t`No date to predict` };
+    const detail = t`No date to predict`;
+    const hasPack = hormonalCourse !== null && getPackRegimen(hormonalCourse) !== null;
+    return hasPack || isBleeding
+      ? { lead: t`Today`, figure: dayText, detail }
+      : { lead: t`Since your last bleed began`, figure: i18n._(getDayCountMessage(dayNumber - 1)), detail };
   }
 
   if (status === 'late' || status === 'stale') {

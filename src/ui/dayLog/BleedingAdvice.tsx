@@ -2,7 +2,7 @@ import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import Phone from 'lucide-react-native/icons/phone';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 
 import type { BleedingContext } from '@/domain/cycle/getBleedingContext';
 import { Notice } from '@/ui/Notice';
@@ -22,14 +22,11 @@ const ADVICE: Record<BleedingContext, { title: MessageDescriptor; message: Messa
   },
 };
 
-export function BleedingAdvice({ context }: { context: BleedingContext }): ReactElement {
+export function BleedingAdvice({ context, children }: PropsWithChildren<{ context: BleedingContext }>): ReactElement {
   const { i18n } = useLingui();
   return (
-    <Notice
-      tone="warning"
-      icon={Phone}
-      title={i18n._(ADVICE[context].title)}
-      message={i18n._(ADVICE[context].message)}
-    />
+    <Notice tone="warning" icon={Phone} title={i18n._(ADVICE[context].title)} message={i18n._(ADVICE[context].message)}>
+      {children}
+    </Notice>
   );
 }

@@ -17,7 +17,12 @@ export type DraftFieldsProps = {
   isSubmitted: boolean;
 };
 
-export function TemperatureFields({ draft, onChange, isSubmitted }: DraftFieldsProps): ReactElement {
+export function TemperatureFields({
+  draft,
+  onChange,
+  isSubmitted,
+  autoFocus,
+}: DraftFieldsProps & { autoFocus?: boolean }): ReactElement {
   const { t, i18n } = useLingui();
   const formats = useFormats();
   const [isFocused, setIsFocused] = useState(false);
@@ -29,6 +34,7 @@ export function TemperatureFields({ draft, onChange, isSubmitted }: DraftFieldsP
     <>
       <TextField
         label={t`Waking temperature`}
+        autoFocus={autoFocus}
         inputMode="decimal"
         maxLength={10}
         suffix={UNIT_SYMBOLS[temperatureUnit]}
