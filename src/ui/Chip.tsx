@@ -85,6 +85,7 @@ const styles = StyleSheet.create({
     minHeight: MINIMUM_TOUCH_SIZE,
     minWidth: MINIMUM_TOUCH_SIZE,
     paddingHorizontal: 14,
+    paddingVertical: 4,
     borderRadius: MINIMUM_TOUCH_SIZE / 2,
     borderWidth: 1,
   },

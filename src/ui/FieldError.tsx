@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 
-import { Icon } from './Icon';
+import { LeadingIcon } from './Icon';
 import { Row } from './layout';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
@@ -10,7 +10,7 @@ export function FieldError({ message }: { message: string }): ReactElement {
   useAnnouncement(message);
   return (
     <Row gap={6} align="flex-start">
-      <Icon icon={CircleAlert} size={17} color="period" />
+      <LeadingIcon icon={CircleAlert} textVariant="caption" size={17} color="period" />
       <Text variant="caption" color="period" role="alert">
         {message}
       </Text>

@@ -1,9 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
+import { MAXIMUM_FONT_SCALE } from './theme/metrics';
 import { type ColorRole, type Tone, TONES } from './theme/palette';
 import { useTheme } from './theme/ThemeContext';
+import { TEXT_STYLES, type TextVariant } from './theme/typography';
 
 export type IconComponent = LucideIcon;
 
@@ -15,6 +17,20 @@ export function Icon({ icon: Glyph, size = 20, color = 'text', isFilled = false 
   return (
     <View aria-hidden>
       <Glyph size={size} color={colors[color]} fill={isFilled ? colors[color] : 'none'} strokeWidth={1.8} />
+    </View>
+  );
+}
+
+/** An icon centered on the first line of adjacent text in `textVariant`, at any system text size. */
+export function LeadingIcon({
+  textVariant = 'body',
+  ...props
+}: IconProps & { textVariant?: TextVariant }): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const height = TEXT_STYLES[textVariant].lineHeight * Math.min(fontScale, MAXIMUM_FONT_SCALE);
+  return (
+    <View style={{ height, justifyContent: 'center' }}>
+      <Icon {...props} />
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Icon, type IconComponent } from './Icon';
+import { type IconComponent, LeadingIcon } from './Icon';
 import { Column, Row } from './layout';
 import { Text } from './Text';
 import { type Tone, TONES } from './theme/palette';
@@ -13,7 +13,7 @@ export function IconList({ items, tone = 'accent' }: IconListProps): ReactElemen
     <Column gap={10}>
       {items.map(({ icon, text }) => (
         <Row key={text} align="flex-start">
-          <Icon icon={icon} color={TONES[tone].strong} />
+          <LeadingIcon icon={icon} color={TONES[tone].strong} />
           <Text>{text}</Text>
         </Row>
       ))}

@@ -8,15 +8,17 @@ import { useRowStyle } from './ListGroup';
 import { Text } from './Text';
 import type { Tone } from './theme/palette';
 import { joinLabels, type PressHandler, Touchable } from './Touchable';
+import { useHasLargeText } from './useHasLargeText';
 import { useIsCompact } from './useIsCompact';
 
 export type RowContentProps = { title: string; subtitle?: string; value?: string; icon?: IconComponent; tone?: Tone };
 
 export function RowContent({ title, subtitle, value, icon, tone }: RowContentProps): ReactElement {
   const isCompact = useIsCompact();
+  const hasLargeText = useHasLargeText();
   return (
     <>
-      {icon && <IconTile icon={icon} tone={tone} size={isCompact ? 36 : 44} />}
+      {icon && !hasLargeText && <IconTile icon={icon} tone={tone} size={isCompact ? 36 : 44} />}
       <Column gap={1} isFlexible>
         <Row isWrapping justify="space-between" gap={8} style={{ rowGap: 0 }}>
           <Text variant="label">{title}</Text>

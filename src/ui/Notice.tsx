@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { IconButton } from './Button';
 import { Card } from './Card';
-import { Icon, type IconComponent } from './Icon';
+import { type IconComponent, LeadingIcon } from './Icon';
 import { Column, Row } from './layout';
 import { Text } from './Text';
 import { type Tone, TONES } from './theme/palette';
@@ -25,22 +25,24 @@ export function Notice({ title, message, tone = 'accent', icon, onDismiss, child
   const { strong } = TONES[tone];
   return (
     <Card tone={tone}>
-      <Row align="flex-start" gap={10}>
-        {icon && <Icon icon={icon} color={strong} />}
-        <Column gap={3} isFlexible>
-          {title !== undefined && (
-            <Text variant="label" color={tone === 'neutral' ? 'text' : strong} role="heading">
+      <Column gap={6}>
+        <Row align="flex-start" gap={10}>
+          {icon && <LeadingIcon icon={icon} color={strong} />}
+          {title === undefined ? (
+            <Text style={{ flex: 1 }}>{message}</Text>
+          ) : (
+            <Text variant="label" color={tone === 'neutral' ? 'text' : strong} role="heading" style={{ flex: 1 }}>
               {title}
             </Text>
           )}
-          <Text>{message}</Text>
-        </Column>
-        {onDismiss && (
-          <View style={{ margin: -11 }}>
-            <IconButton label={t`Dismiss`} icon={X} onPress={onDismiss} />
-          </View>
-        )}
-      </Row>
+          {onDismiss && (
+            <View style={{ margin: -11 }}>
+              <IconButton label={t`Dismiss`} icon={X} onPress={onDismiss} />
+            </View>
+          )}
+        </Row>
+        {title !== undefined && <Text>{message}</Text>}
+      </Column>
       {children}
     </Card>
   );

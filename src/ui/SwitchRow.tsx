@@ -8,6 +8,8 @@ import { useTheme } from './theme/ThemeContext';
 import { Touchable } from './Touchable';
 
 const THUMB_TRAVEL = 20;
+const OFF_THUMB_SCALE = 0.64;
+const THUMB_TIMING = { duration: 150 };
 
 type SwitchRowProps = Omit<RowContentProps, 'value'> & {
   isOn: boolean;
@@ -20,8 +22,14 @@ export function SwitchRow({ isOn, onChange, isDisabled, ...content }: SwitchRowP
   const { colors } = useTheme();
   const rowStyle = useRowStyle();
   const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 150 }) }],
+    transform: [
+      { translateX: withTiming(isOn ? THUMB_TRAVEL : 0, THUMB_TIMING) },
+      { scale: withTiming(isOn ? 1 : OFF_THUMB_SCALE, THUMB_TIMING) },
+    ],
   }));
+  const trackStyle = isOn
+    ? { backgroundColor: colors.accent, borderColor: colors.accent }
+    : { backgroundColor: colors.background, borderColor: colors.textMuted, opacity: 0.72 };
   return (
     <Touchable
       role="switch"
@@ -33,7 +41,7 @@ export function SwitchRow({ isOn, onChange, isDisabled, ...content }: SwitchRowP
       style={rowStyle}
     >
       <RowContent {...content} />
-      <View style={[styles.track, { backgroundColor: isOn ? colors.accent : colors.border }]}>
+      <View style={[styles.track, trackStyle]}>
         <Animated.View
           style={[styles.thumb, { backgroundColor: isOn ? colors.onAccent : colors.textMuted }, thumbStyle]}
         />
@@ -43,6 +51,6 @@ export function SwitchRow({ isOn, onChange, isDisabled, ...content }: SwitchRowP
 }
 
 const styles = StyleSheet.create({
-  track: { width: 50, height: 30, borderRadius: 15, padding: 4 },
+  track: { width: 50, height: 30, borderRadius: 15, borderWidth: 1, padding: 3 },
   thumb: { width: 22, height: 22, borderRadius: 11 },
 });

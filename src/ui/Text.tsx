@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
+import { MAXIMUM_FONT_SCALE } from './theme/metrics';
 import type { ColorRole } from './theme/palette';
 import { useTheme } from './theme/ThemeContext';
 import { TEXT_STYLES, type TextVariant } from './theme/typography';
 
-const MAXIMUM_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.2, title: 1.5 };
-const DEFAULT_MAXIMUM_FONT_SCALE = 2;
+const MAXIMUM_FONT_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = { display: 1.2, title: 1.5, heading: 1.65 };
 
 export type TextProps = NativeTextProps & { variant?: TextVariant; color?: ColorRole; align?: 'center' | 'right' };
 
@@ -14,7 +14,7 @@ export function Text({ variant = 'body', color = 'text', align, style, ...props 
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAXIMUM_FONT_SCALES[variant] ?? DEFAULT_MAXIMUM_FONT_SCALE}
+      maxFontSizeMultiplier={MAXIMUM_FONT_SCALE_BY_VARIANT[variant] ?? MAXIMUM_FONT_SCALE}
       style={[TEXT_STYLES[variant], { color: colors[color], textAlign: align, flexShrink: 1 }, style]}
       {...props}
     />

@@ -4,7 +4,7 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { FieldError } from './FieldError';
 import { Column, Row } from './layout';
 import { Text } from './Text';
-import { CONTROL_RADIUS } from './theme/metrics';
+import { CONTROL_RADIUS, MAXIMUM_FONT_SCALE } from './theme/metrics';
 import { useTheme } from './theme/ThemeContext';
 import { FONT_FAMILIES } from './theme/typography';
 
@@ -41,7 +41,7 @@ export function TextField({
           aria-label={label}
           accessibilityHint={error ?? hint}
           keyboardAppearance={isDark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.accent}
           onFocus={(event) => {

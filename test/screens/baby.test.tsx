@@ -131,7 +131,7 @@ describe('the Home tiles', () => {
   test('a diaper shows the time since it was changed', async () => {
     const services = await renderPostpartum();
     await pressButton(/^Log a diaper/);
-    await pressControl('radio', 'Wet');
+    await pressButton('Wet');
     await advanceTime(services, 40 * MINUTE);
     expect(screen.getByText('Wet, 40 min ago')).toBeVisible();
   });

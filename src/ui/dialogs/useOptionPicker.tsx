@@ -1,10 +1,12 @@
 import { ChoiceList } from '@/ui/ChoiceList';
+import { ListRow } from '@/ui/ListRow';
 import type { Option } from '@/ui/option';
 import { Sheet } from '@/ui/screen/Sheet';
 import { Text } from '@/ui/Text';
 
 import { useDialog } from './useDialog';
 
+/** Without a current `value`, the options are actions and are drawn as buttons. */
 type OptionRequest<Value> = { title: string; message?: string; options: readonly Option<Value>[]; value?: Value };
 
 /** Resolves to `undefined` when the user dismisses the sheet. */
@@ -16,7 +18,20 @@ export function useOptionPicker(): PickOption {
     showDialog((closeDialog) => (
       <Sheet title={title}>
         {message !== undefined && <Text color="textMuted">{message}</Text>}
-        <ChoiceList label={title} options={options} value={value} onChange={closeDialog} />
+        {value === undefined ? (
+          options.map((option) => (
+            <ListRow
+              key={option.value}
+              icon={option.icon}
+              tone={option.tone}
+              title={option.label}
+              subtitle={option.description}
+              onPress={() => closeDialog(option.value)}
+            />
+          ))
+        ) : (
+          <ChoiceList label={title} options={options} value={value} onChange={closeDialog} />
+        )}
       </Sheet>
     ));
 }

@@ -8,7 +8,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/ui/Button';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
-import { MINIMUM_TOUCH_SIZE } from '@/ui/theme/metrics';
+import { COMPACT_FONT_SCALE, MINIMUM_TOUCH_SIZE } from '@/ui/theme/metrics';
 
 type NavigationBarProps = { title: string; action?: ReactNode; isModal: boolean };
 
@@ -23,7 +23,13 @@ export function NavigationBar({ title, action, isModal }: NavigationBarProps): R
         icon={isModal ? X : ChevronLeft}
         onPress={() => navigation.goBack()}
       />
-      <Text variant="label" role="heading" align="center" style={{ flex: 1 }}>
+      <Text
+        variant="label"
+        role="heading"
+        align="center"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={{ flex: 1 }}
+      >
         {title}
       </Text>
       <View style={{ minWidth: MINIMUM_TOUCH_SIZE }}>{action}</View>

@@ -29,7 +29,11 @@ export function PageTitle({ overline, title, description, accessory }: PageTitle
         </Column>
         {accessory}
       </Row>
-      {description !== undefined && <Text color="textMuted">{description}</Text>}
+      {description !== undefined && (
+        <Text color="textMuted" style={{ marginBottom: 6 }}>
+          {description}
+        </Text>
+      )}
     </Column>
   );
 }

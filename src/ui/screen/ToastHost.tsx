@@ -9,6 +9,7 @@ import { CONTROL_RADIUS, MINIMUM_TOUCH_SIZE, SCREEN_GUTTER } from '@/ui/theme/me
 import { useTheme } from '@/ui/theme/ThemeContext';
 import { Touchable } from '@/ui/Touchable';
 import { useAnnouncement } from '@/ui/useAnnouncement';
+import { useHasLargeText } from '@/ui/useHasLargeText';
 
 type ToastViewProps = { message: string; onUndo?: () => void; bottomOffset: number };
 
@@ -16,6 +17,7 @@ function ToastView({ message, onUndo, bottomOffset }: ToastViewProps): ReactElem
   const { t } = useLingui();
   const { colors } = useTheme();
   const showToast = useShowToast();
+  const hasLargeText = useHasLargeText();
   useAnnouncement(message);
 
   function handleUndo(): void {
@@ -24,7 +26,13 @@ function ToastView({ message, onUndo, bottomOffset }: ToastViewProps): ReactElem
   }
 
   return (
-    <View style={[styles.toast, { backgroundColor: colors.text, bottom: bottomOffset + 8 }]}>
+    <View
+      style={[
+        styles.toast,
+        !hasLargeText && styles.singleRow,
+        { backgroundColor: colors.text, bottom: bottomOffset + 8 },
+      ]}
+    >
       <Text variant="bodyStrong" color="background" style={styles.message}>
         {message}
       </Text>
@@ -48,11 +56,10 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: SCREEN_GUTTER,
     right: SCREEN_GUTTER,
-    flexDirection: 'row',
-    alignItems: 'center',
     borderRadius: CONTROL_RADIUS,
   },
-  message: { flex: 1, paddingHorizontal: 16, paddingVertical: 14 },
-  action: { minHeight: MINIMUM_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: 16 },
+  singleRow: { flexDirection: 'row', alignItems: 'center' },
+  message: { flexGrow: 1, paddingHorizontal: 16, paddingVertical: 14 },
+  action: { minHeight: MINIMUM_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: 16, paddingVertical: 8 },
   actionLabel: { textDecorationLine: 'underline' },
 });

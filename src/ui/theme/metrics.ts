@@ -8,5 +8,6 @@ export const MINIMUM_TOUCH_SIZE = 44;
 export const SECTION_GAP = 12;
 export const CARD_SHADOW = '0 2px 10px rgba(42, 30, 38, 0.05)';
 
+export const MAXIMUM_FONT_SCALE = 2;
 /** The limit on system text scaling inside fixed geometry, such as the wheel or a calendar cell. */
 export const COMPACT_FONT_SCALE = 1.2;
