@@ -3,5 +3,4 @@ import 'echarts/lib/chart/bar';
 import 'echarts/lib/chart/line';
 import 'echarts/lib/chart/scatter';
 import 'echarts/lib/component/grid';
-import 'echarts/lib/component/markArea';
 import 'echarts/lib/component/markLine';

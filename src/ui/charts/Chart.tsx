@@ -11,7 +11,7 @@ import { useMeasuredWidth } from '@/ui/useMeasuredWidth';
 type ChartProps = {
   /** What the chart shows, in full words, for screen readers. */
   label: string;
-  /** May use line, bar and scatter series, mark lines and mark areas. */
+  /** May use line, bar and scatter series, and mark lines. */
   option: EChartsOption;
   height: number;
 };
