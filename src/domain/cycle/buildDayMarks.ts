@@ -9,6 +9,7 @@ import {
   listDates,
   type LocalDate,
 } from '@/domain/dates/localDate';
+import { hasBleedingOrSpotting } from '@/domain/dayLog/dayLog';
 
 import type { Cycle, CycleHistory, Prediction } from './cycleAnalysis';
 import { isWithdrawalBleed } from './describeDay';
@@ -54,7 +55,7 @@ export function buildDayMarks({ history, cycles, predictions, range }: DayMarksI
   predictions.forEach(({ startDate, endDate }) => markDates(startDate, endDate, 'predicted'));
   cycles.forEach(({ period }) => markDates(period.lastBleedingDate, period.expectedEndDate, 'predicted'));
   sliceByDateRange(history.dayLogs, range)
-    .filter(({ flow }) => flow !== undefined && flow !== 'none')
+    .filter(hasBleedingOrSpotting)
     .forEach(({ date }) => marks.set(date, 'bleeding'));
   for (const cycle of cycles) {
     const mark = isWithdrawalBleed(cycle, history.contraceptionCourses) ? 'withdrawalBleed' : 'period';

@@ -55,6 +55,11 @@ export function isBleedingFlow(flow: Flow | undefined): boolean {
   return flow !== undefined && flow !== 'none' && flow !== 'spotting';
 }
 
+/** Includes bleeding that the user marked as not a period. */
+export function hasBleedingOrSpotting({ flow }: DayLog): boolean {
+  return flow !== undefined && flow !== 'none';
+}
+
 export function isDayLogEmpty(dayLog: DayLog): boolean {
   return Object.entries(dayLog).every(([field, value]) => field === 'date' || value === undefined);
 }

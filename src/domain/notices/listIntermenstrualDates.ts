@@ -1,7 +1,7 @@
 import { sliceByDateRange } from '@/domain/collections/binarySearch';
 import type { Cycle } from '@/domain/cycle/cycleAnalysis';
 import { addDays, getDaysBetween, type LocalDate } from '@/domain/dates/localDate';
-import type { DayLog } from '@/domain/dayLog/dayLog';
+import { hasBleedingOrSpotting, type DayLog } from '@/domain/dayLog/dayLog';
 
 // Two flow days belong to one run when at most 2 days lie between them.
 const MAXIMUM_RUN_INTERVAL_DAYS = 3;
@@ -22,7 +22,7 @@ export function listIntermenstrualDates(cycle: Cycle, dayLogs: readonly DayLog[]
   const periodEndDate = cycle.period.expectedEndDate;
   const endDate = cycle.endDate ?? today;
   const flowDates = sliceByDateRange(dayLogs, { startDate: addDays(periodEndDate, 1), endDate })
-    .filter(({ flow }) => flow !== undefined && flow !== 'none')
+    .filter(hasBleedingOrSpotting)
     .map(({ date }) => date);
   const descendingDates = dropAdjoiningDates(flowDates, periodEndDate).reverse();
   return dropAdjoiningDates(descendingDates, addDays(endDate, 1)).reverse();

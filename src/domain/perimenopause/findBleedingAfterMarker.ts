@@ -1,8 +1,10 @@
 import { sliceByDateRange } from '@/domain/collections/binarySearch';
 import type { CycleHistory } from '@/domain/cycle/cycleAnalysis';
 import { addDays, type LocalDate } from '@/domain/dates/localDate';
+import { hasBleedingOrSpotting } from '@/domain/dayLog/dayLog';
+import { findLastFlowDate } from '@/domain/dayLog/findLastFlowDate';
 
-import { findLastFlowDate, getMenopauseMarker, hasFlowEntry } from './getMenopauseMarker';
+import { getMenopauseMarker } from './getMenopauseMarker';
 
 const UNCONFIRMED_ADVICE_DAYS = 30;
 
@@ -19,7 +21,7 @@ export function findBleedingAfterMarker(history: CycleHistory, today: LocalDate)
     return date && date >= menopauseMarkerDate ? { date, isMarkerConfirmed: true } : null;
   }
   const recentRange = { startDate: addDays(today, -UNCONFIRMED_ADVICE_DAYS), endDate: today };
-  const date = sliceByDateRange(history.dayLogs, recentRange).find(hasFlowEntry)?.date;
+  const date = sliceByDateRange(history.dayLogs, recentRange).find(hasBleedingOrSpotting)?.date;
   return date && getMenopauseMarker(history, addDays(date, -1)).status === 'unconfirmed'
     ? { date, isMarkerConfirmed: false }
     : null;

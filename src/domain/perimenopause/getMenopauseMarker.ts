@@ -2,7 +2,7 @@ import { findHormonalCourse } from '@/domain/contraception/findActiveCourse';
 import type { CycleHistory } from '@/domain/cycle/cycleAnalysis';
 import { listInterruptions } from '@/domain/cycle/listInterruptions';
 import { addDays, getDaysBetween, getLaterDate, type LocalDate } from '@/domain/dates/localDate';
-import type { DayLog } from '@/domain/dayLog/dayLog';
+import { findLastFlowDate } from '@/domain/dayLog/findLastFlowDate';
 
 export const MARKER_DAY_COUNT = 365;
 
@@ -19,15 +19,6 @@ export type MenopauseMarker =
   | { status: 'suspended'; reason: 'hormones' | 'pregnancy' }
   | ({ status: 'counting' | 'unconfirmed' } & MarkerCount)
   | { status: 'reached'; markerDate: LocalDate };
-
-/** Spotting counts, and so does bleeding that the user marked as not a period. */
-export function hasFlowEntry({ flow }: DayLog): boolean {
-  return flow !== undefined && flow !== 'none';
-}
-
-export function findLastFlowDate(dayLogs: readonly DayLog[], today: LocalDate): LocalDate | undefined {
-  return dayLogs.findLast((dayLog) => hasFlowEntry(dayLog) && dayLog.date <= today)?.date;
-}
 
 /** Hormones and pregnancy can stop bleeding by themselves, so the count restarts when they end. */
 export function getMenopauseMarker(history: CycleHistory, today: LocalDate): MenopauseMarker {

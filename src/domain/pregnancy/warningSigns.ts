@@ -4,6 +4,7 @@ import { getBleedingContext } from '@/domain/cycle/getBleedingContext';
 import { listBirthDates, listInterruptions } from '@/domain/cycle/listInterruptions';
 import { addDays, type LocalDate } from '@/domain/dates/localDate';
 import { addMonths, MONTHS_PER_YEAR } from '@/domain/dates/months';
+import { hasBleedingOrSpotting } from '@/domain/dayLog/dayLog';
 
 import { findOngoingPregnancy } from './pregnancy';
 
@@ -24,8 +25,7 @@ export function areWarningSignsRelevant(history: CycleHistory, today: LocalDate)
 export function hasRecentPregnancyBleeding(history: CycleHistory, today: LocalDate): boolean {
   const isUndated = history.profile.mode === 'pregnancy' && !findOngoingPregnancy(history.pregnancies);
   const interruptions = listInterruptions(history, today);
-  return sliceByDateRange(history.dayLogs, { startDate: addDays(today, -RECENT_BLEEDING_DAYS), endDate: today }).some(
-    ({ date, flow = 'none' }) =>
-      flow !== 'none' && (isUndated || getBleedingContext(date, history.profile, interruptions) === 'pregnancy'),
-  );
+  return sliceByDateRange(history.dayLogs, { startDate: addDays(today, -RECENT_BLEEDING_DAYS), endDate: today })
+    .filter(hasBleedingOrSpotting)
+    .some(({ date }) => isUndated || getBleedingContext(date, history.profile, interruptions) === 'pregnancy');
 }

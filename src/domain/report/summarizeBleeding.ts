@@ -3,9 +3,8 @@ import { isPregnancyCycle } from '@/domain/cycle/cycleKinds';
 import { type BleedingContext, getBleedingContext } from '@/domain/cycle/getBleedingContext';
 import { listInterruptions } from '@/domain/cycle/listInterruptions';
 import { addDays, DAYS_PER_WEEK, type LocalDate } from '@/domain/dates/localDate';
-import { type DayLog, isBleedingFlow } from '@/domain/dayLog/dayLog';
+import { hasBleedingOrSpotting, isBleedingFlow, type DayLog } from '@/domain/dayLog/dayLog';
 import { listIntermenstrualDates } from '@/domain/notices/listIntermenstrualDates';
-import { hasFlowEntry } from '@/domain/perimenopause/getMenopauseMarker';
 
 export type BleedingCounts = {
   bleedingDayCount: number;
@@ -39,7 +38,7 @@ export function listNonMenstrualBleeding(
     ),
   );
   const bleeding: NonMenstrualBleeding = { betweenPeriods: [], pregnancy: [], postpartum: [], afterMenopause: [] };
-  for (const { date } of dayLogs.filter(hasFlowEntry)) {
+  for (const { date } of dayLogs.filter(hasBleedingOrSpotting)) {
     const context = getBleedingContext(date, history.profile, interruptions);
     if (context || intermenstrualDates.has(date)) {
       bleeding[context ?? 'betweenPeriods'].push(date);

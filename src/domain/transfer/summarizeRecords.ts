@@ -1,12 +1,12 @@
 import { detectPeriods } from '@/domain/cycle/detectPeriods';
 import type { DateRange, LocalDate } from '@/domain/dates/localDate';
-import type { DayLog } from '@/domain/dayLog/dayLog';
+import { hasBleedingOrSpotting, type DayLog } from '@/domain/dayLog/dayLog';
 import { profileSchema } from '@/domain/profile/profile';
 
 import type { TransferredRecords } from './importedHistory';
 
 const CATEGORY_PREDICATES = {
-  flow: ({ flow }) => flow !== undefined && flow !== 'none',
+  flow: hasBleedingOrSpotting,
   symptoms: ({ symptoms }) => symptoms !== undefined,
   mood: ({ mood }) => mood !== undefined,
   energy: ({ energy }) => energy !== undefined,

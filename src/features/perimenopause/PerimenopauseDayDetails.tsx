@@ -4,7 +4,7 @@ import Sunset from 'lucide-react-native/icons/sunset';
 import type { ReactElement } from 'react';
 
 import { getDaysBetween, type LocalDate } from '@/domain/dates/localDate';
-import { findLastFlowDate } from '@/domain/perimenopause/getMenopauseMarker';
+import { findLastFlowDate } from '@/domain/dayLog/findLastFlowDate';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/TodayProvider';
 import { useProfile, useRecords } from '@/storage/readHooks';
