@@ -1,4 +1,4 @@
-import { addDays, listDates, type LocalDate } from '@/domain/dates/localDate';
+import { getRangeEndingOn, listDates, type LocalDate } from '@/domain/dates/localDate';
 import type { DayLog, Mood } from '@/domain/dayLog/dayLog';
 import type { Symptom } from '@/domain/dayLog/symptoms';
 
@@ -17,7 +17,7 @@ const IMPROVED_DAY_COUNT = 15;
 /** Symptom logs without flow for the `dayCount` days that end on `today`. Severity grows, then drops for the last 15. */
 export function generatePerimenopauseDayLogs(today: LocalDate, dayCount: number, seed = 1): DayLog[] {
   const getRandom = createSeededRandom(seed);
-  return listDates({ startDate: addDays(today, 1 - dayCount), endDate: today }).flatMap((date, index) => {
+  return listDates(getRangeEndingOn(today, dayCount)).flatMap((date, index) => {
     if (date !== today && getRandom() < UNLOGGED_DAY_PROBABILITY) {
       return [];
     }

@@ -1,6 +1,6 @@
 import type { LocalTime } from '@/domain/dates/instant';
 import type { DateRange, LocalDate } from '@/domain/dates/localDate';
-import { getDayOfMonth, toMonthIndex } from '@/domain/dates/months';
+import { getDayOfMonth, isSameMonth } from '@/domain/dates/months';
 import type { RegionalPreferences } from '@/domain/profile/profile';
 
 const DATE_STYLES = {
@@ -70,7 +70,7 @@ export function createDateFormats(localeTag: string, { hourCycle }: RegionalPref
     if (startDate === endDate) {
       return endText;
     }
-    return toMonthIndex(startDate) === toMonthIndex(endDate)
+    return isSameMonth(startDate, endDate)
       ? endText.replace(DAY_NUMBER_PATTERN, `${getDayOfMonth(startDate)}$1–$&`)
       : `${formatDate(startDate, 'short')} – ${endText}`;
   }

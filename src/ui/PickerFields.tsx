@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { type Instant, type LocalTime, toInstant, toLocalDate, toLocalTime } from '@/domain/dates/instant';
 import { getEarlierDate, getLaterDate, type LocalDate } from '@/domain/dates/localDate';
-import { getYear } from '@/domain/dates/months';
+import { isSameYear } from '@/domain/dates/months';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useTimeZone, useToday } from '@/services/TodayProvider';
 
@@ -62,7 +62,7 @@ export function DateField({ label, value, minimumDate, maximumDate, onChange }: 
     }
   }
 
-  const isThisYear = value !== undefined && getYear(value) === getYear(today);
+  const isThisYear = value !== undefined && isSameYear(value, today);
   const valueText = value ? formatDate(value, isThisYear ? 'shortWithWeekday' : 'shortWithYear') : t`Choose a date`;
   return <PickerField label={label} valueText={valueText} onPress={pickDate} />;
 }

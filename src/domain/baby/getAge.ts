@@ -1,5 +1,5 @@
 import { DAYS_PER_WEEK, getDaysBetween, type LocalDate } from '@/domain/dates/localDate';
-import { addMonths, MONTHS_PER_YEAR, toMonthIndex } from '@/domain/dates/months';
+import { addMonths, getWholeMonthsBetween, MONTHS_PER_YEAR } from '@/domain/dates/months';
 
 const FIRST_AGE_IN_MONTHS = 3;
 const FIRST_AGE_IN_YEARS = 2;
@@ -9,8 +9,7 @@ export type Age = { unit: 'day' | 'week' | 'month' | 'year'; count: number; rema
 
 /** The age on `date` in the unit that parents use: days, then weeks, months from 3 months, and years from 2 years. */
 export function getAge(birthDate: LocalDate, date: LocalDate): Age {
-  const calendarMonthCount = toMonthIndex(date) - toMonthIndex(birthDate);
-  const monthCount = addMonths(birthDate, calendarMonthCount) > date ? calendarMonthCount - 1 : calendarMonthCount;
+  const monthCount = getWholeMonthsBetween(birthDate, date);
   const yearCount = Math.floor(monthCount / MONTHS_PER_YEAR);
   if (yearCount >= FIRST_AGE_IN_YEARS) {
     return { unit: 'year', count: yearCount, remainderDays: 0 };

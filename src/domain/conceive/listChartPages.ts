@@ -1,5 +1,5 @@
 import type { Cycle } from '@/domain/cycle/cycleAnalysis';
-import { addDays, type DateRange, getDaysBetween, type LocalDate } from '@/domain/dates/localDate';
+import { addDays, getDaysBetween, getRangeStartingOn, type DateRange, type LocalDate } from '@/domain/dates/localDate';
 
 const MINIMUM_CURRENT_PAGE_DAYS = 16;
 const MAXIMUM_PAGE_DAYS = 40;
@@ -14,7 +14,7 @@ function listCyclePages(cycle: Cycle, today: LocalDate): ChartPage[] {
   const lastOffsetDays = dayCount - pageDayCount;
   return Array.from({ length: Math.ceil(lastOffsetDays / PAGE_STEP_DAYS) + 1 }, (_, pageIndex) => {
     const startDate = addDays(cycle.startDate, Math.min(pageIndex * PAGE_STEP_DAYS, lastOffsetDays));
-    return { cycle, range: { startDate, endDate: addDays(startDate, pageDayCount - 1) } };
+    return { cycle, range: getRangeStartingOn(startDate, pageDayCount) };
   });
 }
 

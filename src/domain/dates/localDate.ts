@@ -67,6 +67,14 @@ export function isDateInRange(date: LocalDate, range: DateRange): boolean {
   return date >= range.startDate && date <= range.endDate;
 }
 
+export function getRangeStartingOn(startDate: LocalDate, dayCount: number): DateRange {
+  return { startDate, endDate: addDays(startDate, dayCount - 1) };
+}
+
+export function getRangeEndingOn(endDate: LocalDate, dayCount: number): DateRange {
+  return { startDate: addDays(endDate, 1 - dayCount), endDate };
+}
+
 export function areRangesOverlapping(firstRange: DateRange, secondRange: DateRange): boolean {
   return firstRange.startDate <= secondRange.endDate && secondRange.startDate <= firstRange.endDate;
 }

@@ -1,13 +1,14 @@
 import {
   addDays,
-  type DateRange,
   DAYS_PER_WEEK,
   fromEpochDay,
   getEarlierDate,
+  getRangeStartingOn,
   getWeekdayIndex,
   listDates,
-  type LocalDate,
   MILLISECONDS_PER_DAY,
+  type DateRange,
+  type LocalDate,
 } from './localDate';
 
 export const MONTHS_PER_YEAR = 12;
@@ -41,6 +42,19 @@ export function fromMonthIndex(monthIndex: number): LocalDate {
   return fromEpochDay(Date.UTC(year, monthIndex % MONTHS_PER_YEAR) / MILLISECONDS_PER_DAY);
 }
 
+export function isSameMonth(firstDate: LocalDate, secondDate: LocalDate): boolean {
+  return toMonthIndex(firstDate) === toMonthIndex(secondDate);
+}
+
+export function isSameYear(firstDate: LocalDate, secondDate: LocalDate): boolean {
+  return getYear(firstDate) === getYear(secondDate);
+}
+
+export function getWholeMonthsBetween(startDate: LocalDate, endDate: LocalDate): number {
+  const monthCount = toMonthIndex(endDate) - toMonthIndex(startDate);
+  return addMonths(startDate, monthCount) > endDate ? monthCount - 1 : monthCount;
+}
+
 export function getMonthRange(date: LocalDate): DateRange {
   return { startDate: getMonthStart(date), endDate: addDays(fromMonthIndex(toMonthIndex(date) + 1), -1) };
 }
@@ -59,7 +73,7 @@ export function listMonthWeeks(date: LocalDate, firstWeekdayIndex: number): Loca
   const weeks: LocalDate[][] = [];
   let startDate = getWeekStart(month.startDate, firstWeekdayIndex);
   while (startDate <= month.endDate) {
-    weeks.push(listDates({ startDate, endDate: addDays(startDate, DAYS_PER_WEEK - 1) }));
+    weeks.push(listDates(getRangeStartingOn(startDate, DAYS_PER_WEEK)));
     startDate = addDays(startDate, DAYS_PER_WEEK);
   }
   return weeks;

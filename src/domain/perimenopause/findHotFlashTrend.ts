@@ -1,5 +1,5 @@
 import { sliceByDateRange } from '@/domain/collections/binarySearch';
-import { addDays, type LocalDate } from '@/domain/dates/localDate';
+import { addDays, getRangeEndingOn, type LocalDate } from '@/domain/dates/localDate';
 import type { DayLog } from '@/domain/dayLog/dayLog';
 import { getMean } from '@/domain/statistics/descriptiveStatistics';
 
@@ -11,7 +11,7 @@ const MINIMUM_DAILY_CHANGE = 1;
 type HotFlashTrend = 'decreasing' | 'stable' | 'increasing';
 
 function findWindowMean(dayLogs: readonly DayLog[], endDate: LocalDate): number | null {
-  const range = { startDate: addDays(endDate, 1 - WINDOW_DAYS), endDate };
+  const range = getRangeEndingOn(endDate, WINDOW_DAYS);
   const counts = sliceByDateRange(dayLogs, range).flatMap(({ hotFlashCount }) => hotFlashCount ?? []);
   return counts.length >= MINIMUM_LOGGED_DAY_COUNT ? getMean(counts) : null;
 }

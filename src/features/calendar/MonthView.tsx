@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { toLocalDate } from '@/domain/dates/instant';
 import { addDays, DAYS_PER_WEEK, isDateInRange, type LocalDate } from '@/domain/dates/localDate';
-import { addMonths, getMonthRange, getWeekStart, toMonthIndex } from '@/domain/dates/months';
+import { addMonths, getMonthRange, getWeekStart, isSameMonth } from '@/domain/dates/months';
 import { findOngoingPregnancy } from '@/domain/pregnancy/pregnancy';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useTimeZone, useToday } from '@/services/TodayProvider';
@@ -52,7 +52,7 @@ export function MonthView({
     <CalendarPager
       previous={{ label: formatDateTitle(addMonths(selectedDate, -1), 'monthShort'), spokenLabel: t`Previous month` }}
       next={{ label: formatDateTitle(addMonths(selectedDate, 1), 'monthShort'), spokenLabel: t`Next month` }}
-      isTodayVisible={toMonthIndex(today) === toMonthIndex(selectedDate)}
+      isTodayVisible={isSameMonth(today, selectedDate)}
       onMove={(step) => onSelect(addMonths(selectedDate, step))}
       onShowToday={() => onSelect(today)}
     >

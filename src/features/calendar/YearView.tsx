@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import type { DayMark } from '@/domain/cycle/buildDayMarks';
 import type { LocalDate } from '@/domain/dates/localDate';
-import { addMonths, getYear, getYearRange, MONTHS_PER_YEAR, toMonthIndex } from '@/domain/dates/months';
+import { addMonths, getYear, getYearRange, isSameMonth, MONTHS_PER_YEAR } from '@/domain/dates/months';
 import { useToday } from '@/services/TodayProvider';
 import { Row } from '@/ui/layout';
 
@@ -42,7 +42,7 @@ export function YearView({ selectedDate, onSelect, onOpenMonth }: YearViewProps)
             key={date}
             monthStartDate={date}
             marks={marks}
-            onPress={() => onOpenMonth(toMonthIndex(date) === toMonthIndex(today) ? today : date)}
+            onPress={() => onOpenMonth(isSameMonth(date, today) ? today : date)}
           />
         ))}
       </Row>

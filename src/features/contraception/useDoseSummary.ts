@@ -9,7 +9,7 @@ import { type DoseStatus, getActionableDose, getDoseStatus, getPackDate } from '
 import { getPackDay } from '@/domain/contraception/packSchedule';
 import { MILLISECONDS_PER_MINUTE, toLocalDate, toLocalTime } from '@/domain/dates/instant';
 import { getDaysBetween, type LocalDate } from '@/domain/dates/localDate';
-import { getYear } from '@/domain/dates/months';
+import { isSameYear } from '@/domain/dates/months';
 import { DOSE_ACTION_LABELS, getEventLabel, METHOD_LABELS } from '@/i18n/contraceptionLabels';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useTimeZone, useToday } from '@/services/TodayProvider';
@@ -52,7 +52,7 @@ export function useDoseSummary(log: CourseLog): DoseSummary {
   const methodLabel = i18n._(METHOD_LABELS[course.method]);
 
   function formatDoseDate(dose: Dose): string {
-    return formatDate(dose.date, getYear(dose.date) === getYear(today) ? 'long' : 'shortWithYear');
+    return formatDate(dose.date, isSameYear(dose.date, today) ? 'long' : 'shortWithYear');
   }
 
   function describeUpcomingDose(dose: Dose): StatusText {

@@ -3,7 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import { getPackRegimen } from '@/domain/contraception/packSchedule';
 import type { Wheel } from '@/domain/cycle/buildWheel';
 import { getDaysBetween } from '@/domain/dates/localDate';
-import { getYear } from '@/domain/dates/months';
+import { isSameYear } from '@/domain/dates/months';
 import { getDayCountMessage, getMarginMessage } from '@/i18n/cycleLabels';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/TodayProvider';
@@ -32,7 +32,7 @@ export function useWheelText(wheel: Wheel): WheelText {
   if (status === 'late' || status === 'stale') {
     const expectedDate = formatDate(
       prediction.startDate,
-      getYear(prediction.startDate) === getYear(today) ? 'long' : 'shortWithYear',
+      isSameYear(prediction.startDate, today) ? 'long' : 'shortWithYear',
     );
     const lateText = hormonalCourse ? t`No bleed logged` : t`Period is late`;
     return {

@@ -2,7 +2,14 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { addDays, DAYS_PER_WEEK, getDaysBetween, listDates, type LocalDate } from '@/domain/dates/localDate';
+import {
+  addDays,
+  DAYS_PER_WEEK,
+  getDaysBetween,
+  getRangeEndingOn,
+  listDates,
+  type LocalDate,
+} from '@/domain/dates/localDate';
 import { getDayOfMonth } from '@/domain/dates/months';
 import { isBleedingFlow } from '@/domain/dayLog/dayLog';
 import type { DayLogDraft } from '@/domain/dayLog/dayLogDraft';
@@ -62,7 +69,7 @@ export function DayStrip({ selectedDate, drafts, onSelect }: DayStripProps): Rea
   return (
     <SwipeArea onSwipe={(step) => onSelect(addDays(selectedDate, step * DAYS_PER_WEEK))}>
       <Row gap={0} role="tablist">
-        {listDates({ startDate: addDays(endDate, 1 - DAYS_PER_WEEK), endDate }).map((date) => (
+        {listDates(getRangeEndingOn(endDate, DAYS_PER_WEEK)).map((date) => (
           <StripDay
             key={date}
             date={date}

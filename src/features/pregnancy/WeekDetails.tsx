@@ -6,7 +6,7 @@ import Sprout from 'lucide-react-native/icons/sprout';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { addDays, DAYS_PER_WEEK } from '@/domain/dates/localDate';
+import { DAYS_PER_WEEK, getRangeStartingOn } from '@/domain/dates/localDate';
 import { getGestationalAge, getTrimester, getWeekStartDate } from '@/domain/pregnancy/gestation';
 import type { Pregnancy } from '@/domain/pregnancy/pregnancy';
 import { useFormats } from '@/i18n/LocaleProvider';
@@ -46,9 +46,7 @@ export function WeekDetails({ pregnancy, weekNumber }: { pregnancy: Pregnancy; w
             overline={i18n._(TRIMESTER_LABELS[getTrimester(age)])}
             title={formatWeekNumber(i18n, weekNumber)}
           />
-          <Text variant="bodyStrong">
-            {formatDateRange({ startDate, endDate: addDays(startDate, DAYS_PER_WEEK - 1) })}
-          </Text>
+          <Text variant="bodyStrong">{formatDateRange(getRangeStartingOn(startDate, DAYS_PER_WEEK))}</Text>
           <Text variant="caption" color="textMuted">{t`Starts at ${startAge}`}</Text>
         </Column>
         <View style={[styles.picture, { backgroundColor: colors.surface, borderColor: colors.warningSoft }]}>

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { LocalDate } from '@/domain/dates/localDate';
-import { getDayOfMonth, toMonthIndex } from '@/domain/dates/months';
+import { getDayOfMonth, isSameMonth } from '@/domain/dates/months';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/TodayProvider';
 import { Text } from '@/ui/Text';
@@ -32,7 +32,7 @@ export function DaySelector(props: DaySelectorProps): ReactElement {
   const [month, setMonth] = useState(initialMonth);
 
   function renderDay(date: LocalDate): ReactElement | null {
-    if (toMonthIndex(date) !== toMonthIndex(month)) {
+    if (!isSameMonth(date, month)) {
       return null;
     }
     const isSelected = isDateSelected(date);

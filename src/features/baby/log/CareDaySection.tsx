@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import type { CareCategory } from '@/domain/baby/baby';
 import type { CareDay } from '@/domain/baby/describeCareDay';
 import type { Instant } from '@/domain/dates/instant';
-import { getYear } from '@/domain/dates/months';
+import { isSameYear } from '@/domain/dates/months';
 import { formatDayTotals } from '@/features/baby/careText';
 import { RhythmAxis, RhythmStrip } from '@/features/baby/RhythmStrip';
 import { useFormats } from '@/i18n/LocaleProvider';
@@ -35,7 +35,7 @@ export function CareDaySection(props: CareDaySectionProps): ReactElement {
   const { t, i18n } = useLingui();
   const formats = useFormats();
   const today = useToday();
-  const dateText = formats.formatDateTitle(day.date, getYear(day.date) === getYear(today) ? 'longWithWeekday' : 'full');
+  const dateText = formats.formatDateTitle(day.date, isSameYear(day.date, today) ? 'longWithWeekday' : 'full');
   return (
     <Column style={{ paddingBottom: SECTION_GAP }}>
       <Section
