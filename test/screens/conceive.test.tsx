@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildContraceptionCourse, buildCycleHistory, buildCycles, buildTemperatures } from '@test/builders';
-import { buildTemperatureRise } from '@test/buildTemperatureRise';
+import {
+  buildContraceptionCourse,
+  buildCycleHistory,
+  buildCycles,
+  buildTemperatureRise,
+  buildTemperatures,
+} from '@test/builders';
 import { openRoute, readCommittedStore, renderApp } from '@test/renderApp';
 import { enterText, pickValue, pressButton, pressControl } from '@test/userActions';
 

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { MILLISECONDS_PER_MINUTE } from '@/domain/dates/instant';
 import {
   advanceTime,
   flushPendingWork,
@@ -11,7 +12,6 @@ import {
 } from '@test/renderApp';
 import { enterText, pickValue, pressButton, pressControl } from '@test/userActions';
 
-const MINUTE = 60_000;
 const KICK_ADVICE = 'Call your maternity unit now. Don’t wait until tomorrow.';
 
 async function openTool(routeName, options) {
@@ -27,7 +27,7 @@ async function readRecords(services, tableId) {
 describe('kick counter', () => {
   async function logKicks(services, kickCount) {
     for (let index = 0; index < kickCount; index += 1) {
-      await advanceTime(services, 2 * MINUTE);
+      await advanceTime(services, 2 * MILLISECONDS_PER_MINUTE);
       await pressButton('I felt a kick');
     }
   }
@@ -43,7 +43,7 @@ describe('kick counter', () => {
     const services = await openTool('KickCounter');
 
     await pressButton('No kick yet? Start the timer');
-    await advanceTime(services, 120 * MINUTE);
+    await advanceTime(services, 120 * MILLISECONDS_PER_MINUTE);
 
     expect(screen.getByText(KICK_ADVICE)).toBeVisible();
   });
@@ -69,7 +69,7 @@ describe('kick counter', () => {
     const services = await openTool('KickCounter', { time: '23:50' });
     await pressButton('I felt a kick');
 
-    await advanceTime(services, 25 * MINUTE);
+    await advanceTime(services, 25 * MILLISECONDS_PER_MINUTE);
     await restartApp(services);
     await pressButton('Kicks, Counting now');
 
@@ -80,7 +80,7 @@ describe('kick counter', () => {
     const services = await openTool('KickCounter', { today: '2027-10-31', time: '02:50' });
     await pressButton('I felt a kick');
 
-    await resumeAfterBackground(services, 20 * MINUTE);
+    await resumeAfterBackground(services, 20 * MILLISECONDS_PER_MINUTE);
 
     expect(screen.getByRole('timer', { name: '20:00' })).toBeVisible();
   });
@@ -167,7 +167,7 @@ describe('contraction timer', () => {
     const services = await openTool('ContractionTimer');
 
     await pressButton('Start');
-    await advanceTime(services, 3 * MINUTE);
+    await advanceTime(services, 3 * MILLISECONDS_PER_MINUTE);
     await pressButton('I forgot to stop');
 
     expect(screen.getByRole('button', { name: '09:41, Not timed' })).toBeVisible();

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { MILLISECONDS_PER_HOUR } from '@/domain/dates/instant';
 import {
   advanceTime,
   flushPendingWork,
@@ -14,7 +15,6 @@ import { pressButton, pressControl } from '@test/userActions';
 
 const BUY_BUTTON_NAME = 'Buy once for €14.99';
 const AD_NAME = /^Ad,/;
-const HOUR = 3_600_000;
 const LINEN_BACKGROUND = '#FBF7F4';
 const INK_BACKGROUND = '#F3F3F3';
 
@@ -232,7 +232,7 @@ describe('themes', () => {
   });
 
   test('a trial shows its time left', async () => {
-    await advanceTime(await startInkTrial(), 1.5 * HOUR);
+    await advanceTime(await startInkTrial(), 1.5 * MILLISECONDS_PER_HOUR);
     expect(screen.getByText('Free trial: 22 h 30 min left')).toBeVisible();
   });
 
@@ -241,28 +241,28 @@ describe('themes', () => {
     ['in the background', resumeAfterBackground],
   ])('a trial reverts while the app is %s', async (_state, elapseTime) => {
     const services = await startInkTrial();
-    await elapseTime(services, 24 * HOUR);
+    await elapseTime(services, 24 * MILLISECONDS_PER_HOUR);
     expect(services.windowAppearance.backgroundColor).toBe(LINEN_BACKGROUND);
   });
 
   test('a trial reverts while the app is closed', async () => {
     const services = await startInkTrial();
     await screen.unmount();
-    services.clock.now += 24 * HOUR;
+    services.clock.now += 24 * MILLISECONDS_PER_HOUR;
     await launchApp(services);
     expect(services.windowAppearance.backgroundColor).toBe(LINEN_BACKGROUND);
   });
 
   test('an expired trial stays expired after the clock is set back', async () => {
     const services = await startInkTrial();
-    await advanceTime(services, 24 * HOUR);
-    services.clock.now -= 12 * HOUR;
+    await advanceTime(services, 24 * MILLISECONDS_PER_HOUR);
+    services.clock.now -= 12 * MILLISECONDS_PER_HOUR;
     await restartApp(services);
     expect(services.windowAppearance.backgroundColor).toBe(LINEN_BACKGROUND);
   });
 
   test('after its trial a theme is offered with Premium only', async () => {
-    await advanceTime(await startInkTrial(), 24 * HOUR);
+    await advanceTime(await startInkTrial(), 24 * MILLISECONDS_PER_HOUR);
     expect(screen.getByRole('button', { name: 'Get Ink with Premium' })).toBeVisible();
   });
 

@@ -1,20 +1,16 @@
-import { toInstant } from '@/domain/dates/instant';
+import { MILLISECONDS_PER_HOUR } from '@/domain/dates/instant';
+import { parseWallClock } from '@test/reminderBuilders';
 
 import { getCareTotals, getDailyMean, getLongestSleepMilliseconds } from './careTotals';
 import { describeCareDay } from './describeCareDay';
 import { listEntryDates } from './listEntryDates';
 
-const HOUR = 3_600_000;
 const NO_ENTRIES = { feeds: [], diapers: [], sleeps: [] };
-const CLOCK = { now: parseInstant('2027-11-01 03:00'), timeZone: 'Europe/Berlin' };
+const CLOCK = { now: parseWallClock('2027-11-01 03:00'), timeZone: 'Europe/Berlin' };
 const OVERNIGHT_SLEEP = buildSleep('2027-05-11 22:30', '2027-05-12 01:30');
 
-function parseInstant(text) {
-  return toInstant(...text.split(' '), 'Europe/Berlin');
-}
-
 function buildSleep(startText, endText) {
-  return { startedAt: parseInstant(startText), endedAt: endText && parseInstant(endText) };
+  return { startedAt: parseWallClock(startText), endedAt: endText && parseWallClock(endText) };
 }
 
 function buildDay(date, entries) {
@@ -22,7 +18,7 @@ function buildDay(date, entries) {
 }
 
 function getSleepHours(date, ...sleeps) {
-  return getCareTotals(buildDay(date, { sleeps })).sleepMilliseconds / HOUR;
+  return getCareTotals(buildDay(date, { sleeps })).sleepMilliseconds / MILLISECONDS_PER_HOUR;
 }
 
 test.each(['2027-05-11', '2027-05-12'])('sleep from 22:30 to 01:30 is 1.5 hours on %s', (date) => {
@@ -53,12 +49,12 @@ test.each([
   ['2027-05-11', 0],
   ['2027-05-12', 1],
 ])('a feed at midnight on 12 May gives %s a feed count of %d', (date, expectedCount) => {
-  const feeds = [{ type: 'bottle', startedAt: parseInstant('2027-05-12 00:00') }];
+  const feeds = [{ type: 'bottle', startedAt: parseWallClock('2027-05-12 00:00') }];
   expect(getCareTotals(buildDay(date, { feeds })).feedCount).toBe(expectedCount);
 });
 
 test('a diaper of both types is one diaper, one wet and one dirty', () => {
-  const diapers = [{ type: 'both', changedAt: parseInstant('2027-05-12 08:00') }];
+  const diapers = [{ type: 'both', changedAt: parseWallClock('2027-05-12 08:00') }];
   expect(getCareTotals(buildDay('2027-05-12', { diapers }))).toMatchObject({
     diaperCount: 1,
     wetCount: 1,
@@ -68,13 +64,13 @@ test('a diaper of both types is one diaper, one wet and one dirty', () => {
 
 test('an unlogged day does not lower the daily mean', () => {
   const days = ['2027-05-10', '2027-05-11'].map((date) => buildDay(date, { sleeps: [OVERNIGHT_SLEEP] }));
-  expect(getDailyMean(days, 'sleepMilliseconds')).toBe(1.5 * HOUR);
+  expect(getDailyMean(days, 'sleepMilliseconds')).toBe(1.5 * MILLISECONDS_PER_HOUR);
 });
 
 test('a day with only breast feeds counts as 0 in the bottle mean', () => {
   const feeds = [
-    { type: 'breast', startedAt: parseInstant('2027-05-10 08:00') },
-    { type: 'bottle', startedAt: parseInstant('2027-05-11 08:00'), volumeMilliliters: 100 },
+    { type: 'breast', startedAt: parseWallClock('2027-05-10 08:00') },
+    { type: 'bottle', startedAt: parseWallClock('2027-05-11 08:00'), volumeMilliliters: 100 },
   ];
   const days = ['2027-05-10', '2027-05-11'].map((date) => buildDay(date, { feeds }));
   expect(getDailyMean(days, 'bottleMilliliters')).toBe(50);
@@ -85,7 +81,9 @@ test('the daily mean is null without entries', () => {
 });
 
 test('the longest sleep is not split at midnight', () => {
-  expect(getLongestSleepMilliseconds([buildDay('2027-05-11', { sleeps: [OVERNIGHT_SLEEP] })])).toBe(3 * HOUR);
+  expect(getLongestSleepMilliseconds([buildDay('2027-05-11', { sleeps: [OVERNIGHT_SLEEP] })])).toBe(
+    3 * MILLISECONDS_PER_HOUR,
+  );
 });
 
 test.each([

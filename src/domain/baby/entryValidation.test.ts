@@ -1,6 +1,7 @@
+import { MILLISECONDS_PER_MINUTE } from '@/domain/dates/instant';
+
 import { findFeedError, findMeasurementError, findSleepError, isDurationPlausible } from './entryValidation';
 
-const MINUTE = 60_000;
 const NOW = 1000;
 
 test.each([
@@ -9,7 +10,7 @@ test.each([
   ['sleeps', 840, true],
   ['sleeps', 841, false],
 ])('for %s, the plausibility of %d minutes is %s', (category, minuteCount, expected) => {
-  expect(isDurationPlausible(category, minuteCount * MINUTE)).toBe(expected);
+  expect(isDurationPlausible(category, minuteCount * MILLISECONDS_PER_MINUTE)).toBe(expected);
 });
 
 test.each([

@@ -4,9 +4,9 @@ import {
   buildCycleHistory,
   buildCycles,
   buildPregnancy,
+  buildTemperatureRise,
   buildTemperatures,
 } from '@test/builders';
-import { buildTemperatureRise } from '@test/buildTemperatureRise';
 
 import { buildTemperatureChart } from './buildTemperatureChart';
 import { listChartPages } from './listChartPages';

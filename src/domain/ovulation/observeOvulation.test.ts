@@ -1,7 +1,12 @@
 import { analyzeCycles } from '@/domain/cycle/analyzeCycles';
 import { addDays } from '@/domain/dates/localDate';
-import { buildContraceptionCourse, buildCycleHistory, buildCycles, buildDayLog } from '@test/builders';
-import { buildTemperatureRise } from '@test/buildTemperatureRise';
+import {
+  buildContraceptionCourse,
+  buildCycleHistory,
+  buildCycles,
+  buildDayLog,
+  buildTemperatureRise,
+} from '@test/builders';
 
 // The current cycle starts on 26 April. The calendar predicts ovulation on 10 May and a period on 24 May ± 1 day.
 const REGULAR_PERIODS = buildCycles(Array(14).fill(28));

@@ -1,7 +1,8 @@
+import { MILLISECONDS_PER_MINUTE } from '@/domain/dates/instant';
+
 import { analyzeContractions } from './analyzeContractions';
 import { measureContractions } from './contraction';
 
-const MINUTE = 60_000;
 const AGE_33_WEEKS = { totalDays: 231 };
 const AGE_37_WEEKS = { totalDays: 259 };
 
@@ -16,10 +17,10 @@ function analyzeStarts(
 ) {
   const contractions = startMinutes.map((minute) => ({
     id: `minute-${minute}`,
-    startedAt: minute * MINUTE,
-    endedAt: minute * MINUTE + durationSeconds * 1000,
+    startedAt: minute * MILLISECONDS_PER_MINUTE,
+    endedAt: minute * MILLISECONDS_PER_MINUTE + durationSeconds * 1000,
   }));
-  return analyzeContractions(measureContractions(contractions), age, nowMinute * MINUTE);
+  return analyzeContractions(measureContractions(contractions), age, nowMinute * MILLISECONDS_PER_MINUTE);
 }
 
 test('5-1-1 alerts after an hour', () => {

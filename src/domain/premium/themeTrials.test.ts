@@ -1,8 +1,9 @@
+import { MILLISECONDS_PER_HOUR } from '@/domain/dates/instant';
+
 import { getThemeAccess, resolveThemeId } from './themeAccess';
 import { themeTrialsSchema } from './themeSettings';
 import { advanceTrials, startTrial } from './themeTrials';
 
-const HOUR = 3_600_000;
 const STARTED_AT = Date.UTC(2027, 4, 12);
 const NO_TRIALS = themeTrialsSchema.parse({});
 const SAGE_TRIAL = startTrial(NO_TRIALS, 'sage', STARTED_AT);
@@ -13,29 +14,37 @@ function observeClock(...offsets) {
 }
 
 test('a trial applies 1 millisecond before 24 hours', () => {
-  expect(resolveThemeId('sage', observeClock(24 * HOUR - 1), false)).toBe('sage');
+  expect(resolveThemeId('sage', observeClock(24 * MILLISECONDS_PER_HOUR - 1), false)).toBe('sage');
 });
 
 test('the default theme returns at 24 hours', () => {
-  expect(resolveThemeId('sage', observeClock(24 * HOUR), false)).toBe('linen');
+  expect(resolveThemeId('sage', observeClock(24 * MILLISECONDS_PER_HOUR), false)).toBe('linen');
 });
 
 test('setting the clock back does not revive an expired trial', () => {
-  expect(getThemeAccess('sage', observeClock(25 * HOUR, HOUR), false)).toEqual({ status: 'trialExpired' });
+  expect(getThemeAccess('sage', observeClock(25 * MILLISECONDS_PER_HOUR, MILLISECONDS_PER_HOUR), false)).toEqual({
+    status: 'trialExpired',
+  });
 });
 
 test('setting the clock back does not extend a running trial', () => {
-  expect(observeClock(10 * HOUR, 8 * HOUR).remainingMillisecondsByThemeId).toEqual({ sage: 12 * HOUR });
+  expect(observeClock(10 * MILLISECONDS_PER_HOUR, 8 * MILLISECONDS_PER_HOUR).remainingMillisecondsByThemeId).toEqual({
+    sage: 12 * MILLISECONDS_PER_HOUR,
+  });
 });
 
 test('a theme has no second trial', () => {
-  expect(startTrial(SAGE_TRIAL, 'sage', STARTED_AT + 30 * HOUR).remainingMillisecondsByThemeId).toEqual({ sage: 0 });
+  expect(
+    startTrial(SAGE_TRIAL, 'sage', STARTED_AT + 30 * MILLISECONDS_PER_HOUR).remainingMillisecondsByThemeId,
+  ).toEqual({ sage: 0 });
 });
 
 test('each theme has its own 24 hours', () => {
-  expect(startTrial(SAGE_TRIAL, 'ocean', STARTED_AT + 4 * HOUR).remainingMillisecondsByThemeId).toEqual({
-    sage: 20 * HOUR,
-    ocean: 24 * HOUR,
+  expect(
+    startTrial(SAGE_TRIAL, 'ocean', STARTED_AT + 4 * MILLISECONDS_PER_HOUR).remainingMillisecondsByThemeId,
+  ).toEqual({
+    sage: 20 * MILLISECONDS_PER_HOUR,
+    ocean: 24 * MILLISECONDS_PER_HOUR,
   });
 });
 
@@ -44,5 +53,5 @@ test('a trial unlocks no other theme', () => {
 });
 
 test('Premium keeps a theme whose trial has expired', () => {
-  expect(resolveThemeId('sage', observeClock(25 * HOUR), true)).toBe('sage');
+  expect(resolveThemeId('sage', observeClock(25 * MILLISECONDS_PER_HOUR), true)).toBe('sage');
 });

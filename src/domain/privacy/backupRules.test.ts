@@ -2,7 +2,7 @@ import { MILLISECONDS_PER_DAY } from '@/domain/dates/localDate';
 
 import { getBackupFileName, isBackupSuggested, isPassphraseLongEnough } from './backupRules';
 
-const THIRTY_DAYS = 30 * MILLISECONDS_PER_DAY;
+const SUGGESTION_DELAY_MILLISECONDS = 30 * MILLISECONDS_PER_DAY;
 
 test.each([
   ['1234567', false],
@@ -14,11 +14,21 @@ test.each([
 });
 
 test.each([
-  ['no change since an old backup', false, { lastBackupAt: 0 }, 10 * THIRTY_DAYS],
-  ['a change just under 30 days old', false, { firstChangeAt: 1 }, THIRTY_DAYS],
-  ['a change 30 days old', true, { firstChangeAt: 0 }, THIRTY_DAYS],
-  ['a dismissal just under 30 days old', false, { firstChangeAt: 0, suggestionDismissedAt: 1 }, THIRTY_DAYS],
-  ['a dismissal 30 days old', true, { firstChangeAt: 0, suggestionDismissedAt: THIRTY_DAYS }, 2 * THIRTY_DAYS],
+  ['no change since an old backup', false, { lastBackupAt: 0 }, 10 * SUGGESTION_DELAY_MILLISECONDS],
+  ['a change just under 30 days old', false, { firstChangeAt: 1 }, SUGGESTION_DELAY_MILLISECONDS],
+  ['a change 30 days old', true, { firstChangeAt: 0 }, SUGGESTION_DELAY_MILLISECONDS],
+  [
+    'a dismissal just under 30 days old',
+    false,
+    { firstChangeAt: 0, suggestionDismissedAt: 1 },
+    SUGGESTION_DELAY_MILLISECONDS,
+  ],
+  [
+    'a dismissal 30 days old',
+    true,
+    { firstChangeAt: 0, suggestionDismissedAt: SUGGESTION_DELAY_MILLISECONDS },
+    2 * SUGGESTION_DELAY_MILLISECONDS,
+  ],
 ])('with %s, a backup is suggested: %p', (_description, expected, backupStatus, now) => {
   expect(isBackupSuggested(backupStatus, now)).toBe(expected);
 });
