@@ -1,3 +1,5 @@
+import type { SharedFile } from './FileSharer';
+
 /** A point is 1/72 inch. */
 export type PageLayout = { widthPoints: number; heightPoints: number; marginPoints: number };
 
@@ -11,5 +13,5 @@ export type PdfRequest = {
 
 export interface PdfExporter {
   /** Writes an unencrypted temporary file, which the caller deletes through `TemporaryFiles`. */
-  exportPdf(request: PdfRequest): Promise<{ uri: string; mimeType: string }>;
+  exportPdf(request: PdfRequest): Promise<SharedFile>;
 }

@@ -1,5 +1,6 @@
 import { MILLISECONDS_PER_MINUTE } from '@/domain/dates/instant';
 
+import type { SharedFile } from './FileSharer';
 import type { Services } from './Services';
 
 // On Android the share sheet resolves when it closes, which can be before the receiving app has read the file.
@@ -11,7 +12,7 @@ const DELETION_DELAY_MILLISECONDS = 5 * MILLISECONDS_PER_MINUTE;
  */
 export async function shareTemporaryFile(
   { fileSharer, temporaryFiles, clock }: Pick<Services, 'fileSharer' | 'temporaryFiles' | 'clock'>,
-  file: { uri: string; mimeType: string },
+  file: SharedFile,
 ): Promise<void> {
   try {
     await fileSharer.shareFile(file);

@@ -1,13 +1,13 @@
 import { useLingui } from '@lingui/react/macro';
 import Share from 'lucide-react-native/icons/share';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { type ExportContent, getExportFileName } from '@/domain/transfer/getExportFileName';
 import { yieldToEventLoop } from '@/importers/scheduling';
-import { useReauthentication } from '@/services/ReauthenticationContext';
+import type { SharedFile } from '@/services/FileSharer';
 import { useServices } from '@/services/ServicesContext';
-import { shareTemporaryFile } from '@/services/shareTemporaryFile';
 import { useToday } from '@/services/TodayProvider';
+import { useFileExport } from '@/services/useFileExport';
 import { useProfile } from '@/storage/readHooks';
 import { Button } from '@/ui/Button';
 import { FieldError } from '@/ui/FieldError';
@@ -19,31 +19,25 @@ type ExportButtonProps = { label: string; content: ExportContent; buildRows: () 
 
 export function ExportButton({ label, content, buildRows }: ExportButtonProps): ReactElement {
   const { t } = useLingui();
-  const services = useServices();
-  const reauthenticate = useReauthentication();
+  const { temporaryFiles } = useServices();
   const isCompact = useIsCompact();
   const fileName = getExportFileName(content, useToday(), useProfile().isDiscreet);
-  const [status, setStatus] = useState<'idle' | 'exporting' | 'failed'>('idle');
+  const { status, exportFile } = useFileExport();
 
-  async function exportFile(): Promise<void> {
-    if (!(await reauthenticate())) {
-      return;
-    }
-    setStatus('exporting');
+  async function writeCsvFile(): Promise<SharedFile> {
     // The busy indicator is drawn before the rows are formatted.
     await yieldToEventLoop();
-    try {
-      const uri = await services.temporaryFiles.writeText(fileName, formatCsv(buildRows()));
-      await shareTemporaryFile(services, { uri, mimeType: 'text/csv' });
-      setStatus('idle');
-    } catch {
-      setStatus('failed');
-    }
+    return { uri: await temporaryFiles.writeText(fileName, formatCsv(buildRows())), mimeType: 'text/csv' };
   }
 
   return (
     <>
-      <Button label={label} icon={isCompact ? undefined : Share} isBusy={status === 'exporting'} onPress={exportFile} />
+      <Button
+        label={label}
+        icon={isCompact ? undefined : Share}
+        isBusy={status === 'inProgress'}
+        onPress={() => exportFile(writeCsvFile)}
+      />
       {status === 'failed' && (
         <FieldError message={t`The file couldn’t be exported. Check that this phone has free space, then try again.`} />
       )}
