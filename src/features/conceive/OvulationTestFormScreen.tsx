@@ -1,5 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 
 import type { ScreenProps } from '@/services/routes/routeTypes';
@@ -7,6 +6,7 @@ import { useToday } from '@/services/TodayProvider';
 import { useRecord } from '@/storage/readHooks';
 import { useUpdateDayLogs } from '@/storage/useUpdateDayLogs';
 import { Button } from '@/ui/Button';
+import { DeleteButton } from '@/ui/DeleteButton';
 import { useDiscardGuard } from '@/ui/dialogs/useDiscardGuard';
 import { Notice } from '@/ui/Notice';
 import { DateField } from '@/ui/PickerFields';
@@ -60,9 +60,7 @@ export function OvulationTestFormScreen({ route }: ScreenProps<'OvulationTestFor
         />
       )}
       <TestResultChoice value={result} onChange={setResult} />
-      {isEditing && (
-        <Button label={t`Delete this test`} icon={Trash} variant="text" tone="period" onPress={deleteTest} />
-      )}
+      {isEditing && <DeleteButton label={t`Delete this test`} onPress={deleteTest} />}
     </Screen>
   );
 }

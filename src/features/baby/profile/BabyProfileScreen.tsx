@@ -1,6 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
 import BabyIcon from 'lucide-react-native/icons/baby';
-import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 
 import { findLatestBirth } from '@/domain/baby/findLatestBirth';
@@ -11,6 +10,7 @@ import { useStore } from '@/storage/StoreProvider';
 import { useSaveChanges } from '@/storage/useSaveChanges';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
+import { DeleteButton } from '@/ui/DeleteButton';
 import { useDiscardGuard } from '@/ui/dialogs/useDiscardGuard';
 import { IconEmblem } from '@/ui/illustrations/IconEmblem';
 import { Screen } from '@/ui/screen/Screen';
@@ -69,9 +69,7 @@ export function BabyProfileScreen({ route }: ScreenProps<'BabyProfile'>): ReactE
         isOn={!draft.isBreastTimerHidden}
         onChange={(isShown) => setDraft({ ...draft, isBreastTimerHidden: !isShown })}
       />
-      {storedBaby && (
-        <Button label={t`Delete this profile`} icon={Trash} variant="text" tone="period" onPress={deleteProfile} />
-      )}
+      {storedBaby && <DeleteButton label={t`Delete this profile`} onPress={deleteProfile} />}
     </Screen>
   );
 }
