@@ -50,6 +50,10 @@ export function getDayCountMessage(dayCount: number): MessageDescriptor {
   return msg({ message: plural(dayCount, { one: '# day', other: '# days' }) });
 }
 
+export function getDaysAgoMessage(dayCount: number): MessageDescriptor {
+  return msg({ message: plural(dayCount, { one: '# day ago', other: '# days ago' }) });
+}
+
 export function getMarginMessage(dayCount: number): MessageDescriptor {
   return msg({ message: plural(dayCount, { one: '± # day', other: '± # days' }) });
 }

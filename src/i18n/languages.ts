@@ -11,6 +11,8 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
   it: 'Italiano',
 };
 
+export const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
+
 function isLanguage(code: string): code is Language {
   return LANGUAGES.some((language) => language === code);
 }

@@ -7,6 +7,7 @@ import type { CareDay } from '@/domain/baby/describeCareDay';
 import { type Instant, MILLISECONDS_PER_MINUTE } from '@/domain/dates/instant';
 import { MILLISECONDS_PER_DAY } from '@/domain/dates/localDate';
 import type { Formats } from '@/i18n/createFormats';
+import { getDaysAgoMessage } from '@/i18n/cycleLabels';
 import { formatDuration } from '@/i18n/formatDuration';
 
 /** Joins the present `parts` of a caption. Undefined when none is present. */
@@ -21,9 +22,7 @@ export function formatTimeSince(i18n: I18n, instant: Instant, now: Instant): str
   }
   const dayCount = Math.floor(elapsedMilliseconds / MILLISECONDS_PER_DAY);
   const duration = formatDuration(i18n, elapsedMilliseconds);
-  return dayCount === 0
-    ? i18n._(msg`${duration} ago`)
-    : i18n._(msg({ message: plural(dayCount, { one: '# day ago', other: '# days ago' }) }));
+  return dayCount === 0 ? i18n._(msg`${duration} ago`) : i18n._(getDaysAgoMessage(dayCount));
 }
 
 export function formatDayTotals(

@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { toLocalDate } from '@/domain/dates/instant';
 import { addDays, DAYS_PER_WEEK, isDateInRange, type LocalDate } from '@/domain/dates/localDate';
 import { addMonths, getMonthRange, getWeekStart, isSameMonth } from '@/domain/dates/months';
-import { findOngoingPregnancy } from '@/domain/pregnancy/pregnancy';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useTimeZone, useToday } from '@/services/TodayProvider';
+import { useOngoingPregnancy } from '@/storage/pregnancyHooks';
 import { useRecords } from '@/storage/readHooks';
 import { MonthGrid } from '@/ui/calendar/MonthGrid';
 import type { ColorRole } from '@/ui/theme/palette';
@@ -19,7 +19,7 @@ import { useDayMarks } from './useDayMarks';
 
 function useAppointmentDates(): LocalDate[] {
   const timeZone = useTimeZone();
-  const pregnancy = findOngoingPregnancy(useRecords('pregnancies'));
+  const pregnancy = useOngoingPregnancy();
   return useRecords('appointments')
     .filter((appointment) => appointment.pregnancyId === pregnancy?.id)
     .map((appointment) => toLocalDate(appointment.startsAt, timeZone));

@@ -2,8 +2,8 @@ import { useLingui } from '@lingui/react/macro';
 import Languages from 'lucide-react-native/icons/languages';
 import type { ReactElement } from 'react';
 
-import { type Language, LANGUAGES } from '@/domain/profile/profile';
-import { LANGUAGE_NAMES } from '@/i18n/languages';
+import type { Language } from '@/domain/profile/profile';
+import { LANGUAGE_NAMES, LANGUAGE_OPTIONS } from '@/i18n/languages';
 import { useOptionPicker } from '@/ui/dialogs/useOptionPicker';
 import { ListRow } from '@/ui/ListRow';
 
@@ -15,8 +15,7 @@ export function LanguageRow({ language, onChange }: LanguageRowProps): ReactElem
   const title = t`Report language`;
 
   async function pickLanguage(): Promise<void> {
-    const options = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
-    onChange((await pickOption({ title, options, value: language })) ?? language);
+    onChange((await pickOption({ title, options: LANGUAGE_OPTIONS, value: language })) ?? language);
   }
   return (
     <ListRow icon={Languages} tone="warning" title={title} value={LANGUAGE_NAMES[language]} onPress={pickLanguage} />

@@ -1,12 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 
-import { LANGUAGES } from '@/domain/profile/profile';
-import { LANGUAGE_NAMES } from '@/i18n/languages';
+import { LANGUAGE_NAMES, LANGUAGE_OPTIONS } from '@/i18n/languages';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { usePatchSettings } from '@/storage/usePatchSettings';
 import { useOptionPicker } from '@/ui/dialogs/useOptionPicker';
-
-const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 
 export function useLanguagePicker(): { languageName: string; pickLanguage: () => Promise<void> } {
   const { t } = useLingui();

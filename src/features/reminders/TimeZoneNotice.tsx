@@ -12,6 +12,7 @@ import { useTimeZone, useToday } from '@/services/TodayProvider';
 import { useNow } from '@/services/useNow';
 import { putRecord } from '@/storage/changes';
 import { useRecord } from '@/storage/readHooks';
+import { useDismissNotice } from '@/storage/useDismissNotice';
 import { useSaveChanges } from '@/storage/useSaveChanges';
 import { Button, ButtonRow } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
@@ -25,6 +26,7 @@ export function TimeZoneNotice({ course }: { course: ContraceptionCourse }): Rea
   const today = useToday();
   const timeZone = useTimeZone();
   const saveChanges = useSaveChanges();
+  const dismissNotice = useDismissNotice();
   const noticeId = `pillTimeZone:${course.reminderTimeZone}:${timeZone}`;
   const dismissal = useRecord('noticeDismissals', noticeId);
   const gapMilliseconds = getZoneChangeGapMilliseconds(course, useNow(MILLISECONDS_PER_HOUR), timeZone);
@@ -48,11 +50,7 @@ export function TimeZoneNotice({ course }: { course: ContraceptionCourse }): Rea
   return (
     <Notice icon={Plane} title={t`Your time zone changed`} message={sentences.filter(Boolean).join(' ')}>
       <ButtonRow>
-        <Button
-          label={t`Keep ${currentTime}`}
-          size="small"
-          onPress={() => saveChanges([putRecord('noticeDismissals', { id: noticeId, date: today })])}
-        />
+        <Button label={t`Keep ${currentTime}`} size="small" onPress={() => dismissNotice(noticeId)} />
         <Button label={t`Move to ${usualTime}`} variant="outline" size="small" onPress={moveReminder} />
       </ButtonRow>
     </Notice>

@@ -6,6 +6,7 @@ import { getDueDate, getGestationalAge } from '@/domain/pregnancy/gestation';
 import type { Pregnancy } from '@/domain/pregnancy/pregnancy';
 import type { Report } from '@/domain/report/buildReport';
 import { METHOD_LABELS } from '@/i18n/contraceptionLabels';
+import { getDaysAgoMessage } from '@/i18n/cycleLabels';
 
 import type { ReportLocale } from './reportLocale';
 import { getWeeksAndDaysMessage } from './reportMessages';
@@ -21,9 +22,7 @@ function describeLastPeriod({ lastPeriodStartDate, createdDate }: Report, locale
   return {
     label,
     value: formatDate(lastPeriodStartDate, 'shortWithYear'),
-    detail: i18n._(
-      dayCount === 0 ? msg`Today` : msg({ message: plural(dayCount, { one: '# day ago', other: '# days ago' }) }),
-    ),
+    detail: i18n._(dayCount === 0 ? msg`Today` : getDaysAgoMessage(dayCount)),
   };
 }
 
