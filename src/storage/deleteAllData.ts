@@ -1,7 +1,7 @@
 import type { DeletionStep } from '@/services/DataDeletionContext';
 import type { Services } from '@/services/Services';
 
-import { eraseStore } from './openStore';
+import { eraseStore } from './eraseStore';
 import type { RecordStore } from './RecordStore';
 
 /** Runs every step, also after one has failed, and resolves to the steps that failed. */

@@ -37,17 +37,3 @@ export async function openStore(store: RecordStore, repository: RecordRepository
     return { status: 'unreadable', reason: 'unavailable', cause };
   }
 }
-
-/** Deletes the database and its key, then starts an empty database under a new key. Empties `store` even on failure. */
-export async function eraseStore(store: RecordStore, repository: RecordRepository): Promise<void> {
-  try {
-    await store.reloadRows(async () => {
-      await repository.eraseDatabase();
-      await repository.createDatabase(CURRENT_SCHEMA_VERSION);
-      return [];
-    });
-  } catch (error) {
-    await store.reloadRows(async () => []);
-    throw error;
-  }
-}

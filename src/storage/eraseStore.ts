@@ -1,0 +1,18 @@
+import type { RecordRepository } from '@/services/RecordRepository';
+
+import { CURRENT_SCHEMA_VERSION } from './migrations';
+import type { RecordStore } from './RecordStore';
+
+/** Deletes the database and its key, then starts an empty database under a new key. Empties `store` even on failure. */
+export async function eraseStore(store: RecordStore, repository: RecordRepository): Promise<void> {
+  try {
+    await store.reloadRows(async () => {
+      await repository.eraseDatabase();
+      await repository.createDatabase(CURRENT_SCHEMA_VERSION);
+      return [];
+    });
+  } catch (error) {
+    await store.reloadRows(async () => []);
+    throw error;
+  }
+}
