@@ -4,17 +4,14 @@ import { MILLISECONDS_PER_DAY } from '@/domain/dates/localDate';
 import { CURRENT_SCHEMA_VERSION } from '@/storage/migrations';
 import { toStoredRows } from '@dev/scenarios/scenario';
 import { buildPeriod } from '@test/builders';
+import { readRecords } from '@test/committedData';
 import { openBackupFile, PASSPHRASE, pickBackupFile, submitBackupForm } from '@test/privacyActions';
-import { advanceTime, createTestServices, launchApp, readCommittedStore, renderApp } from '@test/renderApp';
+import { advanceTime, createTestServices, launchApp, renderApp } from '@test/renderApp';
 import { pressButton, pressControl } from '@test/userActions';
 
 const CURRENT_DAY_LOGS = buildPeriod('2027-04-14', 2);
 const BACKUP_DAY_LOGS = buildPeriod('2027-05-01', 3);
 const CURRENT_DATA = { data: { dayLogs: CURRENT_DAY_LOGS } };
-
-async function readDayLogs(services) {
-  return (await readCommittedStore(services)).getRecords('dayLogs');
-}
 
 describe('backup', () => {
   test.each([
@@ -143,7 +140,7 @@ describe('restore', () => {
     expect(screen.getByText('Backup from 5 May 2027')).toBeVisible();
     expect(screen.getByLabelText('Days logged, Phone 2, Backup 3')).toBeVisible();
     expect(screen.getByText(/^2 entries on this phone are missing/)).toBeVisible();
-    expect(await readDayLogs(services)).toEqual(CURRENT_DAY_LOGS);
+    expect(await readRecords(services, 'dayLogs')).toEqual(CURRENT_DAY_LOGS);
   });
 
   test.each([
@@ -157,7 +154,7 @@ describe('restore', () => {
     await pressButton(buttonName);
 
     expect(await screen.findByRole('button', { name: /^Cycle wheel/ })).toBeVisible();
-    expect(await readDayLogs(services)).toEqual(BACKUP_DAY_LOGS);
+    expect(await readRecords(services, 'dayLogs')).toEqual(BACKUP_DAY_LOGS);
   });
 
   test.each([
@@ -207,7 +204,7 @@ describe('restore', () => {
     await pressButton('Replace my data');
 
     expect(screen.getByText(/^The backup couldn’t be restored/)).toBeVisible();
-    expect(await readDayLogs(services)).toEqual(CURRENT_DAY_LOGS);
+    expect(await readRecords(services, 'dayLogs')).toEqual(CURRENT_DAY_LOGS);
   });
 
   test('leaving the screen deletes the copy of the picked file', async () => {

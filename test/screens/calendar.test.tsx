@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildCycles } from '@test/builders';
-import { readCommittedStore, renderApp } from '@test/renderApp';
+import { readRecords } from '@test/committedData';
+import { renderApp } from '@test/renderApp';
 import { pressButton, pressControl } from '@test/userActions';
 
 async function openCalendar(data = {}) {
@@ -67,7 +68,7 @@ test('unticking a period day keeps its other fields', async () => {
   await pressControl('checkbox', '3 May 2027');
   await pressButton('Save');
 
-  expect((await readCommittedStore(services)).getRecords('dayLogs')).toEqual([{ date: '2027-05-03', mood: 'calm' }]);
+  expect(await readRecords(services, 'dayLogs')).toEqual([{ date: '2027-05-03', mood: 'calm' }]);
 });
 
 test('a future period day cannot be ticked', async () => {

@@ -7,6 +7,7 @@ import {
   buildTemperatureRise,
   buildTemperatures,
 } from '@test/builders';
+import { readSettings } from '@test/committedData';
 import { openRoute, readCommittedStore, renderApp } from '@test/renderApp';
 import { enterText, pickValue, pressButton, pressControl } from '@test/userActions';
 
@@ -135,7 +136,7 @@ describe('the morning temperature', () => {
     await pressControl('switch', 'Remind me every morning');
     await pickValue(/^Reminder time/, '07:15');
 
-    expect((await readCommittedStore(services)).getSettings('reminderSettings')).toMatchObject({
+    expect(await readSettings(services, 'reminderSettings')).toMatchObject({
       isTemperatureReminderEnabled: true,
       temperatureReminderTime: '07:15',
     });

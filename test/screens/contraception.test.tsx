@@ -1,17 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
+import { readRecords } from '@test/committedData';
 import { formatWallClock } from '@test/reminderBuilders';
-import { openRoute, readCommittedStore, renderApp } from '@test/renderApp';
+import { openRoute, renderApp } from '@test/renderApp';
 import { pickValue, pressButton, pressControl } from '@test/userActions';
 
 async function openOverview(scenario) {
   const services = await renderApp({ scenario });
   await openRoute('Contraception');
   return services;
-}
-
-async function readCourses(services) {
-  return (await readCommittedStore(services)).getRecords('contraceptionCourses');
 }
 
 describe('Home', () => {
@@ -58,7 +55,7 @@ describe('Home', () => {
     await pressButton('Log the replacement');
     await pressControl('radio', '3 years');
     await pressButton('Save');
-    expect(await readCourses(services)).toMatchObject([
+    expect(await readRecords(services, 'contraceptionCourses')).toMatchObject([
       { endDate: '2027-05-12' },
       { startDate: '2027-05-12', replacementDate: '2030-05-12' },
     ]);
@@ -130,7 +127,9 @@ describe('the schedule', () => {
     await pressButton('Increase: Hormone days');
     await pressButton('Decrease: Break days');
     await pressButton('Save');
-    expect(await readCourses(services)).toMatchObject([{ pill: { activeDayCount: 22, breakDayCount: 6 } }]);
+    expect(await readRecords(services, 'contraceptionCourses')).toMatchObject([
+      { pill: { activeDayCount: 22, breakDayCount: 6 } },
+    ]);
   });
 
   test('keeps both methods in the history after a switch', async () => {
@@ -159,7 +158,7 @@ describe('the schedule', () => {
     await pressButton('Save');
     services.disk.isFull = false;
     await pressButton('Save');
-    expect(await readCourses(services)).toHaveLength(1);
+    expect(await readRecords(services, 'contraceptionCourses')).toHaveLength(1);
   });
 
   test('deletes the events together with their course', async () => {
@@ -167,7 +166,7 @@ describe('the schedule', () => {
     await pressButton(/^Method and schedule/);
     await pressButton('Delete method');
     await pressButton('Delete');
-    expect((await readCommittedStore(services)).getRecords('contraceptionEvents')).toEqual([]);
+    expect(await readRecords(services, 'contraceptionEvents')).toEqual([]);
   });
 });
 
@@ -195,6 +194,6 @@ describe('onboarding', () => {
     const services = await saveRing();
     await pressButton('Back');
     await pressButton('Another method, or none');
-    expect(await readCourses(services)).toEqual([]);
+    expect(await readRecords(services, 'contraceptionCourses')).toEqual([]);
   });
 });

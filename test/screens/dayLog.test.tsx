@@ -1,16 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { openRoute, readCommittedStore, renderApp } from '@test/renderApp';
+import { readRecords } from '@test/committedData';
+import { openRoute, renderApp } from '@test/renderApp';
 import { enterText, pressButton, pressControl } from '@test/userActions';
 
 async function openDayLog(data = {}, date = '2027-05-12') {
   const services = await renderApp({ data });
   await openRoute('DayLog', { date });
   return services;
-}
-
-async function readDayLogs(services) {
-  return (await readCommittedStore(services)).getRecords('dayLogs');
 }
 
 test('every field is saved', async () => {
@@ -33,7 +30,7 @@ test('every field is saved', async () => {
   await enterText('Anything else about this day', '<b>Tired</b>');
   await pressButton('Save');
 
-  expect(await readDayLogs(services)).toEqual([
+  expect(await readRecords(services, 'dayLogs')).toEqual([
     {
       date: '2027-05-12',
       flow: 'heavy',
@@ -94,7 +91,7 @@ test.each([
   await enterText('Anything else about this day', 'x'.repeat(length));
   await pressButton('Save');
 
-  expect(await readDayLogs(services)).toHaveLength(expectedCount);
+  expect(await readRecords(services, 'dayLogs')).toHaveLength(expectedCount);
 });
 
 test.each([
@@ -108,7 +105,7 @@ test.each([
   await pressButton('Add');
   await pressButton('Save');
 
-  expect(await readDayLogs(services)).toEqual([{ date: '2027-05-12', symptoms: [expectedSymptom] }]);
+  expect(await readRecords(services, 'dayLogs')).toEqual([{ date: '2027-05-12', symptoms: [expectedSymptom] }]);
 });
 
 test('the most used symptom is offered first', async () => {
@@ -125,7 +122,7 @@ test('one save stores the edits of several days', async () => {
   await pressControl('radio', 'Heavy');
   await pressButton('Save');
 
-  expect(await readDayLogs(services)).toEqual([
+  expect(await readRecords(services, 'dayLogs')).toEqual([
     { date: '2027-05-11', flow: 'heavy' },
     { date: '2027-05-12', flow: 'light' },
   ]);
@@ -137,7 +134,7 @@ test('a past day can be cleared', async () => {
   await pressButton('Clear this day');
   await pressButton('Save');
 
-  expect(await readDayLogs(services)).toEqual([]);
+  expect(await readRecords(services, 'dayLogs')).toEqual([]);
 });
 
 test('a future date opens today', async () => {
@@ -189,6 +186,6 @@ describe('after a failed save', () => {
 
     await pressButton('Try again');
 
-    expect(await readDayLogs(services)).toEqual([{ date: '2027-05-12', note: 'Keep this' }]);
+    expect(await readRecords(services, 'dayLogs')).toEqual([{ date: '2027-05-12', note: 'Keep this' }]);
   });
 });

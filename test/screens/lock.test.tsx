@@ -3,6 +3,7 @@ import { AccessibilityInfo, Keyboard, Text } from 'react-native';
 
 import { navigationRef } from '@/app/navigation/navigationRef';
 import { computeFakePinHash } from '@dev/fakes/FakeAuthenticator';
+import { readRecords, readSettings } from '@test/committedData';
 import { confirmDeletion, enterPin, submitBackupForm } from '@test/privacyActions';
 import {
   advanceTime,
@@ -10,7 +11,6 @@ import {
   flushPendingWork,
   launchApp,
   openRoute,
-  readCommittedStore,
   restartApp,
   resumeAfterBackground,
 } from '@test/renderApp';
@@ -44,10 +44,6 @@ function setLifecycleState(services, state) {
 
 function areTabsShown() {
   return screen.queryByRole('tab', { name: 'Today' }) !== null;
-}
-
-async function readLockSettings(services) {
-  return (await readCommittedStore(services)).getSettings('lockSettings');
 }
 
 describe('locking', () => {
@@ -287,7 +283,7 @@ describe('PIN', () => {
 
     await enterPin(PIN);
 
-    expect((await readLockSettings(services)).failedPinAttemptCount).toBe(0);
+    expect((await readSettings(services, 'lockSettings')).failedPinAttemptCount).toBe(0);
   });
 
   test('a forgotten PIN leads to erasing and then to the welcome screen', async () => {
@@ -299,7 +295,7 @@ describe('PIN', () => {
     await pressButton('Erase and start again');
 
     expect(screen.getByRole('button', { name: 'Restore or import my data' })).toBeVisible();
-    expect((await readCommittedStore(services)).getRecords('dayLogs')).toEqual([]);
+    expect(await readRecords(services, 'dayLogs')).toEqual([]);
   });
 });
 
@@ -332,7 +328,7 @@ describe('settings', () => {
     await pressControl('switch', 'App PIN');
     await enterPin(PIN + PIN);
 
-    const { isEnabled, pin } = await readLockSettings(services);
+    const { isEnabled, pin } = await readSettings(services, 'lockSettings');
     expect([isEnabled, pin.hash]).toEqual([true, computeFakePinHash(PIN, pin.salt)]);
   });
 
@@ -352,7 +348,7 @@ describe('settings', () => {
     await pressControl('switch', 'App lock');
     await enterPin(PIN);
 
-    const { isEnabled, pin } = await readLockSettings(services);
+    const { isEnabled, pin } = await readSettings(services, 'lockSettings');
     expect([isEnabled, pin]).toEqual([false, undefined]);
   });
 
@@ -361,7 +357,7 @@ describe('settings', () => {
 
     await pressControl('radio', 'Immediately');
 
-    expect((await readLockSettings(services)).timeoutSeconds).toBe(0);
+    expect((await readSettings(services, 'lockSettings')).timeoutSeconds).toBe(0);
   });
 });
 
@@ -372,7 +368,7 @@ describe('a cancelled reauthentication', () => {
 
     await pressControl('switch', 'App lock');
 
-    expect((await readLockSettings(services)).isEnabled).toBe(true);
+    expect((await readSettings(services, 'lockSettings')).isEnabled).toBe(true);
   });
 
   test('shares no backup', async () => {
@@ -388,6 +384,6 @@ describe('a cancelled reauthentication', () => {
 
     await confirmDeletion();
 
-    expect((await readCommittedStore(services)).getRecords('dayLogs')).toHaveLength(1);
+    expect(await readRecords(services, 'dayLogs')).toHaveLength(1);
   });
 });

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildCycles } from '@test/builders';
-import { openRoute, readCommittedStore, renderApp } from '@test/renderApp';
+import { readRecords } from '@test/committedData';
+import { openRoute, renderApp } from '@test/renderApp';
 import { pickValue, pressButton, pressControl } from '@test/userActions';
 
 const ADVICE_TITLE = 'See a doctor this week';
@@ -20,10 +21,6 @@ async function logSpottingToday() {
   await pressButton('Log today');
   await pressControl('radio', 'Spotting');
   await pressButton('Save');
-}
-
-async function readDayLogs(services) {
-  return (await readCommittedStore(services)).getRecords('dayLogs');
 }
 
 describe('the marker', () => {
@@ -147,7 +144,7 @@ describe('hot flashes', () => {
 
     await pressButton('No hot flashes today');
 
-    expect(await readDayLogs(services)).toEqual([{ date: '2027-05-12', hotFlashCount: 0 }]);
+    expect(await readRecords(services, 'dayLogs')).toEqual([{ date: '2027-05-12', hotFlashCount: 0 }]);
   });
 });
 
@@ -157,7 +154,7 @@ test('sleep and mood on Home are stored in the day log', async () => {
   await pressControl('radio', 'Poor');
   await pressControl('radio', 'Irritable');
 
-  expect(await readDayLogs(services)).toEqual([{ date: '2027-05-12', sleepQuality: 2, mood: 'irritable' }]);
+  expect(await readRecords(services, 'dayLogs')).toEqual([{ date: '2027-05-12', sleepQuality: 2, mood: 'irritable' }]);
 });
 
 test('the day log of an earlier day takes perimenopause symptoms and hormone therapy', async () => {
@@ -171,7 +168,7 @@ test('the day log of an earlier day takes perimenopause symptoms and hormone the
   await pressControl('switch', 'Hormone therapy');
   await pressButton('Save');
 
-  expect(await readDayLogs(services)).toEqual([
+  expect(await readRecords(services, 'dayLogs')).toEqual([
     {
       date: '2027-05-03',
       symptoms: ['nightSweats', 'brainFog', 'jointPain', 'vaginalDryness'],

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { MILLISECONDS_PER_MINUTE } from '@/domain/dates/instant';
+import { readRecords } from '@test/committedData';
 import {
   advanceTime,
   flushPendingWork,
   openRoute,
-  readCommittedStore,
   renderApp,
   restartApp,
   resumeAfterBackground,
@@ -18,10 +18,6 @@ async function openTool(routeName, options) {
   const services = await renderApp({ scenario: 'pregnancy-twins', ...options });
   await openRoute(routeName, { pregnancyId: 'pregnancy' });
   return services;
-}
-
-async function readRecords(services, tableId) {
-  return (await readCommittedStore(services)).getRecords(tableId);
 }
 
 describe('kick counter', () => {

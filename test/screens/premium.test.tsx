@@ -1,12 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { MILLISECONDS_PER_HOUR } from '@/domain/dates/instant';
+import { readSettings } from '@test/committedData';
 import {
   advanceTime,
   flushPendingWork,
   launchApp,
   openRoute,
-  readCommittedStore,
   renderApp,
   restartApp,
   resumeAfterBackground,
@@ -35,10 +35,6 @@ async function buyPremium(storeFields) {
   const services = await openPremium(storeFields);
   await pressAndAwaitStore(services, BUY_BUTTON_NAME);
   return services;
-}
-
-async function readEntitlement(services) {
-  return (await readCommittedStore(services)).getSettings('entitlement');
 }
 
 function countPurchaseEvents({ analytics }) {
@@ -136,7 +132,7 @@ describe('a slow store', () => {
     await advanceTime(services, 30_000);
     await pressButton('Close');
     await advanceTime(services, 15_000);
-    expect((await readEntitlement(services)).isPremium).toBe(true);
+    expect((await readSettings(services, 'entitlement')).isPremium).toBe(true);
   });
 });
 
@@ -145,7 +141,7 @@ describe('a pending purchase', () => {
     const services = await buyPremium({ purchaseOutcome: 'pending' });
     await pressButton('Done');
     await flushPendingWork(() => services.paymentProvider.completePurchase());
-    expect((await readEntitlement(services)).isPremium).toBe(true);
+    expect((await readSettings(services, 'entitlement')).isPremium).toBe(true);
   });
 
   test('unlocks Premium at the next launch when it was approved while the app was closed', async () => {
@@ -153,7 +149,7 @@ describe('a pending purchase', () => {
     await screen.unmount();
     await services.paymentProvider.completePurchase();
     await launchApp(services);
-    expect((await readEntitlement(services)).isPremium).toBe(true);
+    expect((await readSettings(services, 'entitlement')).isPremium).toBe(true);
   });
 });
 

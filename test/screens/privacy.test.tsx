@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { BACKUP_TABLE_IDS } from '@/storage/backup/backupTables';
 import { buildPeriods } from '@test/builders';
+import { readRecords, readSettings } from '@test/committedData';
 import { COMPLETE_SAMPLE_DATA } from '@test/completeSampleData';
 import { confirmDeletion } from '@test/privacyActions';
 import { createTestServices, launchApp, openRoute, readCommittedStore, renderApp, restartApp } from '@test/renderApp';
@@ -72,7 +73,7 @@ describe('delete all data', () => {
     await pressButton('Delete everything');
     await pressButton('Cancel');
 
-    expect((await readCommittedStore(services)).getRecords('dayLogs')).toHaveLength(10);
+    expect(await readRecords(services, 'dayLogs')).toHaveLength(10);
   });
 
   test('a failed calendar step is reported and stops no other step', async () => {
@@ -138,7 +139,7 @@ describe('analytics consent in onboarding', () => {
     await pressControl('switch', 'Usage statistics');
     await pressButton('Continue');
 
-    expect((await readCommittedStore(services)).getSettings('analyticsSettings').isEnabled).toBe(false);
+    expect((await readSettings(services, 'analyticsSettings')).isEnabled).toBe(false);
   });
 
   test('skipping leaves analytics off', async () => {
@@ -146,7 +147,7 @@ describe('analytics consent in onboarding', () => {
 
     await pressButton('Skip the setup');
 
-    expect((await readCommittedStore(services)).getSettings('analyticsSettings').isEnabled).toBe(false);
+    expect((await readSettings(services, 'analyticsSettings')).isEnabled).toBe(false);
   });
 });
 
@@ -168,7 +169,7 @@ describe('analytics', () => {
 
     await pressControl('switch', 'Usage statistics');
 
-    expect((await readCommittedStore(services)).getSettings('analyticsSettings').installId).not.toBe('first-id');
+    expect((await readSettings(services, 'analyticsSettings')).installId).not.toBe('first-id');
   });
 
   test('the privacy screen says when the build has no endpoint', async () => {

@@ -1,11 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { openRoute, readCommittedStore, renderApp, restartApp } from '@test/renderApp';
+import { readRecords, readSettings } from '@test/committedData';
+import { openRoute, renderApp, restartApp } from '@test/renderApp';
 import { pressButton, pressControl } from '@test/userActions';
-
-async function readProfile(services) {
-  return (await readCommittedStore(services)).getSettings('profile');
-}
 
 describe('onboarding', () => {
   test.each([
@@ -38,9 +35,7 @@ describe('onboarding', () => {
     await pressControl('radio', '5 May 2027');
     await pressButton('Continue');
 
-    expect((await readCommittedStore(services)).getRecords('dayLogs')).toEqual([
-      { date: '2027-05-05', flow: 'unspecified' },
-    ]);
+    expect(await readRecords(services, 'dayLogs')).toEqual([{ date: '2027-05-05', flow: 'unspecified' }]);
   });
 });
 
@@ -63,7 +58,7 @@ describe('settings', () => {
     await pressButton('Appearance, Automatic');
     await pressControl('radio', 'Dark');
 
-    expect((await readProfile(services)).appearance).toBe('dark');
+    expect((await readSettings(services, 'profile')).appearance).toBe('dark');
   });
 
   test('units follow the region', async () => {

@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { readRecords } from '@test/committedData';
 import { CLUE_ARCHIVE_PASSWORD, readImportFixture, toBytes } from '@test/importFiles';
-import { advanceTime, flushPendingWork, openRoute, readCommittedStore, renderApp } from '@test/renderApp';
+import { advanceTime, flushPendingWork, openRoute, renderApp } from '@test/renderApp';
 import { enterText, pressButton, pressControl } from '@test/userActions';
 
 const FLO_JSON = readImportFixture('flo.json');
@@ -34,10 +35,6 @@ async function submitPassword(password) {
   await pressButton('Open the file');
 }
 
-async function readTable(services, tableId = 'dayLogs') {
-  return (await readCommittedStore(services)).getRecords(tableId);
-}
-
 describe('the preview', () => {
   test('shows the source, the period count and the date range', async () => {
     await openFile(FLO_JSON);
@@ -64,7 +61,7 @@ describe('the preview', () => {
     const services = await openFile(FLO_JSON);
     await screen.findByText('2 periods');
 
-    expect(await readTable(services)).toEqual([]);
+    expect(await readRecords(services, 'dayLogs')).toEqual([]);
   });
 
   test('deletes the copy of the file', async () => {
@@ -80,7 +77,7 @@ describe('an import', () => {
     const services = await openFile(FLO_JSON, { dayLogs: [STORED_DAY_LOG] });
     await confirmImport();
 
-    expect((await readTable(services))[0]).toEqual({
+    expect((await readRecords(services, 'dayLogs'))[0]).toEqual({
       ...STORED_DAY_LOG,
       symptoms: ['cramps', 'tenderBreasts', 'custom:Abdominal pain'],
     });
@@ -110,8 +107,8 @@ describe('an import', () => {
     await pressButton('Undo the import');
     await screen.findByText('Import undone');
 
-    expect(await readTable(services)).toEqual([STORED_DAY_LOG]);
-    expect(await readTable(services, 'cycleAnnotations')).toEqual([]);
+    expect(await readRecords(services, 'dayLogs')).toEqual([STORED_DAY_LOG]);
+    expect(await readRecords(services, 'cycleAnnotations')).toEqual([]);
   });
 
   test('of the same file a second time has nothing to add', async () => {
@@ -132,7 +129,7 @@ describe('an import', () => {
     services.disk.isFull = false;
     await confirmImport();
 
-    expect(await readTable(services)).toHaveLength(5);
+    expect(await readRecords(services, 'dayLogs')).toHaveLength(5);
   });
 });
 
@@ -165,7 +162,7 @@ describe('reading a file', () => {
     await pressButton('Continue');
     await confirmImport();
 
-    expect(await readTable(services)).toEqual([{ date: '2026-03-04', flow: 'unspecified' }]);
+    expect(await readRecords(services, 'dayLogs')).toEqual([{ date: '2026-03-04', flow: 'unspecified' }]);
   });
 
   test.each([
