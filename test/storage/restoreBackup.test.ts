@@ -1,71 +1,26 @@
-import { randomBytes } from 'node:crypto';
 import { readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { BACKUP_TABLE_IDS } from '@/storage/backup/backupTables';
 import { restoreBackup } from '@/storage/backup/restoreBackup';
-import { verifyBackup } from '@/storage/backup/verifyBackup';
-import { writeBackup } from '@/storage/backup/writeBackup';
 import { patchSettings, putDayLog } from '@/storage/changes';
 import { eraseStore } from '@/storage/eraseStore';
-import { CURRENT_SCHEMA_VERSION } from '@/storage/migrations';
 import { buildPeriod } from '@test/builders';
 import { COMPLETE_SAMPLE_DATA } from '@test/completeSampleData';
 import { createTestDirectory } from '@test/createTestDirectory';
-import { readDeviceContent, TABLE_IDS, writeDeviceContent } from '@test/deviceContent';
-import { DATABASE_FILE_NAME, openNodeDevice } from '@test/openNodeDevice';
+import { readDeviceContent, TABLE_IDS } from '@test/deviceContent';
+import { DATABASE_FILE_NAME } from '@test/openNodeDevice';
 
-const PASSPHRASE = 'otter lamp violet';
-const CREATED_AT = Date.UTC(2027, 4, 12);
-const PAGE_SIZE_BYTES = 4096;
-const DEVICE_TABLE_IDS = [
-  'analyticsSettings',
-  'backupStatus',
-  'calendarLink',
-  'entitlement',
-  'lockSettings',
-  'reminderState',
-  'themeTrials',
-];
-const OTHER_DATA = {
-  dayLogs: [{ date: '2020-01-01', note: 'Other' }],
-  bumpPhotos: [{ id: 'other-photo', pregnancyId: 'other', date: '2020-01-01' }],
-  photos: [{ id: 'other-photo', thumbnail: Uint8Array.of(1), image: Uint8Array.of(2, 3) }],
-};
-
-function launchDevice(directory, onOperation) {
-  return openNodeDevice(directory, { hasFastKeyDerivation: true, onOperation });
-}
-
-async function createDevice(data) {
-  const directory = createTestDirectory();
-  const device = await launchDevice(directory);
-  await writeDeviceContent(device, data);
-  return { ...device, directory };
-}
-
-function createBackupFile(passphrase = PASSPHRASE) {
-  return { uri: path.join(createTestDirectory(), 'notes.backup'), passphrase };
-}
-
-async function createBackup(data = COMPLETE_SAMPLE_DATA, passphrase = PASSPHRASE) {
-  const file = createBackupFile(passphrase);
-  await writeBackup(await createDevice(data), file, CREATED_AT);
-  return file;
-}
-
-/** Bypasses validation, as a file from another app version would. */
-async function createRawBackup(content) {
-  const file = createBackupFile();
-  const { backupArchive } = await launchDevice(createTestDirectory());
-  const defaults = { schemaVersion: CURRENT_SCHEMA_VERSION, createdAt: CREATED_AT, rows: [], photoLoaders: [] };
-  await backupArchive.writeArchive(file, { ...defaults, ...content });
-  return file;
-}
-
-async function verifyFile(file) {
-  return verifyBackup((await launchDevice(createTestDirectory())).backupArchive, file);
-}
+import {
+  createBackup,
+  CREATED_AT,
+  createDevice,
+  createRawBackup,
+  EXPECTED_DEVICE_TABLE_IDS,
+  launchDevice,
+  OTHER_DATA,
+  verifyFile,
+} from './backupFixtures';
 
 async function restoreFile(device, file) {
   return restoreBackup(device, (await verifyFile(file)).backup);
@@ -77,7 +32,7 @@ async function readCommittedContent(directory) {
 
 async function getRestoredSampleContent() {
   const content = await readDeviceContent(await createDevice(COMPLETE_SAMPLE_DATA));
-  DEVICE_TABLE_IDS.forEach((tableId) => delete content.tables[tableId]);
+  EXPECTED_DEVICE_TABLE_IDS.forEach((tableId) => delete content.tables[tableId]);
   return content;
 }
 
@@ -167,51 +122,14 @@ describe('round trip', () => {
   });
 });
 
-describe('backup file', () => {
-  test('it holds no plaintext', async () => {
-    const { uri } = await createBackup();
-
-    expect(readFileSync(uri, 'latin1')).not.toMatch(/SQLite format|Ibuprofen|dayLogs|JFIF/);
-  });
-
-  test('it holds no device table', async () => {
-    const { backupArchive } = await createDevice({});
-    const reader = await backupArchive.openArchive(await createBackup());
-
-    const tableIds = (await reader.readRows()).map((row) => row.tableId);
-
-    expect(TABLE_IDS.filter((tableId) => !tableIds.includes(tableId))).toEqual(DEVICE_TABLE_IDS);
-  });
-
-  test('it omits the bytes of a photo whose record is deleted', async () => {
-    const { backup } = await verifyFile(await createBackup({ ...OTHER_DATA, bumpPhotos: [] }));
-
-    expect(backup.photoIds).toEqual([]);
-  });
-
-  test('an empty passphrase is refused', async () => {
-    await expect(createBackup({}, '')).rejects.toThrow('passphrase must have at least 8 characters');
-  });
-
-  test.each([
-    ['quotes and SQL', `it's "mine"'; DROP TABLE records; --`, `it's "mine"'; DROP TABLE records; --`],
-    ['another Unicode composition', 'caf\u00E9 au lait', 'cafe\u0301 au lait'],
-    ['a trailing space', 'otter lamp ', 'otter lamp'],
-  ])('a passphrase with %s opens it', async (_description, writtenPassphrase, passphrase) => {
-    const file = await createBackup({}, writtenPassphrase);
-
-    expect((await verifyFile({ ...file, passphrase })).status).toBe('verified');
-  });
-});
-
 describe('device tables', () => {
   test('they survive a restore', async () => {
     const device = await createDevice(COMPLETE_SAMPLE_DATA);
-    const expectedRows = device.store.getStoredRows(DEVICE_TABLE_IDS);
+    const expectedRows = device.store.getStoredRows(EXPECTED_DEVICE_TABLE_IDS);
 
     await restoreFile(device, await createBackup(OTHER_DATA));
 
-    expect((await launchDevice(device.directory)).store.getStoredRows(DEVICE_TABLE_IDS)).toEqual(expectedRows);
+    expect((await launchDevice(device.directory)).store.getStoredRows(EXPECTED_DEVICE_TABLE_IDS)).toEqual(expectedRows);
   });
 
   test('an entitlement row in a backup is ignored', async () => {
@@ -234,74 +152,6 @@ describe('device tables', () => {
     await pendingSave;
 
     expect((await launchDevice(device.directory)).store.getSettings('entitlement').isPremium).toBe(true);
-  });
-});
-
-describe('verification', () => {
-  test.each(['another passphrase', 'Otter lamp violet', ''])(
-    'the passphrase "%s" fails to decrypt',
-    async (passphrase) => {
-      expect(await verifyFile({ ...(await createBackup()), passphrase })).toEqual({ status: 'decryptionFailed' });
-    },
-  );
-
-  test('random bytes fail to decrypt', async () => {
-    const file = createBackupFile();
-    writeFileSync(file.uri, randomBytes(5 * PAGE_SIZE_BYTES));
-
-    expect(await verifyFile(file)).toEqual({ status: 'decryptionFailed' });
-  });
-
-  test('a file without its last page is corrupt', async () => {
-    const file = await createBackup();
-    writeFileSync(file.uri, readFileSync(file.uri).subarray(0, -PAGE_SIZE_BYTES));
-
-    expect((await verifyFile(file)).status).toBe('corrupt');
-  });
-
-  test('one flipped bit is detected in every page', async () => {
-    const photos = [{ id: 'photo-1', thumbnail: randomBytes(6000), image: randomBytes(20_000) }];
-    const file = await createBackup({ ...COMPLETE_SAMPLE_DATA, photos });
-    const bytes = readFileSync(file.uri);
-    const statuses = [];
-
-    for (let offset = 2000; offset < bytes.length; offset += PAGE_SIZE_BYTES) {
-      writeFileSync(file.uri, bytes.with(offset, bytes[offset] ^ 1));
-      statuses.push((await verifyFile(file)).status);
-    }
-
-    expect(statuses).toEqual(['decryptionFailed', ...Array(bytes.length / PAGE_SIZE_BYTES - 1).fill('corrupt')]);
-  });
-
-  test('an altered last page is detected when only the next statement fails, as in SQLCipher', async () => {
-    const file = await createBackup();
-    let previousStatement = '';
-    const { backupArchive } = await launchDevice(createTestDirectory(), (statement) => {
-      if (previousStatement.endsWith('FROM photos WHERE id = ?')) {
-        throw new Error('file is not a database');
-      }
-      previousStatement = statement;
-    });
-
-    expect((await verifyBackup(backupArchive, file)).status).toBe('corrupt');
-  });
-
-  test('a newer schema version is refused', async () => {
-    const file = await createRawBackup({ schemaVersion: CURRENT_SCHEMA_VERSION + 1 });
-
-    expect(await verifyFile(file)).toEqual({ status: 'newerVersion' });
-  });
-
-  test.each([
-    ['a value outside its range', { tableId: 'dayLogs', rowId: '2027-01-01', data: '{"date":"2027-01-01","pain":11}' }],
-    [
-      'a row id that differs from its record',
-      { tableId: 'dayLogs', rowId: '2027-01-02', data: '{"date":"2027-01-01"}' },
-    ],
-    ['invalid JSON', { tableId: 'dayLogs', rowId: '2027-01-01', data: '{' }],
-    ['an unknown table', { tableId: 'unknown', rowId: '1', data: '{}' }],
-  ])('%s makes the backup corrupt', async (_description, row) => {
-    expect((await verifyFile(await createRawBackup({ rows: [row] }))).status).toBe('corrupt');
   });
 });
 
