@@ -7,11 +7,15 @@ import { Text } from './Text';
 import { MINIMUM_TOUCH_SIZE } from './theme/metrics';
 import { useTheme } from './theme/ThemeContext';
 
+const THUMB_INSET = 3;
+
 type SegmentedControlProps<Value> = {
   label: string;
   options: readonly Option<Value>[];
   value: Value | undefined;
   onChange: (value: Value) => unknown;
+  /** Sizes the control to its labels. Without it, native layout stretches it over the whole row that contains it. */
+  isInline?: boolean;
 };
 
 export function SegmentedControl<Value extends string | number>({
@@ -19,6 +23,7 @@ export function SegmentedControl<Value extends string | number>({
   options,
   value,
   onChange,
+  isInline,
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors, isDark } = useTheme();
   const selectedStyle = {
@@ -37,7 +42,7 @@ export function SegmentedControl<Value extends string | number>({
             label={option.spokenLabel ?? option.label}
             isSelected={isSelected}
             onPress={() => onChange(option.value)}
-            containerStyle={styles.segment}
+            containerStyle={isInline ? styles.inlineSegment : styles.segment}
             style={styles.target}
           >
             <View style={[styles.thumb, options.length > 2 && styles.narrowThumb, isSelected && selectedStyle]}>
@@ -60,8 +65,14 @@ export function SegmentedControl<Value extends string | number>({
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: MINIMUM_TOUCH_SIZE / 2 },
   segment: { flexGrow: 1 },
-  target: { minHeight: MINIMUM_TOUCH_SIZE, minWidth: MINIMUM_TOUCH_SIZE, padding: 3 },
-  thumb: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 10, borderRadius: 19 },
+  inlineSegment: { minWidth: 62 },
+  target: { minWidth: MINIMUM_TOUCH_SIZE, padding: THUMB_INSET },
+  thumb: {
+    minHeight: MINIMUM_TOUCH_SIZE - 2 * THUMB_INSET,
+    justifyContent: 'center',
+    paddingHorizontal: 10,
+    borderRadius: 19,
+  },
   narrowThumb: { paddingHorizontal: 4 },
   label: { fontSize: 14 },
 });

@@ -45,6 +45,7 @@ export function CalendarScreen({
 
   const viewControl = (
     <SegmentedControl
+      isInline
       label={t`Calendar view`}
       options={[
         { value: 'month', label: t`Month` },

@@ -11,7 +11,6 @@ import { useProfile } from '@/storage/readHooks';
 import { usePatchSettings } from '@/storage/usePatchSettings';
 import { Button } from '@/ui/Button';
 import { useOptionPicker } from '@/ui/dialogs/useOptionPicker';
-import { Column } from '@/ui/layout';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import type { Option } from '@/ui/option';
@@ -35,14 +34,13 @@ function PreferenceRow({
   const patchProfile = usePatchSettings('profile');
   const value = useFormats()[field];
   const control = (
-    <Column style={{ minWidth: 124 }}>
-      <SegmentedControl
-        label={title}
-        options={options}
-        value={value}
-        onChange={(newValue) => patchProfile({ [field]: newValue })}
-      />
-    </Column>
+    <SegmentedControl
+      isInline
+      label={title}
+      options={options}
+      value={value}
+      onChange={(newValue) => patchProfile({ [field]: newValue })}
+    />
   );
   return <ListRow title={title} trailing={control} />;
 }
