@@ -6,13 +6,14 @@ import { Column } from './layout';
 import { Text } from './Text';
 import type { Tone } from './theme/palette';
 
-type EmptyStateProps = PropsWithChildren<{ icon: IconComponent; tone?: Tone; title: string; message: string }>;
+type EmptyStateProps = PropsWithChildren<{ tone?: Tone; title: string; message: string }> &
+  ({ icon: IconComponent } | { illustration: ReactElement });
 
 /** An empty, error or result state. `children` holds the next step. */
-export function EmptyState({ icon, tone, title, message, children }: EmptyStateProps): ReactElement {
+export function EmptyState({ tone, title, message, children, ...picture }: EmptyStateProps): ReactElement {
   return (
     <Column gap={16} style={{ paddingVertical: 16 }}>
-      <IconEmblem icon={icon} tone={tone} />
+      {'icon' in picture ? <IconEmblem icon={picture.icon} tone={tone} /> : picture.illustration}
       <Column gap={6} style={{ paddingHorizontal: 8 }}>
         <Text variant="heading" role="heading" align="center">
           {title}

@@ -2,11 +2,18 @@ import { useLingui } from '@lingui/react/macro';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { IconButton } from './Button';
 import { Card } from './Card';
-import { Row } from './layout';
+import { Column, Row } from './layout';
+import { useRowStyle } from './ListGroup';
+import { RowContent } from './ListRow';
 import { Text } from './Text';
+import { useIsCompact } from './useIsCompact';
+
+// Keeps the buttons still while the number of digits changes.
+const MINIMUM_VALUE_WIDTH = 80;
 
 type StepperProps = {
   label: string;
@@ -20,40 +27,56 @@ type StepperProps = {
   onChange: (value: number) => unknown;
 };
 
-export function Stepper({
-  label,
-  description,
-  value,
-  valueText,
-  minimum,
-  maximum,
-  step = 1,
-  onChange,
-}: StepperProps): ReactElement {
+function StepperControl(props: StepperProps & { valueVariant: 'title' | 'heading' }): ReactElement {
+  const { label, value, valueText, valueVariant, minimum, maximum, step = 1, onChange } = props;
   const { t } = useLingui();
   return (
-    <Card title={label} subtitle={description}>
-      <Row justify="space-between">
-        <IconButton
-          label={t`Decrease: ${label}`}
-          icon={Minus}
-          variant="soft"
-          tone="accent"
-          isDisabled={value <= minimum}
-          onPress={() => onChange(Math.max(minimum, value - step))}
-        />
-        <Text variant="title" align="center" aria-live="polite">
-          {valueText}
-        </Text>
-        <IconButton
-          label={t`Increase: ${label}`}
-          icon={Plus}
-          variant="soft"
-          tone="accent"
-          isDisabled={value >= maximum}
-          onPress={() => onChange(Math.min(maximum, value + step))}
-        />
-      </Row>
+    <Row gap={4} justify="space-between">
+      <IconButton
+        label={t`Decrease: ${label}`}
+        icon={Minus}
+        variant="soft"
+        tone="accent"
+        isDisabled={value <= minimum}
+        onPress={() => onChange(Math.max(minimum, value - step))}
+      />
+      <Text variant={valueVariant} align="center" aria-live="polite" style={{ minWidth: MINIMUM_VALUE_WIDTH }}>
+        {valueText}
+      </Text>
+      <IconButton
+        label={t`Increase: ${label}`}
+        icon={Plus}
+        variant="soft"
+        tone="accent"
+        isDisabled={value >= maximum}
+        onPress={() => onChange(Math.min(maximum, value + step))}
+      />
+    </Row>
+  );
+}
+
+export function Stepper(props: StepperProps): ReactElement {
+  return (
+    <Card title={props.label} subtitle={props.description}>
+      <StepperControl {...props} valueVariant="title" />
     </Card>
+  );
+}
+
+/** A stepper as a row of a `ListGroup`. Its control is beside the label when there is room. */
+export function StepperRow(props: StepperProps): ReactElement {
+  const rowStyle = useRowStyle();
+  const isStacked = useIsCompact() || props.description !== undefined;
+  const control = <StepperControl {...props} valueVariant="heading" />;
+  return (
+    <View style={rowStyle}>
+      <Column gap={8} isFlexible>
+        <Row gap={8}>
+          <RowContent title={props.label} subtitle={props.description} />
+          {!isStacked && control}
+        </Row>
+        {isStacked && control}
+      </Column>
+    </View>
   );
 }

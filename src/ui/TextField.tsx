@@ -4,7 +4,7 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { FieldError } from './FieldError';
 import { Column, Row } from './layout';
 import { Text } from './Text';
-import { CONTROL_RADIUS, MAXIMUM_FONT_SCALE } from './theme/metrics';
+import { COMPACT_FONT_SCALE, CONTROL_RADIUS, MAXIMUM_FONT_SCALE } from './theme/metrics';
 import { useTheme } from './theme/ThemeContext';
 import { FONT_FAMILIES } from './theme/typography';
 
@@ -14,6 +14,10 @@ type TextFieldProps = Omit<TextInputProps, 'style'> & {
   error?: string;
   /** Drawn at the end of the field. A string is drawn as a unit. */
   suffix?: ReactNode;
+  /** Draws the value as a large figure, for a form whose subject is a number. */
+  isProminent?: boolean;
+  /** Overrides the font size of the value. */
+  fontSize?: number;
 };
 
 export function TextField({
@@ -21,6 +25,8 @@ export function TextField({
   hint,
   error,
   suffix,
+  isProminent,
+  fontSize = isProminent ? 28 : 16,
   onFocus,
   onBlur,
   ...inputProps
@@ -41,7 +47,7 @@ export function TextField({
           aria-label={label}
           accessibilityHint={error ?? hint}
           keyboardAppearance={isDark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
+          maxFontSizeMultiplier={isProminent ? COMPACT_FONT_SCALE : MAXIMUM_FONT_SCALE}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.accent}
           onFocus={(event) => {
@@ -52,11 +58,16 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, inputProps.multiline && styles.multiline, { color: colors.text }]}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            isProminent && styles.prominent,
+            { color: colors.text, fontSize },
+          ]}
           {...inputProps}
         />
         {typeof suffix === 'string' ? (
-          <Text color="textMuted" style={styles.unit}>
+          <Text variant={isProminent ? 'heading' : 'body'} color="textMuted" style={styles.unit}>
             {suffix}
           </Text>
         ) : (
@@ -81,10 +92,10 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: 50,
     fontFamily: FONT_FAMILIES.regular,
-    fontSize: 16,
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
   multiline: { minHeight: 108, paddingVertical: 14, textAlignVertical: 'top' },
+  prominent: { paddingVertical: 11, fontFamily: FONT_FAMILIES.serif },
   unit: { flexShrink: 0 },
 });

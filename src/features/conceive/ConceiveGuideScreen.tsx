@@ -15,13 +15,11 @@ import Thermometer from 'lucide-react-native/icons/thermometer';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactElement } from 'react';
 
-import { Card } from '@/ui/Card';
-import { IconTile } from '@/ui/Icon';
 import { IconList } from '@/ui/IconList';
 import { IconEmblem } from '@/ui/illustrations/IconEmblem';
-import { Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen/Screen';
 import { Text } from '@/ui/Text';
+import { TopicCard } from '@/ui/TopicCard';
 
 const TOPICS = [
   {
@@ -47,7 +45,7 @@ const TOPICS = [
     items: [
       {
         icon: Heart,
-        text: msg`The best days are the two before ovulation and the day itself. Every day or two in the fertile window is enough.`,
+        text: msg`The best days are the two before ovulation and the day itself. Having sex every day or two in the fertile window is enough.`,
       },
       {
         icon: TestTube,
@@ -97,15 +95,9 @@ export function ConceiveGuideScreen(): ReactElement {
     <Screen title={t`Good to know`}>
       <IconEmblem icon={Sprout} tone="fertile" />
       {TOPICS.map(({ title, icon, tone, items }) => (
-        <Card key={title.id}>
-          <Row>
-            <IconTile icon={icon} tone={tone} size={36} />
-            <Text variant="heading" role="heading">
-              {i18n._(title)}
-            </Text>
-          </Row>
-          <IconList tone={tone} items={items.map((item) => ({ icon: item.icon, text: i18n._(item.text) }))} />
-        </Card>
+        <TopicCard key={title.id} icon={icon} tone={tone} title={i18n._(title)}>
+          <IconList tone="neutral" items={items.map((item) => ({ icon: item.icon, text: i18n._(item.text) }))} />
+        </TopicCard>
       ))}
       <Text variant="caption" color="textMuted" align="center">{t`General information, not medical advice.`}</Text>
     </Screen>

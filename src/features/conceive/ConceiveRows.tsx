@@ -52,7 +52,7 @@ export function PregnancyTestRow(): ReactElement | null {
           ? t`An earlier test can miss a pregnancy`
           : t`If it’s negative and no period comes, test again in a few days`
       }
-      onPress={() => navigation.navigate('DayLog', { date: today, leadingSection: 'pregnancyTest' })}
+      onPress={() => navigation.navigate('DayLog', { date: today, leadingSection: 'tests' })}
     />
   );
 }

@@ -1,6 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import Droplet from 'lucide-react-native/icons/droplet';
-import Thermometer from 'lucide-react-native/icons/thermometer';
 import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { type ChartPage, listChartPages } from '@/domain/conceive/listChartPages';
@@ -10,12 +8,13 @@ import { useFormats } from '@/i18n/LocaleProvider';
 import type { ScreenProps } from '@/services/routes/routeTypes';
 import { useToday } from '@/services/TodayProvider';
 import { useCycleAnalysis } from '@/storage/cycleHooks';
-import { Button } from '@/ui/Button';
+import { AddPeriodDatesButton } from '@/ui/dayLog/AddPeriodDatesButton';
 import { EmptyState } from '@/ui/EmptyState';
 import { PageTitle } from '@/ui/screen/PageTitle';
 import { Screen } from '@/ui/screen/Screen';
 
 import { BestDaysCard } from './BestDaysCard';
+import { ChartIllustration } from './chart/ChartIllustration';
 import { InteractiveChartCard } from './chart/InteractiveChartCard';
 import { StepNavigator } from './chart/StepNavigator';
 import { useTemperatureChart } from './chart/useTemperatureChart';
@@ -61,7 +60,7 @@ function CyclePage({ page, pager }: { page: ChartPage; pager: ReactNode }): Reac
   );
 }
 
-export function FertilityScreen({ route, navigation }: ScreenProps<'Fertility'>): ReactElement {
+export function FertilityScreen({ route }: ScreenProps<'Fertility'>): ReactElement {
   const { t } = useLingui();
   const { formatDate, formatDateRange } = useFormats();
   const today = useToday();
@@ -72,11 +71,11 @@ export function FertilityScreen({ route, navigation }: ScreenProps<'Fertility'>)
     return (
       <Screen title={t`Fertility`} glow="fertile">
         <EmptyState
-          icon={Thermometer}
+          illustration={<ChartIllustration />}
           title={t`A chart starts with a period`}
           message={t`Add the first day of your last period, and your temperatures will line up by cycle day.`}
         >
-          <Button label={t`Edit period dates`} icon={Droplet} onPress={() => navigation.navigate('EditPeriodDates')} />
+          <AddPeriodDatesButton />
         </EmptyState>
       </Screen>
     );

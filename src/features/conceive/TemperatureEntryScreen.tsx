@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { type ReactElement, useState } from 'react';
 
-import { type DayLogDraft, isDraftChanged, resolveDraft } from '@/domain/dayLog/dayLogDraft';
+import { type DayLogDraft, getDraftTemperature, isDraftChanged, resolveDraft } from '@/domain/dayLog/dayLogDraft';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/TodayProvider';
 import { putDayLog } from '@/storage/changes';
@@ -47,12 +47,12 @@ export function TemperatureEntryScreen(): ReactElement {
         description={t`Measure as soon as you wake, before you get up or drink.`}
       />
       <TemperatureFields
-        autoFocus
+        isProminent
         draft={draft}
         isSubmitted={isSubmitted}
         onChange={(fields) => setEditedFields({ ...editedFields, ...fields })}
       />
-      <RecentReadingsCard />
+      <RecentReadingsCard todayMillicelsius={getDraftTemperature(draft) ?? undefined} />
       <TemperatureReminderRows />
     </Screen>
   );

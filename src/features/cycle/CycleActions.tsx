@@ -23,7 +23,7 @@ export function CycleActions(): ReactElement {
           label={t`Log a pregnancy test`}
           icon={TestTube}
           variant="soft"
-          onPress={() => navigation.navigate('DayLog', { date: today, leadingSection: 'pregnancyTest' })}
+          onPress={() => navigation.navigate('DayLog', { date: today, leadingSection: 'tests' })}
         />
       </ButtonRow>
     );

@@ -4,13 +4,7 @@ import type { Mode } from '@/domain/profile/profile';
 import { useProfile, useRecord } from '@/storage/readHooks';
 import type { DraftFieldsProps } from '@/ui/dayLog/TemperatureFields';
 
-import {
-  IntercourseSection,
-  MucusSection,
-  OvulationTestSection,
-  PregnancyTestSection,
-  TemperatureSection,
-} from './fertilitySections';
+import { IntercourseSection, MucusSection, TemperatureSection, TestsSection } from './fertilitySections';
 import { FlowSection } from './FlowSection';
 import { PainSection } from './PainSection';
 import { SymptomsSection } from './SymptomsSection';
@@ -26,8 +20,7 @@ const SECTIONS = {
   perimenopause: PerimenopauseSection,
   mucus: MucusSection,
   temperature: TemperatureSection,
-  ovulationTest: OvulationTestSection,
-  pregnancyTest: PregnancyTestSection,
+  tests: TestsSection,
   intercourse: IntercourseSection,
   note: NoteSection,
 };
@@ -36,7 +29,7 @@ type SectionId = keyof typeof SECTIONS;
 
 const LEADING_SECTIONS: Record<Mode, SectionId[]> = {
   cycle: [],
-  conceive: ['temperature', 'ovulationTest', 'mucus', 'intercourse'],
+  conceive: ['temperature', 'tests', 'mucus', 'intercourse'],
   pregnancy: ['symptoms', 'mood', 'energy'],
   postpartum: ['flow', 'mood', 'energy'],
   perimenopause: ['perimenopause', 'symptoms', 'mood'],

@@ -2,17 +2,17 @@ import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import Slider from '@react-native-community/slider';
+import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
 
 import { MAXIMUM_MEDICATION_LENGTH, MAXIMUM_PAIN } from '@/domain/dayLog/dayLog';
-import { Card } from '@/ui/Card';
 import type { DraftFieldsProps } from '@/ui/dayLog/TemperatureFields';
 import { InlineAction } from '@/ui/InlineAction';
-import { Grid, Row } from '@/ui/layout';
-import { Text } from '@/ui/Text';
+import { Grid } from '@/ui/layout';
 import { TextField } from '@/ui/TextField';
 import { MINIMUM_TOUCH_SIZE } from '@/ui/theme/metrics';
 import { useTheme } from '@/ui/theme/ThemeContext';
+import { TopicCard } from '@/ui/TopicCard';
 
 const MAXIMUM_MILD_PAIN = 3;
 const MAXIMUM_MODERATE_PAIN = 6;
@@ -30,13 +30,13 @@ export function PainSection({ draft, onChange }: DraftFieldsProps): ReactElement
   const { colors } = useTheme();
   const isLogged = draft.pain !== undefined;
   return (
-    <Card gap={6} style={{ marginTop: 8 }}>
-      <Row isWrapping justify="space-between">
-        <Row gap={10} align="baseline">
-          <Text variant="heading" role="heading">{t`Pain`}</Text>
-          <Text color="textMuted">{i18n._(getPainMessage(draft.pain))}</Text>
-        </Row>
-        {isLogged ? (
+    <TopicCard
+      icon={Zap}
+      tone="warning"
+      title={t`Pain`}
+      subtitle={i18n._(getPainMessage(draft.pain))}
+      accessory={
+        isLogged ? (
           <InlineAction
             label={t`Clear`}
             spokenLabel={t`Clear the pain level`}
@@ -44,8 +44,9 @@ export function PainSection({ draft, onChange }: DraftFieldsProps): ReactElement
           />
         ) : (
           <InlineAction label={t`No pain`} onPress={() => onChange({ pain: 0 })} />
-        )}
-      </Row>
+        )
+      }
+    >
       <Slider
         aria-label={t`Pain from 0 to 10`}
         minimumValue={0}
@@ -73,6 +74,6 @@ export function PainSection({ draft, onChange }: DraftFieldsProps): ReactElement
           onChangeText={(medicationDose) => onChange({ medicationDose })}
         />
       </Grid>
-    </Card>
+    </TopicCard>
   );
 }

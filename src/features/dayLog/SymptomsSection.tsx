@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import Activity from 'lucide-react-native/icons/activity';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 
@@ -13,7 +14,7 @@ import type { DraftFieldsProps } from '@/ui/dayLog/TemperatureFields';
 import { useDialog } from '@/ui/dialogs/useDialog';
 import { InlineAction } from '@/ui/InlineAction';
 import { Row } from '@/ui/layout';
-import { Section } from '@/ui/Section';
+import { TopicCard } from '@/ui/TopicCard';
 
 import { CustomSymptomSheet } from './CustomSymptomSheet';
 
@@ -47,13 +48,14 @@ export function SymptomsSection({ draft, onChange }: DraftFieldsProps): ReactEle
   }
 
   return (
-    <Section
+    <TopicCard
+      icon={Activity}
       title={t`Symptoms`}
       accessory={
         <InlineAction label={isExpanded ? t`Show fewer` : t`Show all`} onPress={() => setIsExpanded(!isExpanded)} />
       }
     >
-      <Row isWrapping gap={8}>
+      <Row isWrapping gap={6}>
         {[...new Set([...offeredSymptoms, ...selectedSymptoms])].map((symptom) => {
           const isSelected = selectedSymptoms.includes(symptom);
           return (
@@ -75,6 +77,6 @@ export function SymptomsSection({ draft, onChange }: DraftFieldsProps): ReactEle
           onPress={addCustomSymptom}
         />
       </Row>
-    </Section>
+    </TopicCard>
   );
 }

@@ -1,16 +1,22 @@
 import { useLingui } from '@lingui/react/macro';
-import Pill from 'lucide-react-native/icons/pill';
+import Smile from 'lucide-react-native/icons/face-slightly-smiling';
+import Moon from 'lucide-react-native/icons/moon';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Sun from 'lucide-react-native/icons/sun';
 import type { ReactElement } from 'react';
 
 import { MAXIMUM_HOT_FLASH_COUNT, MAXIMUM_NOTE_LENGTH } from '@/domain/dayLog/dayLog';
-import { MoodChips } from '@/ui/dayLog/MoodChips';
+import { MoodTiles } from '@/ui/dayLog/MoodTiles';
 import { SleepQualityControl } from '@/ui/dayLog/SleepQualityControl';
 import type { DraftFieldsProps } from '@/ui/dayLog/TemperatureFields';
-import { Section } from '@/ui/Section';
-import { SegmentedControl } from '@/ui/SegmentedControl';
-import { Stepper } from '@/ui/Stepper';
+import { ListGroup } from '@/ui/ListGroup';
+import { StepperRow } from '@/ui/Stepper';
 import { SwitchRow } from '@/ui/SwitchRow';
 import { TextField } from '@/ui/TextField';
+import { TileGroup, type TileOption } from '@/ui/TileGroup';
+import { TopicCard } from '@/ui/TopicCard';
+
+import { EnergyGlyph } from './glyphs';
 
 const ENERGY_LEVELS = [1, 2, 3, 4, 5];
 
@@ -20,27 +26,30 @@ const UNLOGGED_COUNT = -1;
 export function MoodSection({ draft, onChange }: DraftFieldsProps): ReactElement {
   const { t } = useLingui();
   return (
-    <Section title={t`Mood`}>
-      <MoodChips value={draft.mood} onChange={(mood) => onChange({ mood })} />
-    </Section>
+    <TopicCard icon={Smile} title={t`Mood`}>
+      <MoodTiles value={draft.mood} onChange={(mood) => onChange({ mood })} />
+    </TopicCard>
   );
 }
 
 export function EnergySection({ draft, onChange }: DraftFieldsProps): ReactElement {
   const { t } = useLingui();
+  const options = ENERGY_LEVELS.map((energy): TileOption<number> => ({
+    value: energy,
+    label: String(energy),
+    spokenLabel: t`Energy ${energy} of 5`,
+    renderGlyph: (color) => <EnergyGlyph energy={energy} color={color} />,
+  }));
   return (
-    <Section title={t`Energy`} subtitle={t`From 1, drained, to 5, full of energy`}>
-      <SegmentedControl
+    <TopicCard icon={Sun} tone="warning" title={t`Energy`} subtitle={t`From 1, drained, to 5, full of energy`}>
+      <TileGroup
         label={t`Energy`}
-        options={ENERGY_LEVELS.map((energy) => ({
-          value: energy,
-          label: String(energy),
-          spokenLabel: t`Energy ${energy} of 5`,
-        }))}
+        tone="warning"
+        options={options}
         value={draft.energy}
-        onChange={(energy) => onChange({ energy: energy === draft.energy ? undefined : energy })}
+        onChange={(energy) => onChange({ energy })}
       />
-    </Section>
+    </TopicCard>
   );
 }
 
@@ -48,23 +57,24 @@ export function PerimenopauseSection({ draft, onChange }: DraftFieldsProps): Rea
   const { t } = useLingui();
   return (
     <>
-      <Stepper
-        label={t`Hot flashes`}
-        value={draft.hotFlashCount ?? UNLOGGED_COUNT}
-        valueText={draft.hotFlashCount === undefined ? '–' : String(draft.hotFlashCount)}
-        minimum={UNLOGGED_COUNT}
-        maximum={MAXIMUM_HOT_FLASH_COUNT}
-        onChange={(count) => onChange({ hotFlashCount: count === UNLOGGED_COUNT ? undefined : count })}
-      />
-      <SwitchRow
-        icon={Pill}
-        title={t`Hormone therapy`}
-        isOn={draft.tookHormoneTherapy === true}
-        onChange={(isOn) => onChange({ tookHormoneTherapy: isOn ? true : undefined })}
-      />
-      <Section title={t`Sleep quality`}>
+      <ListGroup>
+        <StepperRow
+          label={t`Hot flashes`}
+          value={draft.hotFlashCount ?? UNLOGGED_COUNT}
+          valueText={draft.hotFlashCount === undefined ? '–' : String(draft.hotFlashCount)}
+          minimum={UNLOGGED_COUNT}
+          maximum={MAXIMUM_HOT_FLASH_COUNT}
+          onChange={(count) => onChange({ hotFlashCount: count === UNLOGGED_COUNT ? undefined : count })}
+        />
+        <SwitchRow
+          title={t`Hormone therapy`}
+          isOn={draft.tookHormoneTherapy === true}
+          onChange={(isOn) => onChange({ tookHormoneTherapy: isOn ? true : undefined })}
+        />
+      </ListGroup>
+      <TopicCard icon={Moon} title={t`Sleep quality`}>
         <SleepQualityControl value={draft.sleepQuality} onChange={(sleepQuality) => onChange({ sleepQuality })} />
-      </Section>
+      </TopicCard>
     </>
   );
 }
@@ -73,7 +83,7 @@ export function NoteSection({ draft, onChange }: DraftFieldsProps): ReactElement
   const { t } = useLingui();
   const length = draft.note?.length ?? 0;
   return (
-    <Section title={t`Note`}>
+    <TopicCard icon={NotebookPen} title={t`Note`}>
       <TextField
         multiline
         label={t`Anything else about this day`}
@@ -86,6 +96,6 @@ export function NoteSection({ draft, onChange }: DraftFieldsProps): ReactElement
         }
         onChangeText={(note) => onChange({ note })}
       />
-    </Section>
+    </TopicCard>
   );
 }

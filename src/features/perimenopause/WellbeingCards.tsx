@@ -6,7 +6,7 @@ import { useToday } from '@/services/TodayProvider';
 import { useRecord } from '@/storage/readHooks';
 import { useUpdateDayLogs } from '@/storage/useUpdateDayLogs';
 import { Card } from '@/ui/Card';
-import { MoodChips } from '@/ui/dayLog/MoodChips';
+import { MoodTiles } from '@/ui/dayLog/MoodTiles';
 import { SleepQualityControl } from '@/ui/dayLog/SleepQualityControl';
 
 /** Today's sleep quality and mood, saved on each tap. */
@@ -26,7 +26,7 @@ export function WellbeingCards(): ReactElement {
         <SleepQualityControl value={todayLog?.sleepQuality} onChange={(sleepQuality) => saveFields({ sleepQuality })} />
       </Card>
       <Card title={t`How do you feel?`}>
-        <MoodChips value={todayLog?.mood} onChange={(mood) => saveFields({ mood })} />
+        <MoodTiles value={todayLog?.mood} onChange={(mood) => saveFields({ mood })} />
       </Card>
     </>
   );

@@ -15,7 +15,7 @@ import { useUpdateDayLogs } from '@/storage/useUpdateDayLogs';
 import { Card } from '@/ui/Card';
 import { ChipGroup } from '@/ui/Chip';
 import { BleedingAdvice } from '@/ui/dayLog/BleedingAdvice';
-import { MoodChips } from '@/ui/dayLog/MoodChips';
+import { MoodTiles } from '@/ui/dayLog/MoodTiles';
 import { InlineAction } from '@/ui/InlineAction';
 import { LabeledControl } from '@/ui/LabeledControl';
 import { Notice } from '@/ui/Notice';
@@ -59,7 +59,7 @@ export function RecoveryLog(): ReactElement {
         </LabeledControl>
         {bleedingContext && isBleedingFlow(flow) && <BleedingAdvice context={bleedingContext} />}
         <LabeledControl label={t`Mood`}>
-          <MoodChips value={mood} onChange={(value) => saveFields({ mood: value })} />
+          <MoodTiles value={mood} onChange={(value) => saveFields({ mood: value })} />
         </LabeledControl>
       </Card>
       {hasPersistentLowMood(history.dayLogs, today) && (

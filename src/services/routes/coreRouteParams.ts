@@ -11,7 +11,7 @@ export type CoreRouteParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Dialog: { dialogId: number };
   /** `leadingSection` moves that section to the top of the form. */
-  DayLog: { date: LocalDate; leadingSection?: 'flow' | 'symptoms' | 'temperature' | 'ovulationTest' | 'pregnancyTest' };
+  DayLog: { date: LocalDate; leadingSection?: 'temperature' | 'tests' };
   /** Opens at the month of `date`, or of today. */
   EditPeriodDates: { date?: LocalDate } | undefined;
   Confidence: undefined;

@@ -9,6 +9,7 @@ import { getTemperatureError } from '@/i18n/getTemperatureError';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { SwitchRow } from '@/ui/SwitchRow';
 import { TextField } from '@/ui/TextField';
+import { TEXT_STYLES } from '@/ui/theme/typography';
 
 export type DraftFieldsProps = {
   draft: DayLogDraft;
@@ -17,12 +18,13 @@ export type DraftFieldsProps = {
   isSubmitted: boolean;
 };
 
+/** `isProminent` enlarges the field and focuses it on mount. */
 export function TemperatureFields({
   draft,
   onChange,
   isSubmitted,
-  autoFocus,
-}: DraftFieldsProps & { autoFocus?: boolean }): ReactElement {
+  isProminent,
+}: DraftFieldsProps & { isProminent?: boolean }): ReactElement {
   const { t, i18n } = useLingui();
   const formats = useFormats();
   const [isFocused, setIsFocused] = useState(false);
@@ -34,7 +36,9 @@ export function TemperatureFields({
     <>
       <TextField
         label={t`Waking temperature`}
-        autoFocus={autoFocus}
+        isProminent={isProminent}
+        fontSize={isProminent ? TEXT_STYLES.display.fontSize : undefined}
+        autoFocus={isProminent}
         inputMode="decimal"
         maxLength={10}
         suffix={UNIT_SYMBOLS[temperatureUnit]}

@@ -58,8 +58,10 @@ export function ChartDaySelector({ days, dayWidth, selectedDate, onSelect }: Cha
             aria-checked={date === selectedDate}
             onPressIn={() => setHasDragged(false)}
             onPress={() => (hasDragged ? setHasDragged(false) : onSelect(date))}
-            style={[styles.day, { width: dayWidth }, date === selectedDate && { borderColor: colors.textMuted }]}
-          />
+            style={{ width: dayWidth }}
+          >
+            {date === selectedDate && <View style={[styles.highlight, { backgroundColor: colors.accent }]} />}
+          </Touchable>
         ))}
       </View>
     </GestureDetector>
@@ -68,5 +70,5 @@ export function ChartDaySelector({ days, dayWidth, selectedDate, onSelect }: Cha
 
 const styles = StyleSheet.create({
   days: { position: 'absolute', top: 0, bottom: 0, left: PLOT_MARGINS.left, flexDirection: 'row' },
-  day: { borderRadius: 8, borderWidth: 1, borderColor: 'transparent' },
+  highlight: { flex: 1, borderRadius: 8, opacity: 0.16 },
 });
