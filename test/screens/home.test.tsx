@@ -51,6 +51,14 @@ test('the confidence badge gives its reason', async () => {
   expect(screen.getByText(/^There are only a few cycles to go on/)).toBeVisible();
 });
 
+test('the confidence sheet shows the dates of the margin', async () => {
+  await renderApp({ data });
+
+  await pressButton('Low confidence');
+
+  expect(screen.getByText('21–27 May')).toBeVisible();
+});
+
 test('fertile days come with the caveat', async () => {
   await renderApp({ data });
 

@@ -42,6 +42,16 @@ describe('the Insights tab', () => {
     expect(screen.getByRole('img', { name: /oldest first: 28, 27, 29, 28, 27, 30, 28, 28$/ })).toBeVisible();
   });
 
+  test.each([
+    ['Mood', /^Calm: most often on day/],
+    ['Pain', /^Pain, Highest on day 1:/],
+    ['Energy', /^Energy, Highest on day 15:/],
+  ])('choosing %s shows its chart by cycle day', async (topic, expectedLabel) => {
+    await openInsights('regular-cycles', PREMIUM);
+    await pressControl('radio', topic);
+    expect(screen.getByRole('img', { name: expectedLabel })).toBeVisible();
+  });
+
   test('a pattern comes with its evidence', async () => {
     await openInsights('regular-cycles', PREMIUM);
     expect(screen.getByText('Logged 1–3 days before your period, in 6 of your last 8 cycles.')).toBeVisible();

@@ -1,21 +1,22 @@
 import { getPackDay, type PackDay } from '@/domain/contraception/packSchedule';
 import { addDays, getDaysBetween, isDateInRange, listDates, type LocalDate } from '@/domain/dates/localDate';
+import type { Profile } from '@/domain/profile/profile';
 
 import type { Cycle, CycleAnalysis } from './cycleAnalysis';
 import { findCycle, getNaturalPhase } from './describeDay';
+import { describeFertility, type FertilityRules } from './describeFertility';
 
 export type WheelDayType = 'period' | 'predictedPeriod' | 'neutral' | 'fertile' | 'luteal' | 'hormones' | 'overdue';
 
 /** Both indexes are inclusive. */
 export type WheelSegment = { type: WheelDayType; startIndex: number; endIndex: number };
 
-export type Wheel = {
-  dayCount: number;
-  segments: WheelSegment[];
+export type Ring = { dayCount: number; segments: WheelSegment[]; ovulationIndex: number | null };
+
+export type Wheel = Ring & {
   todayIndex: number;
   /** The cycle day, or the pack day on a method that has packs. */
   dayNumber: number;
-  ovulationIndex: number | null;
 };
 
 // Further overdue days would squeeze the phases until they are unreadable.
@@ -78,6 +79,24 @@ function buildCycleWheel(analysis: CycleAnalysis, cycle: Cycle, today: LocalDate
 function buildHormoneWheel(dayCount: number, cycleDay: number): Wheel {
   const segments: WheelSegment[] = [{ type: 'hormones', startIndex: 0, endIndex: dayCount - 1 }];
   return { dayCount, segments, todayIndex: dayCount - 1, dayNumber: cycleDay, ovulationIndex: null };
+}
+
+type CycleDefaults = FertilityRules & Pick<Profile, 'usualCycleLengthDays' | 'usualPeriodLengthDays'>;
+
+/** The ring of a cycle that starts on `startDate` and has the lengths in `defaults`. */
+export function buildDefaultRing(defaults: CycleDefaults, startDate: LocalDate): Ring {
+  const nextStartDate = addDays(startDate, defaults.usualCycleLengthDays);
+  const { ovulation, fertileWindow } = describeFertility(undefined, nextStartDate, defaults);
+  const dayTypes = listDates({ startDate, endDate: addDays(nextStartDate, -1) }).map((date, index): WheelDayType => {
+    if (index < defaults.usualPeriodLengthDays) return 'period';
+    if (!fertileWindow || date < fertileWindow.startDate) return 'neutral';
+    return date <= fertileWindow.endDate ? 'fertile' : 'luteal';
+  });
+  return {
+    dayCount: dayTypes.length,
+    segments: groupSegments(dayTypes),
+    ovulationIndex: ovulation && ovulation.date >= startDate ? getDaysBetween(startDate, ovulation.date) : null,
+  };
 }
 
 /** Null when there is no current cycle or pack to draw. */

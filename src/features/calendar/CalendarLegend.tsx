@@ -12,6 +12,8 @@ import { useTheme } from '@/ui/theme/ThemeContext';
 
 import { DAY_MARK_STYLES, getRingStyle } from './dayMarkStyles';
 
+const MAXIMUM_SINGLE_ROW_ITEM_COUNT = 4;
+
 type CalendarLegendProps = { marks: readonly DayMark[]; hasAppointments?: boolean };
 
 /** Explains only the `marks` that are on screen. */
@@ -19,30 +21,38 @@ export function CalendarLegend({ marks, hasAppointments }: CalendarLegendProps):
   const { t, i18n } = useLingui();
   const { colors } = useTheme();
   const visibleStyles = Object.entries(DAY_MARK_STYLES).filter(([mark]) => marks.includes(mark as DayMark));
+  const items = visibleStyles.map(([mark, markStyle]) => (
+    <Row key={mark} gap={5}>
+      <View
+        style={[
+          { width: 12, height: 12, borderRadius: 6 },
+          markStyle.bandColor && { backgroundColor: colors[markStyle.bandColor] },
+          getRingStyle(markStyle, colors),
+        ]}
+      />
+      <Text variant="footnote" color="textMuted">
+        {i18n._(markStyle.legendLabel)}
+      </Text>
+    </Row>
+  ));
+  if (hasAppointments) {
+    items.push(
+      <Row key="appointment" gap={5}>
+        <Icon icon={Stethoscope} size={13} color="accent" />
+        <Text variant="footnote" color="textMuted">{t`Appointment`}</Text>
+      </Row>,
+    );
+  }
+  const middleIndex = Math.ceil(items.length / 2);
+  const rows =
+    items.length > MAXIMUM_SINGLE_ROW_ITEM_COUNT ? [items.slice(0, middleIndex), items.slice(middleIndex)] : [items];
   return (
-    <Column gap={4} style={{ padding: 6 }}>
-      <Row isWrapping justify="center" style={{ rowGap: 4 }}>
-        {visibleStyles.map(([mark, markStyle]) => (
-          <Row key={mark} gap={5}>
-            <View
-              style={[
-                { width: 12, height: 12, borderRadius: 6 },
-                markStyle.bandColor && { backgroundColor: colors[markStyle.bandColor] },
-                getRingStyle(markStyle, colors),
-              ]}
-            />
-            <Text variant="footnote" color="textMuted">
-              {i18n._(markStyle.legendLabel)}
-            </Text>
-          </Row>
-        ))}
-        {hasAppointments && (
-          <Row gap={5}>
-            <Icon icon={Stethoscope} size={13} color="accent" />
-            <Text variant="footnote" color="textMuted">{t`Appointment`}</Text>
-          </Row>
-        )}
-      </Row>
+    <Column gap={6} style={{ padding: 6, paddingTop: 10 }}>
+      {rows.map((row, rowIndex) => (
+        <Row key={rowIndex} isWrapping justify="center" style={{ rowGap: 4 }}>
+          {row}
+        </Row>
+      ))}
       {marks.includes('fertile') && (
         <Text variant="footnote" color="textMuted" align="center">
           {i18n._(FERTILE_WINDOW_CAVEAT)}

@@ -35,7 +35,7 @@ export const DAY_MARK_STYLES: Record<DayMark, DayMarkStyle> = {
     legendLabel: msg`Margin`,
     spokenLabel: msg`Inside the margin of a prediction`,
     textColor: 'text',
-    ring: { color: 'periodSoft', width: 2 },
+    ring: { color: 'period', width: 1, isDashed: true },
   },
   bleeding: {
     legendLabel: msg`Other bleeding`,

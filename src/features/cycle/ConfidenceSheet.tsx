@@ -13,10 +13,14 @@ import {
 } from '@/i18n/cycleLabels';
 import type { ScreenProps } from '@/services/routes/routeTypes';
 import { useCycleAnalysis } from '@/storage/cycleHooks';
+import { Card } from '@/ui/Card';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { Sheet } from '@/ui/screen/Sheet';
+import { Tag } from '@/ui/Tag';
 import { Text } from '@/ui/Text';
+
+import { MarginChart } from './MarginChart';
 
 const REASON_MESSAGES: Record<ConfidenceReason, MessageDescriptor> = {
   regularCycles: msg`Your last six cycles were close in length, so the next one probably will be too.`,
@@ -37,26 +41,31 @@ export function ConfidenceSheet({ navigation }: ScreenProps<'Confidence'>): Reac
     <Sheet title={i18n._(CONFIDENCE_LABELS[analysis.confidence])}>
       <Text>{i18n._(REASON_MESSAGES[analysis.confidenceReason])}</Text>
       {prediction && !analysis.hormonalCourse && (
-        <ListGroup>
-          <ListRow title={t`Cycles counted`} value={String(analysis.eligibleCycleCount)} />
-          <ListRow title={t`Usual cycle`} value={i18n._(getDayCountMessage(Math.round(analysis.usualLengthDays)))} />
-          {evidence && evidence !== 'calendar' && (
-            <ListRow
-              title={t`From ovulation to period`}
-              value={i18n._(getDayCountMessage(analysis.lutealLengthDays))}
-              subtitle={i18n._(OVULATION_EVIDENCE_MESSAGES[evidence])}
-            />
-          )}
-          <ListRow
+        <>
+          <Card
             title={t`Margin`}
-            value={i18n._(getMarginMessage(prediction.marginDays))}
-            subtitle={
-              prediction.isRoughGuess
+            accessory={<Tag tone="period" label={i18n._(getMarginMessage(prediction.marginDays))} />}
+            gap={8}
+          >
+            <MarginChart prediction={prediction} />
+            <Text variant="caption" align="center">
+              {prediction.isRoughGuess
                 ? t`With a margin this wide, the date is a rough guess.`
-                : t`About 8 in 10 periods start inside the margin.`
-            }
-          />
-        </ListGroup>
+                : t`About 8 in 10 periods start inside the margin.`}
+            </Text>
+          </Card>
+          <ListGroup>
+            <ListRow title={t`Cycles counted`} value={String(analysis.eligibleCycleCount)} />
+            <ListRow title={t`Usual cycle`} value={i18n._(getDayCountMessage(Math.round(analysis.usualLengthDays)))} />
+            {evidence && evidence !== 'calendar' && (
+              <ListRow
+                title={t`From ovulation to period`}
+                value={i18n._(getDayCountMessage(analysis.lutealLengthDays))}
+                subtitle={i18n._(OVULATION_EVIDENCE_MESSAGES[evidence])}
+              />
+            )}
+          </ListGroup>
+        </>
       )}
       <ListRow
         icon={Target}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Wheel } from '@/domain/cycle/buildWheel';
 import { useToday } from '@/services/TodayProvider';
+import { RING_VIEW_BOX_SIZE } from '@/ui/charts/CycleRing';
 import { Text } from '@/ui/Text';
 import { COMPACT_FONT_SCALE } from '@/ui/theme/metrics';
 import { joinLabels, Touchable } from '@/ui/Touchable';
@@ -12,7 +13,7 @@ import { useIsCompact } from '@/ui/useIsCompact';
 
 import { ConfidenceBadge } from './ConfidenceBadge';
 import { useWheelText } from './useWheelText';
-import { WHEEL_SIZE, WheelRing } from './WheelRing';
+import { WheelRing } from './WheelRing';
 
 const MAXIMUM_LARGE_FIGURE_LENGTH = 7;
 
@@ -63,7 +64,7 @@ export function CycleWheel({ wheel }: { wheel: Wheel }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  frame: { width: '100%', maxWidth: WHEEL_SIZE, alignSelf: 'center', marginVertical: -4 },
+  frame: { width: '100%', maxWidth: RING_VIEW_BOX_SIZE, alignSelf: 'center', marginVertical: -4 },
   target: { aspectRatio: 1 },
   center: { position: 'absolute', left: '16%', right: '16%', bottom: '39%' },
   lead: { paddingHorizontal: 24 },

@@ -37,7 +37,7 @@ function getPeriodCaption({ cycles, usualPeriodLengthDays }: CycleAnalysis): Mes
   const recordedCount = cycles.filter(({ period }) => period.hasEnded && period.lengthDays !== null).length;
   if (recordedCount < MINIMUM_RECORDED_PERIOD_COUNT) return UNMEASURED_MESSAGE;
   return usualPeriodLengthDays > TYPICAL_PERIOD_LENGTH.maximum
-    ? msg`Longer than the typical 8 days or fewer`
+    ? msg`Most periods last 8 days or fewer`
     : msg`In the typical range of up to 8 days`;
 }
 

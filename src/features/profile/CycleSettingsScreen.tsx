@@ -4,11 +4,13 @@ import type { ReactElement } from 'react';
 
 import { useProfile } from '@/storage/readHooks';
 import { usePatchSettings } from '@/storage/usePatchSettings';
+import { ListGroup } from '@/ui/ListGroup';
 import { Screen } from '@/ui/screen/Screen';
 import { SwitchRow } from '@/ui/SwitchRow';
 import { Text } from '@/ui/Text';
 
 import { DayCountSetting } from './DayCountSetting';
+import { DefaultCyclePreview } from './DefaultCyclePreview';
 
 export function CycleSettingsScreen(): ReactElement {
   const { t } = useLingui();
@@ -17,9 +19,12 @@ export function CycleSettingsScreen(): ReactElement {
   return (
     <Screen title={t`Cycle defaults`}>
       <Text color="textMuted">{t`A guess is fine. After two cycles, your own dates take over.`}</Text>
-      <DayCountSetting field="usualCycleLengthDays" />
-      <DayCountSetting field="usualPeriodLengthDays" />
-      <DayCountSetting field="lutealLengthDays" />
+      <DefaultCyclePreview />
+      <ListGroup>
+        <DayCountSetting field="usualCycleLengthDays" />
+        <DayCountSetting field="usualPeriodLengthDays" />
+        <DayCountSetting field="lutealLengthDays" />
+      </ListGroup>
       <SwitchRow
         icon={EyeOff}
         tone="fertile"

@@ -7,7 +7,7 @@ import { CYCLE_LENGTH_LIMITS, LUTEAL_LENGTH_LIMITS, PERIOD_LENGTH_LIMITS } from 
 import { getDayCountMessage } from '@/i18n/cycleLabels';
 import { useProfile } from '@/storage/readHooks';
 import { usePatchSettings } from '@/storage/usePatchSettings';
-import { Stepper } from '@/ui/Stepper';
+import { StepperRow } from '@/ui/Stepper';
 
 type DayCountField = 'usualCycleLengthDays' | 'usualPeriodLengthDays' | 'lutealLengthDays';
 
@@ -17,7 +17,7 @@ const SETTINGS: Record<
 > = {
   usualCycleLengthDays: {
     label: msg`Usual cycle length`,
-    description: msg`From the first day of one period to the first day of the next`,
+    description: msg`From one period’s start to the next`,
     ...CYCLE_LENGTH_LIMITS,
   },
   usualPeriodLengthDays: {
@@ -27,7 +27,7 @@ const SETTINGS: Record<
   },
   lutealLengthDays: {
     label: msg`Luteal phase`,
-    description: msg`From ovulation to your next period. Temperatures and ovulation tests refine it.`,
+    description: msg`From ovulation to period`,
     ...LUTEAL_LENGTH_LIMITS,
   },
 };
@@ -39,7 +39,7 @@ export function DayCountSetting({ field }: { field: DayCountField }): ReactEleme
   const dayCount = useProfile()[field];
   const { label, description, ...limits } = SETTINGS[field];
   return (
-    <Stepper
+    <StepperRow
       {...limits}
       label={i18n._(label)}
       description={i18n._(description)}

@@ -7,7 +7,7 @@ import { useTheme } from '@/ui/theme/ThemeContext';
 import { useMeasuredWidth } from '@/ui/useMeasuredWidth';
 
 const BAR_WIDTH_RATIO = 0.68;
-const MAXIMUM_BAR_WIDTH = 9;
+const MAXIMUM_BAR_WIDTH = 11;
 const MISSING_VALUE_WIDTH = 3;
 
 /** `fraction` is the height from 0 to 1. Null draws a small dot, which differs from a value of 0. */

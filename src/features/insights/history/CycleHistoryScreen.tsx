@@ -7,9 +7,9 @@ import { StyleSheet } from 'react-native';
 import type { Cycle } from '@/domain/cycle/cycleAnalysis';
 import { hasProbableMissedPeriod } from '@/domain/review/missedPeriod';
 import { MissedPeriodQuestion } from '@/features/insights/MissedPeriodQuestion';
-import { TimelineLegend } from '@/features/insights/TimelineBar';
 import { useToday } from '@/services/TodayProvider';
 import { useCycleAnalysis } from '@/storage/cycleHooks';
+import { CycleLegend } from '@/ui/charts/CycleLegend';
 import { AddPeriodDatesButton } from '@/ui/dayLog/AddPeriodDatesButton';
 import { EmptyState } from '@/ui/EmptyState';
 import { Column } from '@/ui/layout';
@@ -59,7 +59,7 @@ export function CycleHistoryScreen(): ReactElement {
               color="textMuted"
               align="center"
             >{t`Open a cycle to review it, or to choose whether it counts in predictions.`}</Text>
-            <TimelineLegend hasFertileWindow={cycles.some((cycle) => cycle.fertileWindow !== null)} />
+            <CycleLegend hasFertileWindow={cycles.some((cycle) => cycle.fertileWindow !== null)} />
           </Column>
         }
       />

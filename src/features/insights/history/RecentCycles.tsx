@@ -5,9 +5,9 @@ import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import type { ReactElement } from 'react';
 
 import { isCompletedCycle, isPregnancyCycle } from '@/domain/cycle/cycleKinds';
-import { TimelineLegend } from '@/features/insights/TimelineBar';
 import { useToday } from '@/services/TodayProvider';
 import { useCycleAnalysis } from '@/storage/cycleHooks';
+import { CycleLegend } from '@/ui/charts/CycleLegend';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { Section } from '@/ui/Section';
@@ -45,7 +45,7 @@ export function RecentCycles(): ReactElement {
         ))}
         <CycleHistoryLink />
       </ListGroup>
-      <TimelineLegend hasFertileWindow={cycles.some((cycle) => cycle.fertileWindow !== null)} />
+      <CycleLegend hasFertileWindow={cycles.some((cycle) => cycle.fertileWindow !== null)} />
     </Section>
   );
 }

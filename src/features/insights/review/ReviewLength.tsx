@@ -9,13 +9,14 @@ import {
   getUsualTimeline,
 } from '@/domain/review/cycleTimeline';
 import { getCycleDayMessage, getLengthDifferenceMessage } from '@/features/insights/cycleMessages';
-import { TimelineBar, TimelineLegend } from '@/features/insights/TimelineBar';
+import { TimelineBar } from '@/features/insights/TimelineBar';
 import { useCycleDatesText } from '@/features/insights/useCycleDatesText';
 import { getDayCountMessage } from '@/i18n/cycleLabels';
 import { useToday } from '@/services/TodayProvider';
 import { useCycleAnalysis } from '@/storage/cycleHooks';
 import { useIsPremium } from '@/storage/readHooks';
 import { Card } from '@/ui/Card';
+import { CycleLegend } from '@/ui/charts/CycleLegend';
 import { Column, Row } from '@/ui/layout';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Tag } from '@/ui/Tag';
@@ -76,7 +77,7 @@ export function ReviewLength({ cycle }: { cycle: Cycle }): ReactElement {
         />
         <LabeledTimeline label={t`Usual cycle`} timeline={usualTimeline} scaleDays={scaleDays} isMuted />
         {isPremium && (
-          <TimelineLegend hasFertileWindow={timeline.fertileRange !== null || usualTimeline.fertileRange !== null} />
+          <CycleLegend hasFertileWindow={timeline.fertileRange !== null || usualTimeline.fertileRange !== null} />
         )}
       </Card>
     </>
