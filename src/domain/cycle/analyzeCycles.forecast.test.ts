@@ -177,6 +177,10 @@ describe('status, with a period expected on 24 May ± 3 days', () => {
     expect(analyzeLengths([28, 28, 28, 28, 28, 28], { today: '2027-08-01' }).confidence).toBe('low');
   });
 
+  test('a period is due inside its margin in perimenopause', () => {
+    expect(analyzeLengths([28, 28], { today: '2027-05-25', profile: { mode: 'perimenopause' } }).status).toBe('due');
+  });
+
   test('a period is never late in perimenopause', () => {
     expect(analyzeLengths([28, 28], { today: '2027-08-01', profile: { mode: 'perimenopause' } }).status).toBe(
       'current',

@@ -91,6 +91,22 @@ describe('after stopping hormones on 1 May', () => {
   });
 
   test.each([
+    [7, 'paused', '2027-05-08'],
+    [8, 'current', '2027-05-09'],
+  ])('after a bleed that starts %i days later, the status is %s', (_dayCount, expectedStatus, startDate) => {
+    const dayLogs = buildPeriod(startDate);
+
+    expect(analyzeAfterRegularCycles('2027-05-20', { contraceptionCourses, dayLogs }).status).toBe(expectedStatus);
+  });
+
+  test('the cycle of the last withdrawal bleed is not eligible', () => {
+    const dayLogs = buildPeriods('2027-05-04', '2027-06-10');
+    const { cycles } = analyzeAfterRegularCycles('2027-06-20', { contraceptionCourses, dayLogs });
+
+    expect(cycles.at(-2)).toMatchObject({ startDate: '2027-05-04', exclusionReason: 'hormones' });
+  });
+
+  test.each([
     [2, '2027-08-10', 'low'],
     [3, '2027-09-01', 'high'],
   ])('with %i new cycles on %s, confidence is %s', (_cycleCount, today, expectedConfidence) => {
@@ -134,6 +150,13 @@ describe('pregnancy', () => {
     ).toBeNull();
   });
 
+  test('unconfirmed bleeding is not asked about during a later pregnancy', () => {
+    const pregnancies = [...endedPregnancies, buildPregnancy({ gestationalStartDate: '2027-06-01' })];
+    const dayLogs = buildPeriod('2027-06-01');
+
+    expect(analyzeAfterRegularCycles('2027-08-01', { pregnancies, dayLogs }).unconfirmedBleeding).toBeNull();
+  });
+
   test('a confirmed period resumes predictions with low confidence', () => {
     expect(
       analyzeAfterRegularCycles('2027-06-10', { pregnancies: endedPregnancies, dayLogs: [confirmedPeriod] }),
@@ -157,5 +180,33 @@ describe('pregnancy', () => {
     expect(
       analyzeAfterRegularCycles('2028-01-20', { pregnancies, dayLogs: buildPeriod(date, 1) }).unconfirmedBleeding,
     ).toEqual(expectedRange);
+  });
+});
+
+describe('on hormones from 1 February, before the first period after a birth', () => {
+  function analyzeOnMethod(method, today, dayLogs = []) {
+    return analyzeAfterRegularCycles(today, {
+      dayLogs,
+      pregnancies: [
+        buildPregnancy({ gestationalStartDate: '2027-03-01', endDate: '2027-12-01', hasEndedInBirth: true }),
+      ],
+      contraceptionCourses: [buildContraceptionCourse({ method, startDate: '2028-02-01' })],
+    });
+  }
+
+  test('without a break, predictions still wait for a period', () => {
+    expect(analyzeOnMethod('implant', '2028-02-10').pauseReason).toBe('afterPregnancy');
+  });
+
+  test('a scheduled break predicts its bleed', () => {
+    expect(analyzeOnMethod('pill', '2028-02-10').predictions[0].startDate).toBe('2028-02-24');
+  });
+
+  test('no cycle day counts from the period before the pregnancy', () => {
+    expect(analyzeOnMethod('pill', '2028-02-10').cycleDay).toBeNull();
+  });
+
+  test('a bleed in the break needs no confirmation', () => {
+    expect(analyzeOnMethod('pill', '2028-03-01', buildPeriod('2028-02-24')).cycles.at(-1).startDate).toBe('2028-02-24');
   });
 });

@@ -5,11 +5,12 @@ import type { Ovulation } from '@/domain/ovulation/ovulation';
 import { buildCycles } from './buildCycles';
 import { buildForecast, type Forecast } from './buildForecast';
 import type { Cycle, CycleAnalysis, CycleHistory, Prediction } from './cycleAnalysis';
+import { isPregnancyCycle } from './cycleKinds';
 import { describeFertility, type FertilityRules, findFertileWindowHiddenReason } from './describeFertility';
 import { detectPeriods } from './detectPeriods';
 import { findPauseReason } from './findPauseReason';
 import { getLengthStatistics, type LengthStatistics } from './lengthStatistics';
-import { type Interruption, listInterruptions } from './listInterruptions';
+import { type Interruption, listInterruptions, listWithdrawalInterruptions } from './listInterruptions';
 import { observeLutealPhases } from './observeLutealPhases';
 import { getUsualPeriodLengthDays } from './periodLength';
 import { MEDIUM_CONFIDENCE_CYCLE_COUNT, rateConfidence } from './rateConfidence';
@@ -21,7 +22,7 @@ const PAUSED_FORECAST: Forecast = { status: 'paused', starts: [] };
 export function analyzeCycles(history: CycleHistory, today: LocalDate): CycleAnalysis {
   const { profile, cycleAnnotations: annotations } = history;
   const todayEpochDay = toEpochDay(today);
-  const interruptions = listInterruptions(history, today);
+  const interruptions = [...listInterruptions(history, today), ...listWithdrawalInterruptions(history, today)];
   const hormonalCourse = findHormonalCourse(history.contraceptionCourses, today);
   const isOnHormones = hormonalCourse !== null;
 
@@ -41,7 +42,7 @@ export function analyzeCycles(history: CycleHistory, today: LocalDate): CycleAna
     }),
   };
 
-  const pauseReason = findPauseReason({ profile, interruptions, currentCycle, isOnHormones, today });
+  const pauseReason = findPauseReason({ profile, interruptions, currentCycle, hormonalCourse, today });
   const { status, starts, observedOvulation } = pauseReason
     ? PAUSED_FORECAST
     : buildForecast({ history, cycles, statistics, lutealLengthDays, hormonalCourse, lastBleedingDate, today });
@@ -56,12 +57,13 @@ export function analyzeCycles(history: CycleHistory, today: LocalDate): CycleAna
     ovulationByStartDate.set(currentCycle.startDate, observedOvulation);
   }
   assignFertility(cycles, ovulationByStartDate, predictions[0], fertilityRules);
+  const hasCycleDay = currentCycle && !pauseReason && !isPregnancyCycle(currentCycle);
 
   return {
     status,
     pauseReason,
     cycles,
-    cycleDay: currentCycle && !pauseReason ? getDaysBetween(currentCycle.startDate, today) + 1 : null,
+    cycleDay: hasCycleDay ? getDaysBetween(currentCycle.startDate, today) + 1 : null,
     usualLengthDays: statistics.usualLengthDays,
     usualPeriodLengthDays,
     observedLutealCount,
@@ -69,7 +71,7 @@ export function analyzeCycles(history: CycleHistory, today: LocalDate): CycleAna
     eligibleCycleCount: statistics.cycleCount,
     predictions,
     hormonalCourse,
-    unconfirmedBleeding,
+    unconfirmedBleeding: pauseReason === 'afterPregnancy' ? unconfirmedBleeding : null,
     ...fertilityRules,
     ...rateConfidence({
       statistics,

@@ -6,6 +6,7 @@ import { addMonths } from '@/domain/dates/months';
 import { observeCurrentCycleOvulation } from '@/domain/ovulation/observeOvulation';
 import type { Ovulation } from '@/domain/ovulation/ovulation';
 
+import { canPeriodBeLate } from './canPeriodBeLate';
 import type { Cycle, CycleAnalysis, CycleHistory } from './cycleAnalysis';
 import { getLengthStatistics, type LengthStatistics } from './lengthStatistics';
 import {
@@ -39,7 +40,7 @@ function resolveStatus(predictStart: StartPredictor, canBeLate: boolean, today: 
   const overdueDays = getDaysBetween(nextStart.startDate, today);
   if (overdueDays <= nextStart.marginDays && overdueDays < STALE_AFTER_DAYS) {
     const starts = predictStarts(predictStart, addMonths(today, FORECAST_MONTH_COUNT));
-    return { status: canBeLate && overdueDays >= 0 ? 'due' : 'current', starts };
+    return { status: overdueDays >= 0 ? 'due' : 'current', starts };
   }
   if (!canBeLate) {
     return { status: 'current', starts: [] };
@@ -74,7 +75,7 @@ function buildNaturalForecast(input: ForecastInput, lastStartDate: LocalDate, ca
 
 export function buildForecast(input: ForecastInput): Forecast {
   const { cycles, hormonalCourse, lastBleedingDate, today } = input;
-  const canBeLate = input.history.profile.mode !== 'perimenopause';
+  const canBeLate = canPeriodBeLate(input.history.profile.mode, hormonalCourse);
   if (hormonalCourse && hasScheduledBreak(hormonalCourse)) {
     return resolveStatus(createWithdrawalPredictor(hormonalCourse, lastBleedingDate, today), canBeLate, today);
   }
@@ -83,6 +84,6 @@ export function buildForecast(input: ForecastInput): Forecast {
     return { status: 'empty', starts: [] };
   }
   return hormonalCourse
-    ? resolveStatus(createCalendarPredictor(lastStartDate, getBleedStatistics(input, hormonalCourse)), false, today)
+    ? resolveStatus(createCalendarPredictor(lastStartDate, getBleedStatistics(input, hormonalCourse)), canBeLate, today)
     : buildNaturalForecast(input, lastStartDate, canBeLate);
 }

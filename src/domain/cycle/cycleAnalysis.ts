@@ -87,6 +87,6 @@ export type CycleAnalysis = {
   hormonalCourse: ContraceptionCourse | null;
   /** Why calendar-based fertile windows are absent. */
   fertileWindowHiddenReason: FertileWindowHiddenReason | null;
-  /** The earliest bleeding after a pregnancy that the user has not yet marked as a period or not a period. */
+  /** While `pauseReason` is `afterPregnancy`, the earliest bleeding not yet marked as a period or not a period. */
   unconfirmedBleeding: DateRange | null;
 };

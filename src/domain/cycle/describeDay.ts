@@ -1,10 +1,13 @@
 import { findPartitionIndex } from '@/domain/collections/binarySearch';
 import type { ContraceptionCourse } from '@/domain/contraception/contraception';
 import { findHormonalCourse } from '@/domain/contraception/findActiveCourse';
+import { listWithdrawalRanges } from '@/domain/contraception/listWithdrawalRanges';
 import { getPackDay } from '@/domain/contraception/packSchedule';
 import { getDaysBetween, isDateInRange, type LocalDate } from '@/domain/dates/localDate';
+import { CYCLE_LENGTH_LIMITS } from '@/domain/profile/profile';
 
-import type { Cycle, CycleAnalysis } from './cycleAnalysis';
+import type { Cycle, CycleAnalysis, CycleHistory } from './cycleAnalysis';
+import { isPregnancyCycle } from './cycleKinds';
 
 export type Phase = 'period' | 'follicular' | 'fertile' | 'luteal' | 'withdrawalBleed' | 'hormoneDays' | 'breakDays';
 
@@ -24,13 +27,15 @@ export function getNaturalPhase({ period, fertileWindow }: Cycle, date: LocalDat
 /** A bleed on the first day of a course is the natural period on which the course was started. */
 export function isWithdrawalBleed({ startDate }: Cycle, courses: readonly ContraceptionCourse[]): boolean {
   const course = findHormonalCourse(courses, startDate);
-  return course !== null && startDate > course.startDate;
+  return course
+    ? startDate > course.startDate
+    : listWithdrawalRanges(courses).some((range) => isDateInRange(startDate, range));
 }
 
 /** The cycle day and phase of `date`. Each is null where the history does not determine it. */
 export function describeDay(
   analysis: CycleAnalysis,
-  courses: readonly ContraceptionCourse[],
+  { profile, contraceptionCourses: courses }: CycleHistory,
   date: LocalDate,
 ): { cycleDay: number | null; phase: Phase | null } {
   const cycle = findCycle(analysis.cycles, date);
@@ -43,9 +48,10 @@ export function describeDay(
   if (course) {
     return { cycleDay: null, phase: getPackDay(course, date)?.isBreak ? 'breakDays' : 'hormoneDays' };
   }
-  const isInterrupted = cycle?.exclusionReason === 'pregnancy' || cycle?.exclusionReason === 'postpartum';
+  const isInterrupted = cycle !== undefined && isPregnancyCycle(cycle);
   const isPaused = cycle?.endDate === null && analysis.status === 'paused';
-  if (isInterrupted || isPaused) {
+  const isPerimenopauseGap = profile.mode === 'perimenopause' && (cycleDay ?? 0) > CYCLE_LENGTH_LIMITS.maximum;
+  if (isInterrupted || isPaused || isPerimenopauseGap) {
     return { cycleDay: null, phase: null };
   }
   // A late period may mean late ovulation, so the phase is unknown after the expected date.

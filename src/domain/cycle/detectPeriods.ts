@@ -1,5 +1,5 @@
 import { findActiveCourse } from '@/domain/contraception/findActiveCourse';
-import { getPackDay, hasScheduledBreak } from '@/domain/contraception/packSchedule';
+import { getPackDay, hasScheduledBreak, type PackDay } from '@/domain/contraception/packSchedule';
 import { type DateRange, getDaysBetween, type LocalDate, toEpochDay } from '@/domain/dates/localDate';
 import { type DayLog, isBleedingFlow } from '@/domain/dayLog/dayLog';
 
@@ -62,9 +62,11 @@ export function detectPeriods(
 
     const isMarkedAsStart = periodOverride === 'newPeriod';
     const isUnconfirmed = isConfirmationRequired(date, period, interruptions) || isAwaitingPeriod(period, day, history);
-    if (!isMarkedAsStart && isUnconfirmed) {
+    const packDay = findScheduledPackDay(date, history);
+    const isBreakthrough = packDay?.isBreak === false;
+    if (!isMarkedAsStart && isUnconfirmed && !packDay) {
       detection.unconfirmedBleeding = addUnconfirmedDay(detection.unconfirmedBleeding, date, gapDayCount);
-    } else if (isMarkedAsStart || (isStartSpacingMet(period, day, gapDayCount) && !isBreakthrough(date, history))) {
+    } else if (isMarkedAsStart || (isStartSpacingMet(period, day, gapDayCount) && !isBreakthrough)) {
       period = createPeriod(dayLog, day);
       detection.periods.push(period);
       detection.unconfirmedBleeding = null;
@@ -134,8 +136,11 @@ function isAwaitingPeriod(period: LoggedPeriod | undefined, day: number, history
   );
 }
 
-/** A course commonly starts on the first day of a natural period, so its `startDate` is exempt. */
-function isBreakthrough(date: LocalDate, history: CycleHistory): boolean {
+/**
+ * Non-null when a schedule with a break classifies bleeding on `date`, as withdrawal or breakthrough bleeding.
+ * A course commonly starts on the first day of a natural period, so its `startDate` is exempt.
+ */
+function findScheduledPackDay(date: LocalDate, history: CycleHistory): PackDay | null {
   const course = findActiveCourse(history.contraceptionCourses, date);
-  return !!course && hasScheduledBreak(course) && date > course.startDate && !getPackDay(course, date)?.isBreak;
+  return course && hasScheduledBreak(course) && date > course.startDate ? getPackDay(course, date) : null;
 }

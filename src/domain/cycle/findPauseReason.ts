@@ -1,3 +1,5 @@
+import type { ContraceptionCourse } from '@/domain/contraception/contraception';
+import { hasScheduledBreak } from '@/domain/contraception/packSchedule';
 import { isDateInRange, type LocalDate } from '@/domain/dates/localDate';
 import type { Profile } from '@/domain/profile/profile';
 
@@ -8,23 +10,24 @@ type PauseInput = {
   profile: Profile;
   interruptions: readonly Interruption[];
   currentCycle: Cycle | undefined;
-  isOnHormones: boolean;
+  hormonalCourse: ContraceptionCourse | null;
   today: LocalDate;
 };
 
 /** Why there are no predictions today, or null when predictions apply. */
 export function findPauseReason(input: PauseInput): PauseReason | null {
-  const { profile, interruptions, currentCycle, isOnHormones, today } = input;
+  const { profile, interruptions, currentCycle, hormonalCourse, today } = input;
   const isPregnant = interruptions.some(({ type, endDate }) => type === 'pregnancy' && endDate === OPEN_END_DATE);
   if (isPregnant || profile.mode === 'pregnancy') return 'pregnancy';
   if (interruptions.some((pause) => pause.type === 'postpartum' && isDateInRange(today, pause))) return 'postpartum';
   if (profile.menopauseMarkerDate !== undefined) return 'menopause';
-  if (isOnHormones) return null;
+  // A scheduled break predicts its bleed without a previous period.
+  if (hormonalCourse && hasScheduledBreak(hormonalCourse)) return null;
   if (currentCycle?.annotation.isAwaitingPeriod) return 'afterPregnancy';
 
   const interruptionsSincePeriod = interruptions.filter(
     ({ endDate }) => !currentCycle || currentCycle.startDate <= endDate,
   );
-  if (interruptionsSincePeriod.length === 0) return null;
-  return interruptionsSincePeriod.some(({ type }) => type !== 'hormones') ? 'afterPregnancy' : 'afterHormones';
+  if (interruptionsSincePeriod.some(({ type }) => type !== 'hormones')) return 'afterPregnancy';
+  return interruptionsSincePeriod.length > 0 && !hormonalCourse ? 'afterHormones' : null;
 }

@@ -1,4 +1,5 @@
 import { isHormonalMethod } from '@/domain/contraception/contraception';
+import { listWithdrawalRanges } from '@/domain/contraception/listWithdrawalRanges';
 import { addDays, type DateRange, getEarlierDate, type LocalDate } from '@/domain/dates/localDate';
 import { CONCEPTION_GESTATIONAL_DAY } from '@/domain/pregnancy/dating';
 
@@ -40,4 +41,11 @@ export function listInterruptions(history: CycleHistory, today: LocalDate): Inte
     .filter((course) => isHormonalMethod(course.method))
     .map(({ startDate, endDate = OPEN_END_DATE }): Interruption => ({ type: 'hormones', startDate, endDate }));
   return [...pregnancies, ...[...postpartumPauses, ...hormonalCourses].filter(({ startDate }) => startDate <= today)];
+}
+
+/** Extends hormonal courses over their last withdrawal bleed, so that it starts no natural cycle. */
+export function listWithdrawalInterruptions(history: CycleHistory, today: LocalDate): Interruption[] {
+  return listWithdrawalRanges(history.contraceptionCourses)
+    .filter(({ startDate }) => startDate <= today)
+    .map((range) => ({ ...range, type: 'hormones' }));
 }

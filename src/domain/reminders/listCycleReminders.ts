@@ -1,4 +1,4 @@
-import { hasScheduledBreak } from '@/domain/contraception/packSchedule';
+import { canPeriodBeLate } from '@/domain/cycle/canPeriodBeLate';
 import { toInstant } from '@/domain/dates/instant';
 import { addDays, type LocalDate } from '@/domain/dates/localDate';
 import { FREE_PREDICTION_COUNT } from '@/domain/premium/getVisiblePredictions';
@@ -11,7 +11,7 @@ const PERIOD_LEAD_DAYS = 2;
 /** The optional reminders that follow the forecast. They are the same with and without Premium. */
 export function listCycleReminders({ history, analysis, settings, timeZone }: ReminderPlanInput): Reminder[] {
   const { hormonalCourse, predictions } = analysis;
-  const canBeLate = hormonalCourse ? hasScheduledBreak(hormonalCourse) : history.profile.mode !== 'perimenopause';
+  const canBeLate = canPeriodBeLate(history.profile.mode, hormonalCourse);
   const reminders: Reminder[] = [];
 
   function addReminder(date: LocalDate, content: ReminderContent): void {

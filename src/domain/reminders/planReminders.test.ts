@@ -106,6 +106,12 @@ describe('with a period predicted for 15 June ± 3 days', () => {
   ])('%s is absent with the profile %j', (type, profile) => {
     expect(listTimes(type, { ...fields, profile })).toEqual([]);
   });
+
+  test('periodLate is absent in perimenopause on a pill with a break', () => {
+    expect(
+      listTimes('periodLate', { ...fields, ...buildCourseTables({}), profile: { mode: 'perimenopause' } }),
+    ).toEqual([]);
+  });
 });
 
 test.each([

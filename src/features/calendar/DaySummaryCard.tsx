@@ -9,8 +9,8 @@ import type { LocalDate } from '@/domain/dates/localDate';
 import { PHASE_LABELS } from '@/i18n/cycleLabels';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/TodayProvider';
-import { useCycleAnalysis } from '@/storage/cycleHooks';
-import { useRecord, useRecords } from '@/storage/readHooks';
+import { useCycleAnalysis, useCycleHistory } from '@/storage/cycleHooks';
+import { useRecord } from '@/storage/readHooks';
 import { IconButton } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { DayLogSummary } from '@/ui/dayLog/DayLogSummary';
@@ -25,7 +25,7 @@ function useDayCaption(date: LocalDate): string {
   const { t, i18n } = useLingui();
   const today = useToday();
   const mark = useDayMarks({ startDate: date, endDate: date }).get(date);
-  const { cycleDay, phase } = describeDay(useCycleAnalysis(), useRecords('contraceptionCourses'), date);
+  const { cycleDay, phase } = describeDay(useCycleAnalysis(), useCycleHistory(), date);
   if (date > today) {
     return mark ? i18n._(DAY_MARK_STYLES[mark].spokenLabel) : '';
   }

@@ -5,8 +5,7 @@ import { describeDay } from '@/domain/cycle/describeDay';
 import { PHASE_LABELS } from '@/i18n/cycleLabels';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/TodayProvider';
-import { useCycleAnalysis } from '@/storage/cycleHooks';
-import { useRecords } from '@/storage/readHooks';
+import { useCycleAnalysis, useCycleHistory } from '@/storage/cycleHooks';
 import { PageTitle } from '@/ui/screen/PageTitle';
 
 export function CycleTitle({ accessory }: { accessory: ReactNode }): ReactElement {
@@ -14,7 +13,7 @@ export function CycleTitle({ accessory }: { accessory: ReactNode }): ReactElemen
   const { formatDateTitle } = useFormats();
   const today = useToday();
   const analysis = useCycleAnalysis();
-  const { phase } = describeDay(analysis, useRecords('contraceptionCourses'), today);
+  const { phase } = describeDay(analysis, useCycleHistory(), today);
   const generalTitle = analysis.status === 'empty' ? t`Welcome` : t`Today`;
   return (
     <PageTitle

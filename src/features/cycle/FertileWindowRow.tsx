@@ -13,10 +13,10 @@ import { ListRow } from '@/ui/ListRow';
 export function FertileWindowRow(): ReactElement | null {
   const { t, i18n } = useLingui();
   const { formatDateRange } = useFormats();
-  const { status, cycles, hormonalCourse, fertileWindowHiddenReason } = useCycleAnalysis();
+  const { status, pauseReason, cycles, hormonalCourse, fertileWindowHiddenReason } = useCycleAnalysis();
   const cycle = cycles.at(-1);
   const caveat = i18n._(FERTILE_WINDOW_CAVEAT);
-  if (hormonalCourse && status !== 'paused') {
+  if (hormonalCourse && (pauseReason === null || pauseReason === 'afterPregnancy')) {
     const title = hasScheduledBreak(hormonalCourse)
       ? t`Fertile days aren’t shown`
       : t`Bleeding may be irregular or absent`;

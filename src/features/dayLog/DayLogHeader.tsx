@@ -8,8 +8,7 @@ import type { LocalDate } from '@/domain/dates/localDate';
 import { getYear } from '@/domain/dates/months';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/TodayProvider';
-import { useCycleAnalysis } from '@/storage/cycleHooks';
-import { useRecords } from '@/storage/readHooks';
+import { useCycleAnalysis, useCycleHistory } from '@/storage/cycleHooks';
 import { IconButton } from '@/ui/Button';
 import { Column, Row } from '@/ui/layout';
 import { PageTitle } from '@/ui/screen/PageTitle';
@@ -19,7 +18,7 @@ export function DayLogHeader({ date }: { date: LocalDate }): ReactElement {
   const navigation = useNavigation();
   const { formatDateTitle } = useFormats();
   const today = useToday();
-  const { cycleDay } = describeDay(useCycleAnalysis(), useRecords('contraceptionCourses'), date);
+  const { cycleDay } = describeDay(useCycleAnalysis(), useCycleHistory(), date);
   return (
     <Row>
       <Column isFlexible>
