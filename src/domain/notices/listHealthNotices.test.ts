@@ -39,6 +39,15 @@ describe('long bleeding', () => {
     expect(listNoticeTypes({ dayLogs: [...PERIODS, ...buildPeriod('2027-02-01', 9)] })).toEqual([]);
   });
 
+  test.each([
+    [8, []],
+    [9, ['longBleeding']],
+  ])('%i days of breakthrough bleeding on the pill give %j', (dayCount, expectedTypes) => {
+    const contraceptionCourses = [buildContraceptionCourse({ startDate: '2027-04-20' })];
+    const dayLogs = [...buildPeriod('2027-04-20'), ...buildPeriod('2027-05-01', dayCount)];
+    expect(listNoticeTypes({ dayLogs, contraceptionCourses })).toEqual(expectedTypes);
+  });
+
   test('a dismissal survives an edit of the start date', () => {
     const dismissals = [{ id: 'longBleeding:2027-04-26', date: '2027-05-05' }];
     expect(listNoticeTypes({ dayLogs: buildPeriod('2027-04-25', 10), dismissals })).toEqual([]);
@@ -71,6 +80,15 @@ describe('an absent period', () => {
     ['a positive test', { dayLogs: [...dayLogs, buildDayLog({ date: '2027-03-20', pregnancyTest: 'positive' })] }],
   ])('%s explains it', (_, fields) => {
     expect(listNoticeTypes({ dayLogs, ...fields })).toEqual([]);
+  });
+
+  test.each([
+    [89, 'pill', [], '2027-06-29'],
+    [90, 'pill', ['absentPeriod'], '2027-06-30'],
+    [90, 'injection', [], '2027-06-30'],
+  ])('%i days after stopping the %s give %j', (_dayCount, method, expectedTypes, today) => {
+    const contraceptionCourses = [buildContraceptionCourse({ method, startDate: '2027-02-12', endDate: '2027-04-01' })];
+    expect(listNoticeTypes({ dayLogs, contraceptionCourses, today })).toEqual(expectedTypes);
   });
 
   test('a copper IUD does not explain it', () => {

@@ -1,9 +1,11 @@
 import { sliceByDateRange } from '@/domain/collections/binarySearch';
+import { isHormonalMethod } from '@/domain/contraception/contraception';
 import type { Cycle, CycleAnalysis, CycleHistory } from '@/domain/cycle/cycleAnalysis';
 import { isInterruptedCycle, isPregnancyCycle } from '@/domain/cycle/cycleKinds';
-import { addDays, getDaysBetween, type LocalDate } from '@/domain/dates/localDate';
+import { findCycle } from '@/domain/cycle/describeDay';
+import { addDays, getDaysBetween, getLaterDate, type LocalDate } from '@/domain/dates/localDate';
 import { addMonths } from '@/domain/dates/months';
-import type { DayLog } from '@/domain/dayLog/dayLog';
+import { type DayLog, isBleedingFlow } from '@/domain/dayLog/dayLog';
 import { SEVERE_PAIN, TYPICAL_PERIOD_LENGTH } from '@/domain/insights/typicalRanges';
 
 import { listIntermenstrualDates } from './listIntermenstrualDates';
@@ -37,22 +39,54 @@ function findRepeatedEvidence(evidenceDates: (LocalDate | undefined)[], today: L
   return evidenceDates.filter((date) => date !== undefined && date >= earliestDate).at(-REPEATED_CYCLE_COUNT);
 }
 
-function findLongBleeding({ analysis, today }: NoticeInput): LocalDate | undefined {
+function findLongPeriod({ analysis, today }: NoticeInput): LocalDate | undefined {
   const cycle = analysis.cycles.findLast(({ period }) => (period.lengthDays ?? 0) > TYPICAL_PERIOD_LENGTH.maximum);
   const isRecent = cycle && getDaysBetween(cycle.period.lastBleedingDate, today) <= LONG_BLEEDING_RECENCY_DAYS;
   return isRecent ? cycle.startDate : undefined;
+}
+
+/** The start of the latest recent run of over 8 consecutive bleeding days. It covers bleeding that starts no cycle. */
+function findLongBleedingRun({ history, analysis, today }: NoticeInput): LocalDate | undefined {
+  const maximumDayCount = TYPICAL_PERIOD_LENGTH.maximum;
+  const range = { startDate: addDays(today, -LONG_BLEEDING_RECENCY_DAYS), endDate: today };
+  const dates = sliceByDateRange(history.dayLogs, range).flatMap(({ date, flow }) => {
+    const cycle = findCycle(analysis.cycles, date);
+    return isBleedingFlow(flow) && cycle && !isPregnancyCycle(cycle) ? [date] : [];
+  });
+  return dates.findLast(
+    (date, index) =>
+      dates[index - 1] !== addDays(date, -1) && dates[index + maximumDayCount] === addDays(date, maximumDayCount),
+  );
+}
+
+function findLongBleeding(input: NoticeInput): LocalDate | undefined {
+  const periodDate = findLongPeriod(input);
+  const runDate = findLongBleedingRun(input);
+  return periodDate && runDate ? getLaterDate(periodDate, runDate) : (periodDate ?? runDate);
+}
+
+/** Day 0 of the absence. Undefined while hormones explain it, as an injection does for months after its course ends. */
+function findAbsenceStart({ history, analysis }: NoticeInput, cycle: Cycle): LocalDate | undefined {
+  if (cycle.exclusionReason !== 'hormones') {
+    return cycle.startDate;
+  }
+  const course = history.contraceptionCourses.findLast(({ method }) => isHormonalMethod(method));
+  return analysis.hormonalCourse || !course?.endDate || course.method === 'injection'
+    ? undefined
+    : getLaterDate(cycle.startDate, course.endDate);
 }
 
 function findAbsentPeriod(input: NoticeInput): LocalDate | undefined {
   const { history, analysis, today } = input;
   const { mode } = history.profile;
   const cycle = analysis.cycles.at(-1);
-  if (!cycle || isInterruptedCycle(cycle) || mode === 'perimenopause' || mode === 'postpartum') {
+  if (!cycle || isPregnancyCycle(cycle) || mode === 'perimenopause' || mode === 'postpartum') {
     return undefined;
   }
   const lastTestResult = listCycleDayLogs(input, cycle).findLast((dayLog) => dayLog.pregnancyTest)?.pregnancyTest;
-  const thresholdDate = addDays(cycle.startDate, ABSENT_PERIOD_DAYS);
-  return thresholdDate <= today && lastTestResult !== 'positive' ? thresholdDate : undefined;
+  const startDate = findAbsenceStart(input, cycle);
+  const thresholdDate = startDate && addDays(startDate, ABSENT_PERIOD_DAYS);
+  return thresholdDate && thresholdDate <= today && lastTestResult !== 'positive' ? thresholdDate : undefined;
 }
 
 function findIntermenstrualBleeding({ history, analysis, today }: NoticeInput): LocalDate | undefined {
