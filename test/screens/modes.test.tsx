@@ -35,6 +35,50 @@ test('the mode chosen in onboarding is the mode of Home', async () => {
   expect(await screen.findByRole('button', { name: 'Switch mode, Perimenopause' })).toBeVisible();
 });
 
+describe('going back in onboarding to choose another mode', () => {
+  async function startOnboarding(modeName) {
+    const services = await renderApp();
+    await pressButton('Get started');
+    await pressButton('I understand');
+    await pressControl('radio', modeName);
+    await pressButton('Continue');
+    return services;
+  }
+
+  async function changeModeAndSkip(backCount, modeName) {
+    for (let index = 0; index < backCount; index += 1) {
+      await pressButton('Back');
+    }
+    await pressControl('radio', modeName);
+    await pressButton('Skip the setup');
+  }
+
+  test.each([
+    ['pregnancy', /^Follow my pregnancy/, /^First day of your last period/, 'Continue'],
+    ['baby', /^Care for my baby/, /^Date of the birth/, 'Continue'],
+    ['birth without a profile', /^Care for my baby/, /^Date of the birth/, 'Continue without a baby profile'],
+  ])('leaves no %s that pauses predictions', async (_record, modeName, dateName, submitName) => {
+    await startOnboarding(modeName);
+    await pickValue(dateName, '2027-04-05');
+    await pressButton(submitName);
+
+    await changeModeAndSkip(2, /^Track my cycle/);
+
+    expect(await screen.findByText('Log your first period')).toBeVisible();
+  });
+
+  test('leaves no pill reminder in conceive mode', async () => {
+    const { reminderScheduler } = await startOnboarding(/^Track perimenopause/);
+    await pressButton('I don’t remember');
+    await pressButton(/^Pill/);
+    await pressButton('Continue');
+
+    await changeModeAndSkip(3, /^Try to conceive/);
+
+    expect(reminderScheduler.pendingReminders).toEqual([]);
+  });
+});
+
 test('switching from Settings shows Home in the new mode', async () => {
   await renderApp({ data: {} });
 

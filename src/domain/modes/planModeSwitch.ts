@@ -35,10 +35,14 @@ function getSwitchStep(history: CycleHistory, nextMode: Mode, today: LocalDate):
   return 'saveMode';
 }
 
+export function isContraceptionExcluded(mode: Mode): boolean {
+  return mode === 'conceive' || mode === 'pregnancy';
+}
+
 export function planModeSwitch(history: CycleHistory, nextMode: Mode, today: LocalDate): ModeSwitchPlan {
-  const excludesContraception = nextMode === 'conceive' || nextMode === 'pregnancy';
+  const activeCourse = findActiveCourse(history.contraceptionCourses, today);
   return {
-    conflictingCourse: excludesContraception ? findActiveCourse(history.contraceptionCourses, today) : undefined,
+    conflictingCourse: isContraceptionExcluded(nextMode) ? activeCourse : undefined,
     step: getSwitchStep(history, nextMode, today),
   };
 }

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import Pill from 'lucide-react-native/icons/pill';
 import type { ReactElement } from 'react';
 
+import { isContraceptionExcluded } from '@/domain/modes/planModeSwitch';
 import { useCurrentCourseLog } from '@/storage/contraceptionHooks';
 import { useProfile } from '@/storage/readHooks';
 import { ListRow } from '@/ui/ListRow';
@@ -15,7 +16,7 @@ export function ContraceptionSettingsRow(): ReactElement | null {
   const navigation = useNavigation();
   const course = useCurrentCourseLog()?.course;
   const { mode } = useProfile();
-  if (!course && (mode === 'conceive' || mode === 'pregnancy')) {
+  if (!course && isContraceptionExcluded(mode)) {
     return null;
   }
   return (

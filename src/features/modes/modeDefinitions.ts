@@ -43,7 +43,7 @@ export const MODE_DEFINITIONS: Record<Mode, ModeDefinition> = {
   postpartum: {
     name: msg`Postpartum`,
     choiceLabel: msg`Care for my baby`,
-    description: msg`Feeds, diapers, sleep and growth`,
+    description: msg`Feeds and sleep, or only your own recovery after birth`,
     icon: Baby,
     tone: 'accent',
   },
