@@ -53,6 +53,25 @@ describe('kick counter', () => {
     expect(screen.queryByText(KICK_ADVICE)).toBeNull();
   });
 
+  test('the first count can get its safety notification without leaving the counter', async () => {
+    const { reminderScheduler, clock } = await openTool('KickCounter');
+    reminderScheduler.permission = 'undetermined';
+
+    await pressButton('I felt a kick');
+    await pressButton(/^Allow notifications, Get an alert/);
+
+    expect(reminderScheduler.pendingReminders).toMatchObject([{ firesAt: clock.now + 120 * MILLISECONDS_PER_MINUTE }]);
+    expect(screen.getByRole('button', { name: 'I felt a kick' })).toBeVisible();
+  });
+
+  test('a count offers no permission that is already granted', async () => {
+    await openTool('KickCounter');
+
+    await pressButton('I felt a kick');
+
+    expect(screen.queryByText('Allow notifications')).toBeNull();
+  });
+
   test('undo removes the last kick', async () => {
     await logKicks(await openTool('KickCounter'), 3);
 
@@ -157,6 +176,29 @@ describe('contraction timer', () => {
     await openTool('ContractionTimer', { scenario });
 
     expect(screen.getByText(expected)).toBeVisible();
+  });
+
+  test('an alert also shows on Home', async () => {
+    await renderApp({ scenario: 'pregnancy-labor' });
+
+    expect(screen.getByText('Call your maternity unit now')).toBeVisible();
+  });
+
+  test('the alert leaves Home when the run ends', async () => {
+    const services = await renderApp({ scenario: 'pregnancy-labor' });
+
+    await advanceTime(services, 21 * MILLISECONDS_PER_MINUTE);
+
+    expect(screen.queryByText('Call your maternity unit now')).toBeNull();
+  });
+
+  test('an alert on the timer plays one haptic warning', async () => {
+    const services = await openTool('ContractionTimer');
+
+    await pressButton('Start');
+    await advanceTime(services, 3 * MILLISECONDS_PER_MINUTE);
+
+    expect(services.hapticEffects.filter((effect) => effect === 'warning')).toHaveLength(1);
   });
 
   test('"I forgot to stop" keeps the start without a duration', async () => {

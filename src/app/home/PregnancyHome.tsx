@@ -4,6 +4,7 @@ import type { Pregnancy } from '@/domain/pregnancy/pregnancy';
 import { AppointmentTile } from '@/features/appointments/AppointmentTile';
 import { BumpPhotoTile } from '@/features/bumpPhotos/BumpPhotoTile';
 import { ContractionTile } from '@/features/contractions/ContractionTile';
+import { HomeContractionAlert } from '@/features/contractions/HomeContractionAlert';
 import { TodaySummaryCard } from '@/features/dayLog/TodaySummaryCard';
 import { KickAdviceAlert } from '@/features/kickCounter/KickAdviceAlert';
 import { KickTile } from '@/features/kickCounter/KickTile';
@@ -40,6 +41,7 @@ function PregnancyOverview({ pregnancy }: { pregnancy: Pregnancy }): ReactElemen
   return (
     <>
       <KickAdviceAlert pregnancy={pregnancy} />
+      <HomeContractionAlert pregnancy={pregnancy} />
       <PregnancyWheel pregnancy={pregnancy} />
       <WeekSummaryCard pregnancy={pregnancy} />
       <Grid gap={10}>

@@ -108,3 +108,7 @@ export function analyzeContractions(
     prolongedContraction: [...run, runningContraction].findLast((entry) => entry && isProlonged(entry, now)),
   };
 }
+
+export function hasContractionAlert({ patternAlert, prolongedContraction }: ContractionAnalysis): boolean {
+  return patternAlert !== null || prolongedContraction !== undefined;
+}

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 
 import { MILLISECONDS_PER_SECOND } from '@/domain/dates/instant';
 import { MILLISECONDS_PER_DAY } from '@/domain/dates/localDate';
-import { analyzeContractions } from '@/domain/pregnancy/analyzeContractions';
+import { analyzeContractions, hasContractionAlert } from '@/domain/pregnancy/analyzeContractions';
 import { listFinishedContractions, measureContractions } from '@/domain/pregnancy/contraction';
 import { getGestationalAge } from '@/domain/pregnancy/gestation';
 import type { Pregnancy } from '@/domain/pregnancy/pregnancy';
@@ -41,7 +41,7 @@ function ContractionTimer({ pregnancy }: { pregnancy: Pregnancy }): ReactElement
   const contractions = measureContractions(usePregnancyEntries('contractions', pregnancy.id));
   const analysis = analyzeContractions(contractions, age, now);
   const isRunning = analysis.runningContraction !== undefined;
-  const hasAlert = analysis.patternAlert !== null || analysis.prolongedContraction !== undefined;
+  const hasAlert = hasContractionAlert(analysis);
   // These rows show no date, so older contractions appear only in the history.
   const recentContractions = listFinishedContractions(contractions)
     .slice(0, RECENT_CONTRACTION_COUNT)

@@ -24,6 +24,7 @@ import { Text } from '@/ui/Text';
 import { formatKickResult } from './formatKickResult';
 import { KickAdviceAlert } from './KickAdviceAlert';
 import { KickControls } from './KickControls';
+import { KickNotificationOffer } from './KickNotificationOffer';
 import { KickRing } from './KickRing';
 import { KickSessionRow } from './KickSessionRow';
 
@@ -64,6 +65,7 @@ function KickCounter({ pregnancy }: { pregnancy: Pregnancy }): ReactElement {
         message={t`Less movement than usual? Call your maternity unit now, whatever the count.`}
       />
       <KickRing kickCount={state?.kickCount ?? 0} elapsedMilliseconds={state?.elapsedMilliseconds ?? 0} />
+      {state?.status === 'running' && <KickNotificationOffer />}
       {state?.status === 'completed' ? (
         <>
           <Text variant="heading" align="center" role="alert">
