@@ -80,7 +80,7 @@ function OutgoingDataList(): ReactElement {
         icon={ShoppingBag}
         tone="fertile"
         title={t`Purchases`}
-        subtitle={t`Your app store handles Premium. It sees nothing you log.`}
+        subtitle={t`Each time it opens, the app asks your app store whether you own Premium. The store sees nothing you log.`}
       />
       <AnalyticsSwitchRow />
     </ListGroup>
