@@ -13,6 +13,14 @@ for (const language of ['en', 'de', 'es']) {
   });
 }
 
+test('Undo appears above the night buttons', async ({ app }) => {
+  await app.launchApp({ scenario: 'baby-six-weeks' });
+  await app.pressButton('Feed on the left');
+  const undoBox = await app.getControl('button', 'Undo').boundingBox();
+  const firstButtonBox = await app.getControl('button', 'Log a bottle').boundingBox();
+  expect(undoBox.y + undoBox.height).toBeLessThan(firstButtonBox.y);
+});
+
 test('a timed feed appears in a log of 7,000 entries', async ({ app }) => {
   await app.launchApp({ scenario: 'baby-year' });
   await app.pressButton('Feed on the left');

@@ -25,7 +25,7 @@ export function PostpartumHome(): ReactElement {
   const today = useToday();
   const birth = findLatestBirth(useCycleHistory());
   return (
-    <Screen glow="accent">
+    <Screen glow="accent" toastEdge="top">
       {birth && birth.babies.length > 0 ? (
         <>
           <BabyDashboard titleAccessory={<ModeChip />} notices={<HomeNotices />} />

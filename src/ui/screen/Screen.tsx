@@ -27,6 +27,8 @@ type ScreenLayoutProps = PropsWithChildren<{
   glow?: Tone;
   /** False when `children` is a virtualized list, which then applies `SCREEN_GUTTER` itself. */
   isScrollable?: boolean;
+  /** Use `top` when the main controls are at the bottom of the content, where the toast would cover them. */
+  toastEdge?: 'top' | 'bottom';
 }>;
 
 /** Owns the safe area, scrolling, the keyboard and the toast of one route. */
@@ -37,6 +39,7 @@ export function Screen({
   footer,
   glow,
   isScrollable = true,
+  toastEdge = 'bottom',
   children,
 }: ScreenLayoutProps): ReactElement {
   const { colors } = useTheme();
@@ -78,7 +81,7 @@ export function Screen({
           </View>
         </KeyboardStickyView>
       )}
-      <ToastHost bottomOffset={footerHeight + contentBottomInset} />
+      <ToastHost position={toastEdge === 'top' ? { top: topInset } : { bottom: footerHeight + contentBottomInset }} />
     </View>
   );
 }

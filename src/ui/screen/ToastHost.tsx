@@ -11,11 +11,18 @@ import { Touchable } from '@/ui/Touchable';
 import { useAnnouncement } from '@/ui/useAnnouncement';
 import { useHasLargeText } from '@/ui/useHasLargeText';
 
-type ToastViewProps = { message: string; onUndo?: () => void; bottomOffset: number };
+// The toast is inverted only in light mode. A bright bar would glare on a dark screen at night.
+const LIGHT_ROLES = { fill: 'text', border: 'text', message: 'background', action: 'accentSoft' } as const;
+const DARK_ROLES = { fill: 'accentSoft', border: 'accent', message: 'text', action: 'accent' } as const;
 
-function ToastView({ message, onUndo, bottomOffset }: ToastViewProps): ReactElement {
+type ToastPosition = { top: number } | { bottom: number };
+
+type ToastViewProps = { message: string; onUndo?: () => void; position: ToastPosition };
+
+function ToastView({ message, onUndo, position }: ToastViewProps): ReactElement {
   const { t } = useLingui();
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
+  const roles = isDark ? DARK_ROLES : LIGHT_ROLES;
   const showToast = useShowToast();
   const hasLargeText = useHasLargeText();
   useAnnouncement(message);
@@ -30,25 +37,26 @@ function ToastView({ message, onUndo, bottomOffset }: ToastViewProps): ReactElem
       style={[
         styles.toast,
         !hasLargeText && styles.singleRow,
-        { backgroundColor: colors.text, bottom: bottomOffset + 8 },
+        position,
+        { backgroundColor: colors[roles.fill], borderColor: colors[roles.border] },
       ]}
     >
-      <Text variant="bodyStrong" color="background" style={styles.message}>
+      <Text variant="bodyStrong" color={roles.message} style={styles.message}>
         {message}
       </Text>
       {onUndo && (
         <Touchable label={t`Undo`} onPress={handleUndo} style={styles.action}>
-          <Text variant="label" color="accentSoft" style={styles.actionLabel}>{t`Undo`}</Text>
+          <Text variant="label" color={roles.action} style={styles.actionLabel}>{t`Undo`}</Text>
         </Touchable>
       )}
     </View>
   );
 }
 
-export function ToastHost({ bottomOffset }: { bottomOffset: number }): ReactElement | null {
+export function ToastHost({ position }: { position: ToastPosition }): ReactElement | null {
   const toast = useToast();
   const isFocused = useIsFocused();
-  return toast && isFocused ? <ToastView {...toast} bottomOffset={bottomOffset} /> : null;
+  return toast && isFocused ? <ToastView {...toast} position={position} /> : null;
 }
 
 const styles = StyleSheet.create({
@@ -56,6 +64,8 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: SCREEN_GUTTER,
     right: SCREEN_GUTTER,
+    marginVertical: 8,
+    borderWidth: 1,
     borderRadius: CONTROL_RADIUS,
   },
   singleRow: { flexDirection: 'row', alignItems: 'center' },
