@@ -87,7 +87,7 @@ describe('Home and the tabs', () => {
     await pressButton('23 weeks, 4 days, Due 4 September, 115 days to go');
     await pressControl('radio', 'Week 30');
 
-    expect(screen.getByText(/^Go to sleep on your side/)).toBeVisible();
+    expect(screen.getByText(/^If you wake up on your back/)).toBeVisible();
   });
 
   test('the calendar shows the gestational age of the selected day', async () => {
@@ -292,6 +292,15 @@ describe('warning signs', () => {
     await pressButton(/^When to call right away/);
 
     expect(screen.getByText('No wet diaper for 8 hours')).toBeVisible();
+  });
+
+  test('the temperature limits for a baby follow the chosen unit', async () => {
+    const babies = [{ id: 'baby', name: 'Baby A', birthDate: '2027-04-20' }];
+    await renderApp({ data: { babies, profile: { temperatureUnit: 'fahrenheit' } } });
+
+    await pressButton(/^When to call right away/);
+
+    expect(screen.getByText(/fever of 100\.4\s°F or more, or a temperature below 96\.8\s°F$/)).toBeVisible();
   });
 
   test('a saved number is dialed', async () => {

@@ -43,7 +43,7 @@ const WEEK_TEXTS: Record<number, WeekText> = {
   8: {
     baby: msg`The hands look like small paddles, and color is gathering in the eyes.`,
     body: msg`Smells can seem much stronger, and foods you used to like may put you off.`,
-    step: msg`Skip raw meat, raw fish and unpasteurized dairy, and wash fruit and vegetables well.`,
+    step: msg`Skip undercooked meat, raw fish, liver, raw milk and mold-ripened soft cheese. Wash fruit and vegetables, and ask for the full list.`,
   },
   9: {
     baby: msg`Elbows form and fingers take shape. The first movements begin, far too small to feel.`,
@@ -83,7 +83,7 @@ const WEEK_TEXTS: Record<number, WeekText> = {
   16: {
     baby: msg`The ridges that become fingerprints are forming on skin that is still see-through.`,
     body: msg`More blood flows to the lining of your nose, so it may feel blocked or bleed easily.`,
-    step: msg`Ask when to have the vaccines recommended in pregnancy, such as whooping cough and flu.`,
+    step: msg`Ask when to have the vaccines recommended in pregnancy, such as whooping cough, flu and RSV.`,
   },
   17: {
     baby: msg`The eyes move slowly behind closed lids, and the hands can make a fist.`,
@@ -96,7 +96,7 @@ const WEEK_TEXTS: Record<number, WeekText> = {
     step: msg`Check that your detailed scan is booked. It usually takes place at 18 to 22 weeks.`,
   },
   19: {
-    baby: msg`The ears have reached their final position, and nerves are gaining their protective coating.`,
+    baby: msg`The ears now stand out from the sides of the head.`,
     body: msg`First movements can feel like bubbles or flutters. In a first pregnancy they often come later.`,
     step: msg`In a car, wear the lap belt under your bump and the shoulder belt between your breasts.`,
   },
@@ -122,7 +122,7 @@ const WEEK_TEXTS: Record<number, WeekText> = {
   },
   24: {
     baby: msg`Your baby is starting to hear your heartbeat and voice, and has spells of rest and activity.`,
-    body: msg`Calf cramps may wake you at night. Pulling your toes toward you eases them.`,
+    body: msg`Calf cramps may wake you at night. A leg that stays painful, red or swollen is different: call right away.`,
     step: msg`If you haven’t felt any movement by 24 weeks, call your midwife or doctor.`,
   },
   25: {
@@ -131,8 +131,8 @@ const WEEK_TEXTS: Record<number, WeekText> = {
     step: msg`A blood sugar test is often offered at 24 to 28 weeks. Ask whether you need to fast for it.`,
   },
   26: {
-    baby: msg`A loud noise can make your baby startle, and the nostrils have opened.`,
-    body: msg`Heartburn is common as the uterus presses on your stomach.`,
+    baby: msg`A loud noise can now make your baby startle.`,
+    body: msg`Heartburn is common as the uterus presses on your stomach. Call right away about pain just below your ribs.`,
     step: msg`Try an earlier dinner and a raised pillow. A pharmacist can suggest a suitable antacid.`,
   },
   27: {
@@ -147,13 +147,13 @@ const WEEK_TEXTS: Record<number, WeekText> = {
   },
   29: {
     baby: msg`Your baby can blink, and has phases of sleep with rapid eye movements.`,
-    body: msg`The third trimester begins. Tiredness may come back, and checkups get closer together.`,
-    step: msg`Get to know your baby’s usual movements. If they slow or change, call at once, day or night.`,
+    body: msg`The third trimester begins. From now on, it’s safer to go to sleep on your side, for naps too.`,
+    step: msg`Get to know your baby’s usual movements. If they slow or change, call at once, day or night. Don’t rely on a home heartbeat monitor.`,
   },
   30: {
     baby: msg`The bone marrow is taking over the job of making red blood cells.`,
     body: msg`Lying flat on your back can squeeze a large vein and make you lightheaded.`,
-    step: msg`Go to sleep on your side. If you wake up on your back, just roll over again.`,
+    step: msg`If you wake up on your back, just roll onto your side. A pillow behind you can help.`,
   },
   31: {
     baby: msg`Fat builds up under the skin and starts to smooth out its wrinkles.`,
@@ -161,12 +161,12 @@ const WEEK_TEXTS: Record<number, WeekText> = {
     step: msg`Visit the place where you plan to give birth, and find out how to get in at night.`,
   },
   32: {
-    baby: msg`The pupils are starting to react to light, and your baby practices breathing movements.`,
+    baby: msg`Your baby practices breathing movements and is gaining weight quickly.`,
     body: msg`Your bump may tighten now and then. If it happens regularly or hurts, call your maternity unit.`,
     step: msg`Write down your wishes for the birth, including pain relief and who you’d like with you.`,
   },
   33: {
-    baby: msg`The fingernails have reached the fingertips. Many babies now lie head down.`,
+    baby: msg`The pupils are starting to react to light. Many babies now lie head down.`,
     body: msg`Your breasts may leak a little early milk. Whether they do says nothing about feeding later.`,
     step: msg`Think about how you’d like to feed your baby, and find out who can help in the first days.`,
   },
@@ -181,7 +181,7 @@ const WEEK_TEXTS: Record<number, WeekText> = {
     step: msg`Pack a bag: your maternity notes, ID, a charger, pads, and clothes for you and the baby.`,
   },
   36: {
-    baby: msg`Most bones have hardened, but the skull’s plates stay movable for the birth.`,
+    baby: msg`The bones keep hardening, but the skull stays soft and flexible for the birth.`,
     body: msg`The uterus reaches your ribs, its highest point. Sleep may come in short stretches.`,
     step: msg`Ask whether a swab for group B strep is offered where you live. It’s usually taken about now.`,
   },
@@ -193,7 +193,7 @@ const WEEK_TEXTS: Record<number, WeekText> = {
   38: {
     baby: msg`A birth from now on isn’t premature, though the brain and lungs are still maturing.`,
     body: msg`You may lose a jelly-like plug of mucus. Labor can still be days away. Call about any fresh blood.`,
-    step: msg`Prepare a place for the baby to sleep: flat, firm, empty and in your room.`,
+    step: msg`Prepare a flat, firm, empty crib in your room. Always lay a baby on their back to sleep.`,
   },
   39: {
     baby: msg`Most of the lanugo is gone. The bowel holds meconium, the dark first stool.`,
