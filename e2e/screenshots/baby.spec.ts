@@ -16,6 +16,7 @@ captureStates({
       await app.advanceTime(432_000);
     },
   },
+  'baby-home-undo': { launch: SIX_WEEKS, prepareState: (app) => app.pressButton('Feed on the left') },
   'baby-home-twins': { launch: TWINS },
   'baby-home-quadruplets': {
     launch: { scenario: 'empty' },
@@ -42,6 +43,25 @@ captureStates({
     async prepareState(app) {
       await app.pressControl('radio', 'Bottle');
       await app.enterText('Amount', '900');
+      await app.pressButton('Save');
+    },
+  },
+  'baby-form-feed-new': { launch: NEWBORN, route: ['FeedForm', BABY] },
+  'baby-form-solids': {
+    launch: NEWBORN,
+    route: ['FeedForm', BABY],
+    prepareState: (app) => app.pressControl('radio', 'Solids'),
+  },
+  'baby-form-measurement-error': {
+    launch: NEWBORN,
+    route: ['MeasurementForm', BABY],
+    prepareState: (app) => app.pressButton('Save'),
+  },
+  'baby-form-sleep-error': {
+    launch: NEWBORN,
+    route: ['SleepForm', BABY],
+    async prepareState(app) {
+      await app.pickValue('Woke up', '2027-05-11');
       await app.pressButton('Save');
     },
   },
@@ -73,6 +93,7 @@ captureStates({
   'baby-profiles': { launch: TWINS, route: ['Babies'] },
   'baby-profiles-empty': { launch: { scenario: 'postpartum-recovery' }, route: ['Babies'] },
   'baby-profile': { launch: SIX_WEEKS, route: ['BabyProfile', BABY] },
+  'baby-warning-signs': { launch: SIX_WEEKS, route: ['WarningSigns'] },
   'baby-recovery': { launch: { scenario: 'postpartum-recovery' } },
   'baby-recovery-no-date': { launch: { scenario: 'postpartum-no-date' } },
   'baby-recovery-bleeding': { launch: { scenario: 'postpartum-bleeding' } },

@@ -77,3 +77,9 @@ export function formatAge(i18n: I18n, birthDate: LocalDate, date: LocalDate): st
   const unitText = i18n._(getAgeUnitMessage(age));
   return age.remainderDays === 0 ? unitText : `${unitText}, ${i18n._(getDayCountMessage(age.remainderDays))}`;
 }
+
+/** `Day of birth` or `6 weeks, 2 days old`. */
+export function formatBabyAge(i18n: I18n, { birthDate }: Baby, date: LocalDate): string {
+  const age = formatAge(i18n, birthDate, date);
+  return date > birthDate ? i18n._(msg`${age} old`) : age;
+}

@@ -119,6 +119,14 @@ describe('the breastfeeding timer', () => {
   });
 });
 
+test.each([
+  ['2027-05-12', 'Day of birth'],
+  ['2027-05-11', '1 day old'],
+])('Home gives the age of a baby born on %s as "%s"', async (birthDate, expected) => {
+  await renderPostpartum({ babies: [{ ...BABY, birthDate }] });
+  expect(screen.getByText(expected)).toBeVisible();
+});
+
 describe('the Home tiles', () => {
   test('a bottle starts from the previous amount', async () => {
     await renderPostpartum({ feeds: [BOTTLE] });
@@ -280,6 +288,24 @@ describe('growth', () => {
     ]);
   });
 
+  test('a typed weight shows its percentile before it is saved', async () => {
+    await renderRoute('MeasurementForm', { date: '2027-05-01' });
+    await enterText('Weight', '3.232');
+    expect(screen.getByText('50th percentile')).toBeVisible();
+  });
+
+  test('a length outside the limits shows no percentile', async () => {
+    await renderRoute('MeasurementForm');
+    await enterText('Length', '5');
+    expect(screen.queryByText(/percentile/)).toBeNull();
+  });
+
+  test('the form shows the previous weight', async () => {
+    const growthMeasurements = [{ id: 'birth', babyId: 'baby-a', date: '2027-05-01', weightGrams: 3232 }];
+    await renderRoute('MeasurementForm', {}, { growthMeasurements });
+    expect(screen.getByText('Before: 3.23 kg on 1 May')).toBeVisible();
+  });
+
   test('an empty measurement is refused', async () => {
     await renderRoute('MeasurementForm');
     await pressButton('Save');
@@ -335,7 +361,7 @@ describe('profiles', () => {
     await renderApp({ scenario: 'empty' });
     await openRoute('BabySetup');
     await pressButton('Continue');
-    expect(screen.getByText('Choose the date of the birth.')).toBeVisible();
+    expect(screen.getByText('Choose the date of birth.')).toBeVisible();
   });
 
   test('answering the onboarding step again replaces the earlier answer', async () => {

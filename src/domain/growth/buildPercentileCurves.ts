@@ -14,6 +14,8 @@ const CURVE_DEFINITIONS = [
 /** `value` is in grams or millimeters. */
 export type GrowthPoint = { ageDays: number; value: number };
 
+export type GrowthRange = { lowerPoints: GrowthPoint[]; upperPoints: GrowthPoint[] };
+
 type PercentileCurve = { percentile: number; points: GrowthPoint[] };
 
 export function getValueAtZScore({ power, median, variation }: LmsParameters, zScore: number): number {
@@ -30,4 +32,12 @@ export function buildPercentileCurves(indicator: GrowthIndicator, sex: Sex, maxi
       return parameters ? [{ ageDays, value: getValueAtZScore(parameters, zScore) }] : [];
     }),
   }));
+}
+
+/** From the 3rd percentile for girls to the 97th for boys, which contains the curves of both sexes. */
+export function buildCombinedRange(indicator: GrowthIndicator, maximumAgeDays: number): GrowthRange {
+  return {
+    lowerPoints: buildPercentileCurves(indicator, 'female', maximumAgeDays).at(0)?.points ?? [],
+    upperPoints: buildPercentileCurves(indicator, 'male', maximumAgeDays).at(-1)?.points ?? [],
+  };
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { isInfant } from '@/domain/baby/getAge';
 import type { LocalDate } from '@/domain/dates/localDate';
-import { formatAge, getBabyName } from '@/i18n/babyLabels';
+import { formatBabyAge, getBabyName } from '@/i18n/babyLabels';
 import { useToday } from '@/services/TodayProvider';
 import { useRecords } from '@/storage/readHooks';
 import { Section } from '@/ui/Section';
@@ -17,7 +17,7 @@ export function BabyDayDetails({ date }: { date: LocalDate }): ReactElement[] {
   return useRecords('babies')
     .filter((baby) => date <= today && isInfant(baby.birthDate, date))
     .map((baby) => (
-      <Section key={baby.id} title={getBabyName(i18n, baby)} subtitle={formatAge(i18n, baby.birthDate, date)}>
+      <Section key={baby.id} title={getBabyName(i18n, baby)} subtitle={formatBabyAge(i18n, baby, date)}>
         <DayTotalRows babyId={baby.id} date={date} />
       </Section>
     ));

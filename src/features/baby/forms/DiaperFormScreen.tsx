@@ -5,7 +5,6 @@ import type { Diaper } from '@/domain/baby/baby';
 import { findDiaperError } from '@/domain/baby/entryValidation';
 import { useDiaperOptions } from '@/features/baby/useDiaperOptions';
 import type { ScreenProps } from '@/services/routes/routeTypes';
-import { Card } from '@/ui/Card';
 import { ChoiceList } from '@/ui/ChoiceList';
 import { InstantField } from '@/ui/PickerFields';
 
@@ -31,14 +30,12 @@ export function DiaperFormScreen({ route }: ScreenProps<'DiaperForm'>): ReactEle
         value={diaper.type}
         onChange={(type) => setDiaper({ ...diaper, type })}
       />
-      <Card>
-        <InstantField
-          label={t`Date`}
-          value={diaper.changedAt}
-          onChange={(changedAt) => setDiaper({ ...diaper, changedAt })}
-          {...dateLimits}
-        />
-      </Card>
+      <InstantField
+        label={t`Date`}
+        value={diaper.changedAt}
+        onChange={(changedAt) => setDiaper({ ...diaper, changedAt })}
+        {...dateLimits}
+      />
     </EntryForm>
   );
 }

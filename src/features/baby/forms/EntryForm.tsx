@@ -38,6 +38,7 @@ type EntryFormProps<Id extends EntryTableId> = PropsWithChildren<{
   title: string;
   tone: Tone;
   draft: EntryDraft<Id>;
+  notePlaceholder?: string;
   findError: (entry: TableRecord<Id>, now: Instant) => EntryError | null;
   /** Receives a valid draft. Resolves to the entry to store, or to null when the user returns to the form. */
   prepareEntry?: (entry: TableRecord<Id>) => Promise<TableRecord<Id> | null>;
@@ -48,6 +49,7 @@ export function EntryForm<Id extends EntryTableId>({
   title,
   tone,
   draft,
+  notePlaceholder,
   findError,
   prepareEntry,
   children,
@@ -102,6 +104,7 @@ export function EntryForm<Id extends EntryTableId>({
       <TextField
         multiline
         label={t`Note`}
+        placeholder={notePlaceholder}
         maxLength={MAXIMUM_ENTRY_NOTE_LENGTH}
         value={entry.note ?? ''}
         onChangeText={(text) => setEntry({ ...entry, note: text.trim() === '' ? undefined : text })}

@@ -6,11 +6,12 @@ import { type Feed, FEED_TYPES } from '@/domain/baby/baby';
 import { findFeedError } from '@/domain/baby/entryValidation';
 import { finishFeed, getBreastMilliseconds } from '@/domain/baby/feedTimer';
 import { resolveFeedDraft } from '@/domain/baby/resolveFeedDraft';
+import { FEED_TYPE_ICONS } from '@/features/baby/careCategories';
 import { useDurationConfirmation } from '@/features/baby/useDurationConfirmation';
 import { FEED_TYPE_LABELS } from '@/i18n/babyLabels';
 import type { ScreenProps } from '@/services/routes/routeTypes';
 import { useRecord } from '@/storage/readHooks';
-import { Card } from '@/ui/Card';
+import { IconEmblem } from '@/ui/illustrations/IconEmblem';
 import { Notice } from '@/ui/Notice';
 import { InstantField } from '@/ui/PickerFields';
 import { SegmentedControl } from '@/ui/SegmentedControl';
@@ -41,6 +42,7 @@ export function FeedFormScreen({ route }: ScreenProps<'FeedForm'>): ReactElement
       title={t`Feed`}
       tone="warning"
       draft={draft}
+      notePlaceholder={feed.type === 'solids' ? t`What was offered, and how did it go?` : undefined}
       findError={(_feed, now) => findFeedError(resolvedFeed, now)}
       prepareEntry={prepareFeed}
     >
@@ -51,16 +53,15 @@ export function FeedFormScreen({ route }: ScreenProps<'FeedForm'>): ReactElement
         value={feed.type}
         onChange={(type) => setFeed({ ...feed, type })}
       />
-      <Card>
-        <InstantField
-          label={t({ message: 'Start', context: 'time at which a feed began' })}
-          value={feed.startedAt}
-          onChange={(startedAt) => setFeed({ ...feed, startedAt })}
-          {...dateLimits}
-        />
-      </Card>
       {feed.type === 'breast' && <BreastFields feed={feed} onChange={setFeed} />}
       {feed.type === 'bottle' && <BottleFields feed={feed} onChange={setFeed} />}
+      {feed.type === 'solids' && <IconEmblem icon={FEED_TYPE_ICONS.solids} tone="warning" />}
+      <InstantField
+        label={t({ message: 'Start', context: 'time at which a feed began' })}
+        value={feed.startedAt}
+        onChange={(startedAt) => setFeed({ ...feed, startedAt })}
+        {...dateLimits}
+      />
     </EntryForm>
   );
 }

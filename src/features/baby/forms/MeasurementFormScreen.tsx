@@ -1,44 +1,24 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 
-import { GROWTH_INDICATORS, GROWTH_LIMITS, type GrowthIndicator } from '@/domain/baby/baby';
+import { GROWTH_INDICATORS } from '@/domain/baby/baby';
 import { findMeasurementError } from '@/domain/baby/entryValidation';
-import { parseMetricWeight } from '@/domain/baby/parseQuantity';
-import { getGrowthUnit } from '@/features/baby/displayUnits';
-import { GROWTH_INDICATOR_LABELS } from '@/i18n/babyLabels';
-import { useFormats } from '@/i18n/LocaleProvider';
+import { formatBabyAge } from '@/i18n/babyLabels';
 import type { ScreenProps } from '@/services/routes/routeTypes';
 import { useToday } from '@/services/TodayProvider';
-import { Card } from '@/ui/Card';
+import { useRecord } from '@/storage/readHooks';
 import { DateField } from '@/ui/PickerFields';
+import { PageTitle } from '@/ui/screen/PageTitle';
 
 import { EntryForm } from './EntryForm';
-import { PoundsAndOuncesField } from './PoundsAndOuncesField';
-import { QuantityField, type QuantityProps } from './QuantityField';
+import { IndicatorCard } from './IndicatorCard';
 import { useEntryDateLimits } from './useEntryDateLimits';
 import { useEntryDraft } from './useEntryDraft';
 
-function IndicatorField({ indicator, ...quantityProps }: QuantityProps & { indicator: GrowthIndicator }): ReactElement {
-  const { i18n } = useLingui();
-  const formats = useFormats();
-  const isWeight = indicator === 'weightGrams';
-  if (isWeight && formats.weightUnit === 'pound') {
-    return <PoundsAndOuncesField {...quantityProps} />;
-  }
-  return (
-    <QuantityField
-      label={i18n._(GROWTH_INDICATOR_LABELS[indicator])}
-      unit={getGrowthUnit(formats, indicator)}
-      limits={GROWTH_LIMITS[indicator]}
-      parseText={isWeight ? parseMetricWeight : undefined}
-      {...quantityProps}
-    />
-  );
-}
-
 export function MeasurementFormScreen({ route }: ScreenProps<'MeasurementForm'>): ReactElement {
-  const { t } = useLingui();
+  const { t, i18n } = useLingui();
   const today = useToday();
+  const baby = useRecord('babies', route.params.babyId);
   const dateLimits = useEntryDateLimits(route.params.babyId);
   const draft = useEntryDraft(
     'growthMeasurements',
@@ -48,27 +28,29 @@ export function MeasurementFormScreen({ route }: ScreenProps<'MeasurementForm'>)
   const { entry: measurement, setEntry: setMeasurement } = draft;
   return (
     <EntryForm title={t`Measurement`} tone="period" draft={draft} findError={findMeasurementError}>
-      <Card>
-        <DateField
-          label={t`Date`}
-          value={measurement.date}
-          onChange={(date) => setMeasurement({ ...measurement, date })}
-          {...dateLimits}
-        />
-      </Card>
-      <Card
-        title={t`What was measured?`}
-        subtitle={t`One is enough. Measure length lying down, and the head around its widest part.`}
-      >
-        {GROWTH_INDICATORS.map((indicator) => (
-          <IndicatorField
-            key={indicator}
-            indicator={indicator}
-            value={measurement[indicator]}
-            onChange={(value) => setMeasurement({ ...measurement, [indicator]: value })}
+      {baby && (
+        <>
+          <PageTitle
+            title={formatBabyAge(i18n, baby, measurement.date)}
+            description={t`Fill in what was measured. One is enough.`}
           />
-        ))}
-      </Card>
+          <DateField
+            label={t`Date`}
+            value={measurement.date}
+            onChange={(date) => setMeasurement({ ...measurement, date })}
+            {...dateLimits}
+          />
+          {GROWTH_INDICATORS.map((indicator) => (
+            <IndicatorCard
+              key={indicator}
+              baby={baby}
+              measurement={measurement}
+              indicator={indicator}
+              onChange={(value) => setMeasurement({ ...measurement, [indicator]: value })}
+            />
+          ))}
+        </>
+      )}
     </EntryForm>
   );
 }

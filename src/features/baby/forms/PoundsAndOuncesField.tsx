@@ -38,6 +38,7 @@ export function PoundsAndOuncesField({ value: grams, onChange }: QuantityProps):
         {UNITS.map((unit) => (
           <TextField
             key={unit}
+            isProminent
             label={labels[unit]}
             inputMode="decimal"
             maxLength={MAXIMUM_NUMBER_LENGTH}

@@ -50,6 +50,7 @@ export function QuantityField({
 
   return (
     <TextField
+      isProminent
       label={label}
       inputMode="decimal"
       maxLength={MAXIMUM_NUMBER_LENGTH}

@@ -10,7 +10,6 @@ import { useBabyRecords, useClockReading } from '@/features/baby/babyHooks';
 import { useDurationConfirmation } from '@/features/baby/useDurationConfirmation';
 import { formatDuration } from '@/i18n/formatDuration';
 import type { ScreenProps } from '@/services/routes/routeTypes';
-import { Card } from '@/ui/Card';
 import { IconEmblem } from '@/ui/illustrations/IconEmblem';
 import { InstantField } from '@/ui/PickerFields';
 import { SwitchRow } from '@/ui/SwitchRow';
@@ -46,22 +45,20 @@ export function SleepFormScreen({ route }: ScreenProps<'SleepForm'>): ReactEleme
       <Text variant="title" align="center">
         {isChronological(sleep) ? formatDuration(i18n, getSleepMilliseconds(sleep, now)) : t`Check the times`}
       </Text>
-      <Card gap={16}>
+      <InstantField
+        label={t`Fell asleep`}
+        value={sleep.startedAt}
+        onChange={(startedAt) => setSleep({ ...sleep, startedAt })}
+        {...dateLimits}
+      />
+      {sleep.endedAt !== undefined && (
         <InstantField
-          label={t`Fell asleep`}
-          value={sleep.startedAt}
-          onChange={(startedAt) => setSleep({ ...sleep, startedAt })}
+          label={t`Woke up`}
+          value={sleep.endedAt}
+          onChange={(endedAt) => setSleep({ ...sleep, endedAt })}
           {...dateLimits}
         />
-        {sleep.endedAt !== undefined && (
-          <InstantField
-            label={t`Woke up`}
-            value={sleep.endedAt}
-            onChange={(endedAt) => setSleep({ ...sleep, endedAt })}
-            {...dateLimits}
-          />
-        )}
-      </Card>
+      )}
       {canBeOngoing && (
         <SwitchRow
           title={t`Still asleep`}

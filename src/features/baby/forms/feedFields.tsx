@@ -6,6 +6,7 @@ import { SIDE_MILLISECOND_LIMITS } from '@/domain/baby/entryValidation';
 import { SIDE_DURATION_FIELDS } from '@/domain/baby/feedTimer';
 import { listTimedSides } from '@/domain/baby/resolveFeedDraft';
 import { MILLISECONDS_PER_MINUTE } from '@/domain/dates/instant';
+import { BottleIllustration } from '@/features/baby/BottleIllustration';
 import { type DisplayUnit, getVolumeUnit } from '@/features/baby/displayUnits';
 import { MilkTypeChips } from '@/features/baby/optionChips';
 import { SIDE_LABELS } from '@/i18n/babyLabels';
@@ -14,9 +15,10 @@ import { useFormats } from '@/i18n/LocaleProvider';
 import { Card } from '@/ui/Card';
 import { ChipGroup } from '@/ui/Chip';
 import { LabeledControl } from '@/ui/LabeledControl';
-import { Grid } from '@/ui/layout';
+import { Column, Grid } from '@/ui/layout';
 
 import { QuantityField } from './QuantityField';
+import { SideDurationDial } from './SideDurationDial';
 
 type FeedFieldsProps = { feed: Feed; onChange: (feed: Feed) => void };
 
@@ -29,7 +31,8 @@ export function BreastFields({ feed, onChange }: FeedFieldsProps): ReactElement 
     formatQuantity: (milliseconds) => formatDuration(i18n, milliseconds),
   };
   return (
-    <Card title={t`Time on each side`}>
+    <Card>
+      <SideDurationDial feed={feed} />
       <Grid minimumItemWidth={110} gap={8}>
         {BREAST_SIDES.map((side) => (
           <QuantityField
@@ -64,6 +67,9 @@ export function BottleFields({ feed, onChange }: FeedFieldsProps): ReactElement 
   const formats = useFormats();
   return (
     <Card>
+      <Column align="center">
+        <BottleIllustration volumeMilliliters={feed.volumeMilliliters || 0} />
+      </Column>
       <QuantityField
         label={t`Amount`}
         unit={getVolumeUnit(formats)}

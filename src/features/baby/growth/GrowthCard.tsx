@@ -53,18 +53,19 @@ export function GrowthCard({ baby }: { baby: Baby }): ReactElement {
       ) : (
         <Text color="textMuted">{t`Add a measurement to see it on the curve.`}</Text>
       )}
-      {(reading ?? baby.sex) && (
-        <Column gap={4}>
-          <Chart
-            label={joinLabels(t`Growth curve`, indicatorLabel, reading?.valueText, reading?.percentileText)}
-            option={createGrowthChartOption({ points, indicator, sex: baby.sex, ageDays, formats, colors })}
-            height={280}
-          />
-          <Text variant="caption" color="textMuted" align="center">
-            {baby.sex ? t`${quantity} by age in months, with WHO percentiles` : t`${quantity} by age in months`}
-          </Text>
-        </Column>
-      )}
+
+      <Column gap={4}>
+        <Chart
+          label={joinLabels(t`Growth curve`, indicatorLabel, reading?.valueText, reading?.percentileText)}
+          option={createGrowthChartOption({ points, indicator, sex: baby.sex, ageDays, formats, colors })}
+          height={280}
+        />
+        <Text variant="caption" color="textMuted" align="center">
+          {baby.sex
+            ? t`${quantity} by age in months, with WHO percentiles`
+            : t`${quantity} by age in months, with the WHO range for girls and boys together`}
+        </Text>
+      </Column>
     </Card>
   );
 }

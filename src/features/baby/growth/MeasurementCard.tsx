@@ -13,6 +13,7 @@ import { RowContent } from '@/ui/ListRow';
 import { Text } from '@/ui/Text';
 import { SECTION_GAP } from '@/ui/theme/metrics';
 import { joinLabels, Touchable } from '@/ui/Touchable';
+import { useIsCompact } from '@/ui/useIsCompact';
 
 import { describeReading } from './describeReading';
 
@@ -21,6 +22,7 @@ export function MeasurementCard({ baby, measurement }: { baby: Baby; measurement
   const formats = useFormats();
   const navigation = useNavigation();
   const cardStyle = useCardStyle();
+  const isCompact = useIsCompact();
   const dateText = formats.formatDate(measurement.date, 'shortWithYear');
   const ageText = formatAge(i18n, baby.birthDate, measurement.date);
   const readings = GROWTH_INDICATORS.flatMap(
@@ -43,7 +45,7 @@ export function MeasurementCard({ baby, measurement }: { baby: Baby; measurement
             <Text variant="caption" color="textMuted">
               {label}
             </Text>
-            <Text variant="heading">{valueText}</Text>
+            <Text variant={isCompact ? 'label' : 'heading'}>{valueText}</Text>
             {percentileText !== undefined && (
               <Text variant="footnote" color="fertile">
                 {percentileText}

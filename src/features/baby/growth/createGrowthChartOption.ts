@@ -2,7 +2,12 @@ import type { EChartsOption, LineSeriesOption } from 'echarts';
 
 import type { GrowthIndicator, Sex } from '@/domain/baby/baby';
 import { MONTHS_PER_YEAR } from '@/domain/dates/months';
-import { buildPercentileCurves, type GrowthPoint } from '@/domain/growth/buildPercentileCurves';
+import {
+  buildCombinedRange,
+  buildPercentileCurves,
+  type GrowthPoint,
+  type GrowthRange,
+} from '@/domain/growth/buildPercentileCurves';
 import { AVERAGE_DAYS_PER_MONTH, MAXIMUM_STANDARD_AGE_MONTHS } from '@/domain/growth/whoGrowthStandards';
 import { getGrowthUnit } from '@/features/baby/displayUnits';
 import type { Formats } from '@/i18n/createFormats';
@@ -28,7 +33,10 @@ function getAxisSpanMonths(ageDays: number): number {
   );
 }
 
-/** Draws `points` over the WHO percentile bands for `sex`. The age axis extends at least to `ageDays`. */
+/**
+ * Draws `points` over the WHO percentile bands for `sex`, or over one band for both sexes when `sex` is absent.
+ * The age axis extends at least to `ageDays`.
+ */
 export function createGrowthChartOption({
   points,
   indicator,
@@ -39,7 +47,8 @@ export function createGrowthChartOption({
 }: GrowthChartInput): EChartsOption {
   const { factor } = getGrowthUnit(formats, indicator);
   const spanMonths = getAxisSpanMonths(ageDays);
-  const curves = sex ? buildPercentileCurves(indicator, sex, spanMonths * AVERAGE_DAYS_PER_MONTH) : [];
+  const spanDays = spanMonths * AVERAGE_DAYS_PER_MONTH;
+  const curves = sex ? buildPercentileCurves(indicator, sex, spanDays) : [];
 
   function createLine(linePoints: readonly GrowthPoint[], style: LineSeriesOption): LineSeriesOption {
     const data = linePoints.map((point) => [point.ageDays / AVERAGE_DAYS_PER_MONTH, point.value / factor]);
@@ -47,15 +56,17 @@ export function createGrowthChartOption({
   }
 
   // ECharts cannot stack series on two value axes, so a band is one outline along both of its curves.
-  const bands = curves
-    .filter(({ percentile }) => percentile < MEDIAN_PERCENTILE)
-    .map((lowerCurve, index) => {
-      const upperPoints = [...(curves.at(-1 - index)?.points ?? [])].reverse();
-      return createLine([...lowerCurve.points, ...upperPoints], {
-        lineStyle: { width: 0 },
-        areaStyle: { color: colors.fertile, opacity: 0.1 },
-      });
+  function createBand({ lowerPoints, upperPoints }: GrowthRange): LineSeriesOption {
+    return createLine([...lowerPoints, ...[...upperPoints].reverse()], {
+      lineStyle: { width: 0 },
+      areaStyle: { color: colors.fertile, opacity: sex ? 0.1 : 0.16 },
     });
+  }
+
+  const percentileRanges = curves
+    .filter(({ percentile }) => percentile < MEDIAN_PERCENTILE)
+    .map((curve, index) => ({ lowerPoints: curve.points, upperPoints: curves.at(-1 - index)?.points ?? [] }));
+  const bands = (sex ? percentileRanges : [buildCombinedRange(indicator, spanDays)]).map(createBand);
   const percentileLines = curves.map((curve) =>
     createLine(curve.points, {
       lineStyle: { color: colors.fertile, width: 1, opacity: curve.percentile === MEDIAN_PERCENTILE ? 0.9 : 0.3 },

@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { useBabySelection } from '@/features/baby/babyHooks';
 import { DayTotalRows } from '@/features/baby/DayTotalRows';
-import { formatAge, getBabyName } from '@/i18n/babyLabels';
+import { formatBabyAge, getBabyName } from '@/i18n/babyLabels';
 import { useToday } from '@/services/TodayProvider';
 import { Grid } from '@/ui/layout';
 import { PageTitle } from '@/ui/screen/PageTitle';
@@ -37,7 +37,7 @@ export function BabyDashboard({ titleAccessory, notices }: BabyDashboardProps): 
   return (
     <>
       <PageTitle
-        overline={formatAge(i18n, baby.birthDate, today)}
+        overline={formatBabyAge(i18n, baby, today)}
         title={getBabyName(i18n, baby)}
         accessory={titleAccessory}
       />

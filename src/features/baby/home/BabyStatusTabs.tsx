@@ -84,9 +84,11 @@ function BabyStatusTab({ baby, hasIcon, isSelected, onPress }: BabyStatusTabProp
         <Text variant="caption" color="textMuted" align="center">
           {label}
         </Text>
-        <Text variant="label" align="center" style={styles.time}>
-          {timeText}
-        </Text>
+        {timeText !== undefined && (
+          <Text variant="label" align="center" style={styles.time}>
+            {timeText}
+          </Text>
+        )}
       </Column>
     </Selectable>
   );
@@ -118,6 +120,7 @@ export function BabyStatusTabs({ babies, selectedBabyId, onSelect }: BabyStatusT
 const styles = StyleSheet.create({
   cell: { flexGrow: 1 },
   tab: { flexGrow: 1, alignItems: 'center', gap: 8, borderWidth: 2 },
-  text: { alignSelf: 'stretch' },
-  time: { fontVariant: ['tabular-nums'], minHeight: 21 },
+  // The height of three lines, so that the first entry does not move the controls below.
+  text: { alignSelf: 'stretch', justifyContent: 'center', minHeight: 65 },
+  time: { fontVariant: ['tabular-nums'] },
 });

@@ -3,14 +3,13 @@ import { type ReactElement, useState } from 'react';
 
 import { type Feed, VOLUME_MILLILITER_LIMITS } from '@/domain/baby/baby';
 import { MILLILITERS_PER_FLUID_OUNCE } from '@/domain/units/measures';
+import { BottleIllustration } from '@/features/baby/BottleIllustration';
 import { MilkTypeChips } from '@/features/baby/optionChips';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { Button } from '@/ui/Button';
 import { Column } from '@/ui/layout';
 import { Sheet } from '@/ui/screen/Sheet';
 import { Stepper } from '@/ui/Stepper';
-
-import { BottleIllustration } from './BottleIllustration';
 
 const DEFAULT_VOLUME_MILLILITERS = 60;
 const STEP_MILLILITERS = { milliliter: 10, fluidOunce: MILLILITERS_PER_FLUID_OUNCE / 2 };

@@ -9,7 +9,7 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import type { ReactElement } from 'react';
 
 import type { Baby } from '@/domain/baby/baby';
-import { formatAge, getBabyName } from '@/i18n/babyLabels';
+import { formatBabyAge, getBabyName } from '@/i18n/babyLabels';
 import type { ScreenProps } from '@/services/routes/routeTypes';
 import { useToday } from '@/services/TodayProvider';
 import { useRecords } from '@/storage/readHooks';
@@ -39,7 +39,7 @@ function BabyCard({ baby }: { baby: Baby }): ReactElement {
             {name}
           </Text>
           <Text variant="caption" color="textMuted">
-            {formatAge(i18n, baby.birthDate, today)}
+            {formatBabyAge(i18n, baby, today)}
           </Text>
         </Column>
         <IconButton

@@ -39,8 +39,8 @@ export function BirthDateField({ value, isSubmitted, onChange }: BirthDateFieldP
   const today = useToday();
   return (
     <Column gap={6}>
-      <DateField label={t`Date of the birth`} value={value} maximumDate={today} onChange={onChange} />
-      {isSubmitted && value === undefined && <FieldError message={t`Choose the date of the birth.`} />}
+      <DateField label={t`Date of birth`} value={value} maximumDate={today} onChange={onChange} />
+      {isSubmitted && value === undefined && <FieldError message={t`Choose the date of birth.`} />}
     </Column>
   );
 }

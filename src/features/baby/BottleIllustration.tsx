@@ -14,7 +14,7 @@ const FULL_VOLUME_MILLILITERS = 240;
 export function BottleIllustration({ volumeMilliliters }: { volumeMilliliters: number }): ReactElement {
   const { colors, isDark } = useTheme();
   const clipId = useId();
-  const fillHeight = FULL_HEIGHT * Math.min(1, volumeMilliliters / FULL_VOLUME_MILLILITERS);
+  const fillHeight = FULL_HEIGHT * Math.min(1, Math.max(0, volumeMilliliters / FULL_VOLUME_MILLILITERS));
   return (
     <View aria-hidden>
       <Svg width={SIZE} height={SIZE} viewBox={`0 0 ${SIZE} ${SIZE}`}>
