@@ -143,4 +143,19 @@ export const PREGNANCY_SCENARIOS: Record<string, Scenario> = {
   'pregnancy-loss': (context) => buildPregnancyData(context, 66, { endDate: addDays(context.today, -10) }),
   'pregnancy-past': (context) =>
     buildDetailedData(context, 500, { endDate: addDays(context.today, -222), hasEndedInBirth: true }),
+  'pregnancy-history': (context) => {
+    const { today } = context;
+    const data = buildDetailedData(context, 900, { endDate: addDays(today, -622), hasEndedInBirth: true });
+    const laterPregnancies = [
+      {
+        id: 'hidden',
+        gestationalStartDate: addDays(today, -330),
+        endDate: addDays(today, -262),
+        babyCount: 1,
+        isHidden: true,
+      },
+      { id: 'ongoing', gestationalStartDate: addDays(today, -130), babyCount: 1 },
+    ];
+    return { ...data, profile: { mode: 'pregnancy' }, pregnancies: [...(data.pregnancies ?? []), ...laterPregnancies] };
+  },
 };

@@ -19,6 +19,11 @@ captureStates({
   'pregnancy-home-post-term': { launch: { scenario: 'pregnancy-post-term' } },
   'pregnancy-home-no-dates': { launch: { scenario: 'pregnancy-no-dates' } },
   'pregnancy-setup': { launch: { scenario: 'period-late' }, route: ['PregnancySetup'] },
+  'pregnancy-setup-transfer': {
+    launch: EARLY,
+    route: ['PregnancySetup'],
+    prepareState: (app) => app.pressControl('radio', 'Embryo transfer'),
+  },
   'pregnancy-setup-error': {
     launch: { scenario: 'pregnancy-no-dates' },
     route: ['Onboarding', { stepIndex: 2 }],
@@ -28,6 +33,9 @@ captureStates({
     },
   },
   'pregnancy-week': { launch: { scenario: 'pregnancy-twins' }, route: ['PregnancyWeek', { weekNumber: 32 }] },
+  'pregnancy-week-first': { launch: EARLY, route: ['PregnancyWeek', { weekNumber: 1 }] },
+  'pregnancy-kicks-idle': { launch: EARLY, route: ['KickCounter'] },
+  'pregnancy-kicks-timed-out': { launch: { scenario: 'pregnancy-few-kicks' }, route: ['KickCounter'] },
   'pregnancy-kicks-running': { launch: TERM, route: ['KickCounter'], prepareState: (app) => logKicks(app, 4) },
   'pregnancy-kicks-completed': {
     launch: { scenario: 'pregnancy-twins' },
@@ -52,6 +60,20 @@ captureStates({
   'pregnancy-contractions-alert': { launch: { scenario: 'pregnancy-labor' }, route: ['ContractionTimer'] },
   'pregnancy-contraction-history': { launch: TERM, route: ['ContractionHistory', PREGNANCY] },
   'pregnancy-contraction-form': { launch: TERM, route: ['Contraction', { contractionId: 'contraction-7' }] },
+  'pregnancy-contraction-overlap': {
+    launch: TERM,
+    route: ['Contraction', { contractionId: 'contraction-7' }],
+    async prepareState(app) {
+      await app.pickValue('Time', '09:28');
+      await app.pressButton('Save');
+    },
+  },
+  'pregnancy-contraction-history-empty': { launch: EARLY, route: ['ContractionHistory', PREGNANCY] },
+  'pregnancy-appointment-error': {
+    launch: EARLY,
+    route: ['Appointment', PREGNANCY],
+    prepareState: (app) => app.pressButton('Save'),
+  },
   'pregnancy-appointments': { launch: WEEK_24, route: ['Appointments'] },
   'pregnancy-appointments-empty': { launch: EARLY, route: ['Appointments'] },
   'pregnancy-appointment-form': {
@@ -96,6 +118,12 @@ captureStates({
   'pregnancy-unavailable': { launch: { scenario: 'pregnancy-loss' }, route: ['KickCounter'] },
   'pregnancy-home-after-loss': { launch: { scenario: 'pregnancy-loss' } },
   'pregnancy-list': { launch: { scenario: 'pregnancy-past' }, route: ['Pregnancies'] },
+  'pregnancy-list-several': {
+    launch: { scenario: 'pregnancy-history' },
+    route: ['Pregnancies'],
+    prepareState: (app) => app.pressControl('switch', 'Show hidden entries'),
+  },
+  'pregnancy-list-empty': { launch: { scenario: 'empty' }, route: ['Pregnancies'] },
   'pregnancy-past': { launch: { scenario: 'pregnancy-past' }, route: ['PastPregnancy', PREGNANCY] },
   'pregnancy-insights': { launch: TERM, route: ['Tabs', { screen: 'Insights' }] },
   'pregnancy-calendar': { launch: WEEK_24, route: ['Tabs', { screen: 'Calendar' }] },

@@ -1,4 +1,4 @@
-import { endContraction, findContractionError } from './contraction';
+import { endContraction, findContractionError, measureWithNeighbors } from './contraction';
 
 test('the duration is unknown when the clock was set back during a contraction', () => {
   expect(endContraction({ id: 'first', startedAt: 5000 }, 4000)).toEqual({
@@ -19,4 +19,21 @@ test.each([
   ];
 
   expect(findContractionError({ id: 'edited', startedAt, endedAt }, contractions, 1000)).toBe(expected);
+});
+
+test.each([
+  [7, ['second', 'edited', 'third']],
+  [15, ['third', 'edited']],
+  [31, ['edited']],
+])('a contraction moved to minute %i is measured in the sequence %j', (minute, expected) => {
+  const contractions = [
+    { id: 'first', startedAt: 0 },
+    { id: 'second', startedAt: 300_000 },
+    { id: 'third', startedAt: 600_000 },
+    { id: 'edited', startedAt: 900_000 },
+  ];
+
+  const measured = measureWithNeighbors({ id: 'edited', startedAt: minute * 60_000 }, contractions);
+
+  expect(measured.map(({ id }) => id)).toEqual(expected);
 });

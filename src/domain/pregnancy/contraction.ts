@@ -44,6 +44,17 @@ export function measureContractions(contractions: readonly Contraction[]): Measu
   });
 }
 
+/** `edited`, with the previous and the next of the other `contractions` if they belong to the same run. */
+export function measureWithNeighbors(edited: Contraction, contractions: readonly Contraction[]): MeasuredContraction[] {
+  const candidates = contractions.filter(
+    ({ id, startedAt }) =>
+      id !== edited.id && Math.abs(startedAt - edited.startedAt) <= MAXIMUM_RUN_INTERVAL_MILLISECONDS,
+  );
+  const previous = candidates.findLast(({ startedAt }) => startedAt <= edited.startedAt);
+  const next = candidates.find(({ startedAt }) => startedAt > edited.startedAt);
+  return measureContractions([previous, edited, next].filter((contraction) => contraction !== undefined));
+}
+
 /** Newest first. */
 export function listFinishedContractions(contractions: readonly MeasuredContraction[]): MeasuredContraction[] {
   return contractions.filter((contraction) => !isContractionRunning(contraction)).reverse();

@@ -15,11 +15,11 @@ import { useOngoingPregnancy } from '@/storage/pregnancyHooks';
 import { useRecord } from '@/storage/readHooks';
 import { useSaveChanges } from '@/storage/useSaveChanges';
 import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
 import { ChipGroup } from '@/ui/Chip';
 import { useDiscardGuard } from '@/ui/dialogs/useDiscardGuard';
 import { InstantField } from '@/ui/PickerFields';
 import { Screen } from '@/ui/screen/Screen';
-import { Section } from '@/ui/Section';
 import { TextField } from '@/ui/TextField';
 
 import { DEFAULT_LEAD_MINUTES, ReminderLeadSection } from './ReminderLeadSection';
@@ -75,25 +75,27 @@ export function AppointmentScreen({ route }: ScreenProps<'Appointment'>): ReactE
   return (
     <Screen
       title={appointmentId ? t`Appointment` : t`New appointment`}
+      glow="accent"
       footer={<Button label={t`Save`} onPress={saveAppointment} />}
     >
-      <TextField
-        label={t`What is it for?`}
-        value={draft.title}
-        maxLength={MAXIMUM_APPOINTMENT_TITLE_LENGTH}
-        returnKeyType="done"
-        error={isSubmitted && title === '' ? t`Enter a title, or choose one below.` : undefined}
-        onChangeText={(text) => updateDraft({ title: text })}
-      />
-      <ChipGroup
-        label={t`Suggested titles`}
-        options={TITLE_SUGGESTIONS.map((message) => ({ value: i18n._(message), label: i18n._(message) }))}
-        value={title}
-        onChange={(suggestion) => updateDraft({ title: suggestion ?? '' })}
-      />
-      <Section title={t({ message: 'When', context: 'appointments' })}>
-        <InstantField label={t`Date`} value={draft.startsAt} onChange={(startsAt) => updateDraft({ startsAt })} />
-      </Section>
+      <Card>
+        <TextField
+          label={t`What is it for?`}
+          value={draft.title}
+          maxLength={MAXIMUM_APPOINTMENT_TITLE_LENGTH}
+          returnKeyType="done"
+          error={isSubmitted && title === '' ? t`Enter a title, or choose one below.` : undefined}
+          onChangeText={(text) => updateDraft({ title: text })}
+        />
+        <ChipGroup
+          label={t`Suggested titles`}
+          options={TITLE_SUGGESTIONS.map((message) => ({ value: i18n._(message), label: i18n._(message) }))}
+          value={title}
+          onChange={(suggestion) => updateDraft({ title: suggestion ?? '' })}
+        />
+      </Card>
+      <InstantField label={t`Date`} value={draft.startsAt} onChange={(startsAt) => updateDraft({ startsAt })} />
+
       {isOngoing && (
         <ReminderLeadSection
           startsAt={draft.startsAt}

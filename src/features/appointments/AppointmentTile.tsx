@@ -32,7 +32,7 @@ export function AppointmentTile({ pregnancyId }: { pregnancyId: string }): React
 
   return (
     <ToolTile
-      title={nextAppointment?.title ?? t({ message: 'Visits', context: 'appointments' })}
+      title={nextAppointment?.title ?? t`Appointments`}
       caption={nextAppointment ? formatStart(nextAppointment.startsAt) : t`None planned`}
       icon={Stethoscope}
       tone="accent"

@@ -4,10 +4,10 @@ import type { ReactElement } from 'react';
 
 import { type Instant, MILLISECONDS_PER_MINUTE } from '@/domain/dates/instant';
 import { useNow } from '@/services/useNow';
+import { Card } from '@/ui/Card';
 import { ChipGroup } from '@/ui/Chip';
 import { Notice } from '@/ui/Notice';
 import type { Option } from '@/ui/option';
-import { Section } from '@/ui/Section';
 
 export const DEFAULT_LEAD_MINUTES = 120;
 
@@ -35,7 +35,7 @@ export function ReminderLeadSection({
   ];
   const hasPassed = leadMinutes !== undefined && startsAt - leadMinutes * MILLISECONDS_PER_MINUTE < now;
   return (
-    <Section title={t`Reminder`}>
+    <Card title={t`Reminder`}>
       <ChipGroup
         label={t`Reminder`}
         options={options}
@@ -49,6 +49,6 @@ export function ReminderLeadSection({
           message={t`That time has already passed, so this reminder won’t arrive.`}
         />
       )}
-    </Section>
+    </Card>
   );
 }

@@ -13,16 +13,19 @@ import { EntryList } from '@/ui/pregnancy/EntryList';
 import { Screen } from '@/ui/screen/Screen';
 
 import { ContractionRow } from './ContractionRow';
+import { LatestContractionsCard } from './LatestContractionsCard';
 
 export function ContractionHistoryScreen({ route }: ScreenProps<'ContractionHistory'>): ReactElement {
   const { t } = useLingui();
   const { formatDateTitle } = useFormats();
   const timeZone = useTimeZone();
   const contractions = measureContractions(usePregnancyEntries('contractions', route.params.pregnancyId));
+  const finishedContractions = listFinishedContractions(contractions);
   return (
     <Screen title={t`All contractions`} isScrollable={false}>
       <EntryList
-        entries={listFinishedContractions(contractions)}
+        entries={finishedContractions}
+        header={<LatestContractionsCard contractions={finishedContractions} />}
         getSectionTitle={({ startedAt }) => formatDateTitle(toLocalDate(startedAt, timeZone), 'longWithWeekday')}
         renderEntry={(contraction) => <ContractionRow contraction={contraction} />}
         emptyState={

@@ -24,11 +24,14 @@ import { useSaveChanges } from '@/storage/useSaveChanges';
 import { Button } from '@/ui/Button';
 import { useDiscardGuard } from '@/ui/dialogs/useDiscardGuard';
 import { FieldError } from '@/ui/FieldError';
+import { ListGroup } from '@/ui/ListGroup';
 import { InstantField } from '@/ui/PickerFields';
 import { UnavailableScreen } from '@/ui/pregnancy/UnavailableScreen';
 import { Screen } from '@/ui/screen/Screen';
-import { Stepper } from '@/ui/Stepper';
+import { StepperRow } from '@/ui/Stepper';
 import { SwitchRow } from '@/ui/SwitchRow';
+
+import { ContractionPreview } from './ContractionPreview';
 
 const STEP_MILLISECONDS = 5 * MILLISECONDS_PER_SECOND;
 const MAXIMUM_DURATION_MILLISECONDS = 5 * MILLISECONDS_PER_MINUTE;
@@ -78,36 +81,47 @@ function ContractionForm({ contraction }: { contraction: Contraction }): ReactEl
   }
 
   return (
-    <Screen title={t`Contraction`} footer={<Button label={t`Save`} onPress={saveDraft} />}>
+    <Screen
+      title={t`Contraction`}
+      glow="period"
+      footer={
+        <>
+          {error && <FieldError message={i18n._(ERROR_MESSAGES[error])} />}
+          <Button label={t`Save`} onPress={saveDraft} />
+        </>
+      }
+    >
+      <ContractionPreview draft={draft} contractions={contractions} />
       <InstantField
         label={t`Began`}
         value={draft.startedAt}
         maximumDate={today}
         onChange={(startedAt) => updateDraft(startedAt, durationMilliseconds)}
       />
-      {durationMilliseconds !== null && (
-        <Stepper
-          label={t({ message: 'Length', context: 'duration of a contraction' })}
-          value={durationMilliseconds}
-          valueText={formatTimer(durationMilliseconds)}
-          minimum={STEP_MILLISECONDS}
-          maximum={MAXIMUM_DURATION_MILLISECONDS}
-          step={STEP_MILLISECONDS}
-          onChange={(duration) => updateDraft(draft.startedAt, Math.min(duration, MAXIMUM_DURATION_MILLISECONDS))}
+      <ListGroup>
+        {durationMilliseconds !== null && (
+          <StepperRow
+            label={t({ message: 'Length', context: 'duration of a contraction' })}
+            value={durationMilliseconds}
+            valueText={formatTimer(durationMilliseconds)}
+            minimum={STEP_MILLISECONDS}
+            maximum={MAXIMUM_DURATION_MILLISECONDS}
+            step={STEP_MILLISECONDS}
+            onChange={(duration) => updateDraft(draft.startedAt, Math.min(duration, MAXIMUM_DURATION_MILLISECONDS))}
+          />
+        )}
+        <SwitchRow
+          title={t`I don’t know how long it lasted`}
+          subtitle={t`Its start still counts.`}
+          isOn={durationMilliseconds === null}
+          onChange={(isUnknown) =>
+            updateDraft(
+              draft.startedAt,
+              isUnknown ? null : (getDurationMilliseconds(contraction) ?? MILLISECONDS_PER_MINUTE),
+            )
+          }
         />
-      )}
-      {error && <FieldError message={i18n._(ERROR_MESSAGES[error])} />}
-      <SwitchRow
-        title={t`I don’t know how long it lasted`}
-        subtitle={t`Its start still counts.`}
-        isOn={durationMilliseconds === null}
-        onChange={(isUnknown) =>
-          updateDraft(
-            draft.startedAt,
-            isUnknown ? null : (getDurationMilliseconds(contraction) ?? MILLISECONDS_PER_MINUTE),
-          )
-        }
-      />
+      </ListGroup>
       <Button
         label={t`Delete`}
         icon={Trash2}

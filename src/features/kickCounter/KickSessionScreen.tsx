@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { type Instant, MILLISECONDS_PER_MINUTE } from '@/domain/dates/instant';
-import { removeKick } from '@/domain/pregnancy/kickSession';
+import { getKickSessionState, removeKick } from '@/domain/pregnancy/kickSession';
 import type { ScreenProps } from '@/services/routes/routeTypes';
 import { useNow } from '@/services/useNow';
 import { deleteRecord, putRecord } from '@/storage/changes';
@@ -18,6 +18,7 @@ import { useInstantFormats } from '@/ui/pregnancy/useInstantFormats';
 import { Screen } from '@/ui/screen/Screen';
 import type { PressHandler } from '@/ui/Touchable';
 
+import { KickRing } from './KickRing';
 import { KickSessionRow } from './KickSessionRow';
 
 export function KickSessionScreen({ route, navigation }: ScreenProps<'KickSession'>): ReactElement {
@@ -26,6 +27,7 @@ export function KickSessionScreen({ route, navigation }: ScreenProps<'KickSessio
   const now = useNow(MILLISECONDS_PER_MINUTE);
   const { sessionId } = route.params;
   const session = useRecord('kickSessions', sessionId);
+  const state = session && getKickSessionState(session, now);
 
   function deleteSession(): Promise<boolean> {
     navigation.goBack();
@@ -33,14 +35,8 @@ export function KickSessionScreen({ route, navigation }: ScreenProps<'KickSessio
   }
 
   return (
-    <Screen
-      title={t`Kick count`}
-      footer={
-        session && (
-          <Button label={t`Delete this count`} icon={Trash2} variant="soft" tone="period" onPress={deleteSession} />
-        )
-      }
-    >
+    <Screen title={t`Kick count`} glow="fertile">
+      {state && <KickRing kickCount={state.kickCount} elapsedMilliseconds={state.elapsedMilliseconds} />}
       {session && <KickSessionRow session={session} now={now} />}
       {session && session.kickInstants.length > 0 && (
         <ListGroup>
@@ -57,6 +53,9 @@ export function KickSessionScreen({ route, navigation }: ScreenProps<'KickSessio
             />
           ))}
         </ListGroup>
+      )}
+      {session && (
+        <Button label={t`Delete this count`} icon={Trash2} variant="text" tone="period" onPress={deleteSession} />
       )}
     </Screen>
   );

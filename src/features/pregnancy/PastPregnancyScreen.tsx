@@ -1,7 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import Leaf from 'lucide-react-native/icons/leaf';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
@@ -17,7 +16,6 @@ import { patchSettings, putRecord } from '@/storage/changes';
 import { useOngoingPregnancy } from '@/storage/pregnancyHooks';
 import { useRecord, useRecords } from '@/storage/readHooks';
 import { useSaveChanges } from '@/storage/useSaveChanges';
-import { IconEmblem } from '@/ui/illustrations/IconEmblem';
 import { Column } from '@/ui/layout';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
@@ -27,6 +25,7 @@ import { SwitchRow } from '@/ui/SwitchRow';
 import { Text } from '@/ui/Text';
 
 import { formatPregnancySpan } from './formatPregnancySpan';
+import { PastPregnancyRing } from './PastPregnancyRing';
 import { PregnancyEntryRows } from './PregnancyEntryRows';
 import { usePregnancyDeletion } from './usePregnancyDeletion';
 
@@ -48,6 +47,7 @@ function PastPregnancyDetails({ pregnancy }: { pregnancy: EndedPregnancy }): Rea
   const saveChanges = useSaveChanges();
   const deletePregnancy = usePregnancyDeletion();
   const { gestationalStartDate, endDate } = pregnancy;
+  const age = getGestationalAge(pregnancy, endDate);
   const latestEndDate = getLatestEndDate(pregnancy, useRecords('pregnancies'), today);
   const canResume = useOngoingPregnancy() === undefined && latestEndDate === today;
 
@@ -67,13 +67,15 @@ function PastPregnancyDetails({ pregnancy }: { pregnancy: EndedPregnancy }): Rea
 
   return (
     <>
-      <IconEmblem icon={Leaf} />
+      <Column align="center">
+        <PastPregnancyRing weekCount={age.weekNumber} size={132} />
+      </Column>
       <Column gap={2} style={{ marginBottom: 8 }}>
         <Text variant="title" role="heading" align="center">
           {formatPregnancySpan(formats, pregnancy)}
         </Text>
         <Text color="textMuted" align="center">
-          {formatGestationalAge(i18n, getGestationalAge(pregnancy, endDate))}
+          {formatGestationalAge(i18n, age)}
         </Text>
       </Column>
       <DateField

@@ -1,29 +1,21 @@
 import { useLingui } from '@lingui/react/macro';
-import Archive from 'lucide-react-native/icons/archive';
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import Leaf from 'lucide-react-native/icons/leaf';
 import { type ReactElement, useState } from 'react';
 
 import { hasPregnancyEnded } from '@/domain/pregnancy/pregnancy';
-import { useFormats } from '@/i18n/LocaleProvider';
-import type { ScreenProps } from '@/services/routes/routeTypes';
 import { useOngoingPregnancy } from '@/storage/pregnancyHooks';
 import { useRecords } from '@/storage/readHooks';
 import { EmptyState } from '@/ui/EmptyState';
-import { IconEmblem } from '@/ui/illustrations/IconEmblem';
-import { ListGroup } from '@/ui/ListGroup';
-import { ListRow } from '@/ui/ListRow';
 import { Screen } from '@/ui/screen/Screen';
 import { Section } from '@/ui/Section';
 import { SwitchRow } from '@/ui/SwitchRow';
 
 import { DueDatePreview } from './DueDatePreview';
-import { formatPregnancySpan } from './formatPregnancySpan';
 import { OngoingPregnancyRows } from './OngoingPregnancyRows';
+import { PastPregnancyCard } from './PastPregnancyCard';
 
-export function PregnanciesScreen({ navigation }: ScreenProps<'Pregnancies'>): ReactElement {
+export function PregnanciesScreen(): ReactElement {
   const { t } = useLingui();
-  const formats = useFormats();
   const ongoingPregnancy = useOngoingPregnancy();
   const [areHiddenShown, setAreHiddenShown] = useState(false);
   const pastPregnancies = useRecords('pregnancies')
@@ -31,12 +23,12 @@ export function PregnanciesScreen({ navigation }: ScreenProps<'Pregnancies'>): R
     .filter(({ isHidden }) => areHiddenShown || !isHidden)
     .reverse();
   return (
-    <Screen title={t`Pregnancies`}>
+    <Screen title={t`Pregnancies`} glow="accent">
       {ongoingPregnancy && (
-        <>
+        <Section title={t`Current pregnancy`}>
           <DueDatePreview dating={ongoingPregnancy} />
           <OngoingPregnancyRows pregnancy={ongoingPregnancy} />
-        </>
+        </Section>
       )}
       {!ongoingPregnancy && pastPregnancies.length === 0 && (
         <EmptyState
@@ -46,20 +38,11 @@ export function PregnanciesScreen({ navigation }: ScreenProps<'Pregnancies'>): R
           message={t`To follow a pregnancy, switch the mode on Today.`}
         />
       )}
-      {!ongoingPregnancy && pastPregnancies.length > 0 && <IconEmblem icon={Leaf} />}
       {pastPregnancies.length > 0 && (
         <Section title={t`Past pregnancies`}>
-          <ListGroup>
-            {pastPregnancies.map((pregnancy) => (
-              <ListRow
-                key={pregnancy.id}
-                icon={pregnancy.isHidden ? EyeOff : Archive}
-                tone="neutral"
-                title={formatPregnancySpan(formats, pregnancy)}
-                onPress={() => navigation.navigate('PastPregnancy', { pregnancyId: pregnancy.id })}
-              />
-            ))}
-          </ListGroup>
+          {pastPregnancies.map((pregnancy) => (
+            <PastPregnancyCard key={pregnancy.id} pregnancy={pregnancy} />
+          ))}
         </Section>
       )}
       {/* Always present, so that it does not reveal whether a hidden pregnancy exists. */}

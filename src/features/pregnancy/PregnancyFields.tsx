@@ -10,6 +10,7 @@ import { useToday } from '@/services/TodayProvider';
 import { Card } from '@/ui/Card';
 import { ChipGroup } from '@/ui/Chip';
 import { FieldError } from '@/ui/FieldError';
+import { LabeledControl } from '@/ui/LabeledControl';
 import { DateField } from '@/ui/PickerFields';
 import { PageTitle } from '@/ui/screen/PageTitle';
 import { SegmentedControl } from '@/ui/SegmentedControl';
@@ -32,16 +33,18 @@ export function PregnancyFields({ form }: { form: PregnancyForm }): ReactElement
         title={form.isEditing ? t`Correct the dates` : t`How far along are you?`}
         description={t`If your care team gave you a due date, use that one. You can change it at any time.`}
       />
-      <ChipGroup
-        label={t`Count from`}
-        options={DATING_METHODS.map((value) => ({
-          value,
-          label: i18n._(DATING_METHOD_TEXTS[value].name),
-          icon: DATING_METHOD_TEXTS[value].icon,
-        }))}
-        value={draft.method}
-        onChange={(method) => method && form.selectMethod(method)}
-      />
+      <LabeledControl label={t`Count from`}>
+        <ChipGroup
+          label={t`Count from`}
+          options={DATING_METHODS.map((value) => ({
+            value,
+            label: i18n._(DATING_METHOD_TEXTS[value].name),
+            icon: DATING_METHOD_TEXTS[value].icon,
+          }))}
+          value={draft.method}
+          onChange={(method) => method && form.selectMethod(method)}
+        />
+      </LabeledControl>
       <DateField
         label={i18n._(DATING_METHOD_TEXTS[draft.method].dateLabel)}
         value={draft.knownDate}

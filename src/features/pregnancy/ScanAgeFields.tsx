@@ -2,7 +2,8 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 
 import { DAYS_PER_WEEK } from '@/domain/dates/localDate';
-import { Stepper } from '@/ui/Stepper';
+import { ListGroup } from '@/ui/ListGroup';
+import { StepperRow } from '@/ui/Stepper';
 
 const SCAN_WEEK_LIMITS = { minimum: 5, maximum: 41 };
 
@@ -13,15 +14,15 @@ export function ScanAgeFields({ scanAgeDays, onChange }: ScanAgeFieldsProps): Re
   const weeks = Math.floor(scanAgeDays / DAYS_PER_WEEK);
   const days = scanAgeDays % DAYS_PER_WEEK;
   return (
-    <>
-      <Stepper
+    <ListGroup>
+      <StepperRow
         label={t`Full weeks at the scan`}
         value={weeks}
         valueText={String(weeks)}
         {...SCAN_WEEK_LIMITS}
         onChange={(value) => onChange(value * DAYS_PER_WEEK + days)}
       />
-      <Stepper
+      <StepperRow
         label={t`Plus days`}
         value={days}
         valueText={`+${days}`}
@@ -29,6 +30,6 @@ export function ScanAgeFields({ scanAgeDays, onChange }: ScanAgeFieldsProps): Re
         maximum={DAYS_PER_WEEK - 1}
         onChange={(value) => onChange(weeks * DAYS_PER_WEEK + value)}
       />
-    </>
+    </ListGroup>
   );
 }
