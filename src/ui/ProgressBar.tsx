@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { clampNumber } from '@/domain/units/limits';
+
 import { type Tone, TONES } from './theme/palette';
 import { useTheme } from './theme/ThemeContext';
 
@@ -8,7 +10,7 @@ type ProgressBarProps = { label: string; fraction: number; tone?: Tone };
 
 export function ProgressBar({ label, fraction, tone = 'accent' }: ProgressBarProps): ReactElement {
   const { colors } = useTheme();
-  const percent = Math.round(Math.min(1, Math.max(0, fraction)) * 100);
+  const percent = Math.round(clampNumber(fraction, 0, 1) * 100);
   return (
     <View
       accessible

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { type Instant, instantSchema } from '@/domain/dates/instant';
 import { localDateSchema } from '@/domain/dates/localDate';
+import { createIntegerSchema, type Limits } from '@/domain/units/limits';
 
 export const SEXES = ['female', 'male'] as const;
 export const FEED_TYPES = ['breast', 'bottle', 'solids'] as const;
@@ -12,9 +13,6 @@ export const DIAPER_TYPES = ['wet', 'dirty', 'both'] as const;
 export const MAXIMUM_BABY_NAME_LENGTH = 40;
 export const MAXIMUM_ENTRY_NOTE_LENGTH = 200;
 
-/** Both bounds are inclusive. */
-export type Limits = { minimum: number; maximum: number };
-
 export const VOLUME_MILLILITER_LIMITS: Limits = { minimum: 0, maximum: 500 };
 
 export const GROWTH_LIMITS = {
@@ -22,10 +20,6 @@ export const GROWTH_LIMITS = {
   lengthMillimeters: { minimum: 200, maximum: 1200 },
   headCircumferenceMillimeters: { minimum: 150, maximum: 600 },
 } satisfies Record<string, Limits>;
-
-function createQuantitySchema({ minimum, maximum }: Limits): z.ZodOptional<z.ZodInt> {
-  return z.int().min(minimum).max(maximum).optional();
-}
 
 export function isChronological({ startedAt, endedAt }: { startedAt: Instant; endedAt?: Instant }): boolean {
   return endedAt === undefined || endedAt >= startedAt;
@@ -60,7 +54,7 @@ export const feedSchema = babyEntrySchema
     lastSide: z.enum(BREAST_SIDES).optional(),
     /** Present on an unfinished breast feed. It has been running on `lastSide`, or paused, since `changedAt`. */
     timer: z.strictObject({ status: z.enum(['running', 'paused']), changedAt: instantSchema }).optional(),
-    volumeMilliliters: createQuantitySchema(VOLUME_MILLILITER_LIMITS),
+    volumeMilliliters: createIntegerSchema(VOLUME_MILLILITER_LIMITS).optional(),
     milkType: z.enum(MILK_TYPES).optional(),
   })
   .refine(isChronological, CHRONOLOGY_ERROR);
@@ -77,9 +71,9 @@ export const sleepSchema = babyEntrySchema
 
 export const growthMeasurementSchema = babyEntrySchema.extend({
   date: localDateSchema,
-  weightGrams: createQuantitySchema(GROWTH_LIMITS.weightGrams),
-  lengthMillimeters: createQuantitySchema(GROWTH_LIMITS.lengthMillimeters),
-  headCircumferenceMillimeters: createQuantitySchema(GROWTH_LIMITS.headCircumferenceMillimeters),
+  weightGrams: createIntegerSchema(GROWTH_LIMITS.weightGrams).optional(),
+  lengthMillimeters: createIntegerSchema(GROWTH_LIMITS.lengthMillimeters).optional(),
+  headCircumferenceMillimeters: createIntegerSchema(GROWTH_LIMITS.headCircumferenceMillimeters).optional(),
 });
 
 export type Baby = z.infer<typeof babySchema>;

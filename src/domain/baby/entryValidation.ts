@@ -1,5 +1,6 @@
 import { type Instant, MILLISECONDS_PER_HOUR } from '@/domain/dates/instant';
 import { MILLISECONDS_PER_DAY } from '@/domain/dates/localDate';
+import { isWithinLimits, type Limits } from '@/domain/units/limits';
 
 import {
   BREAST_SIDES,
@@ -9,7 +10,6 @@ import {
   GROWTH_LIMITS,
   type GrowthMeasurement,
   isChronological,
-  type Limits,
   type Sleep,
   VOLUME_MILLILITER_LIMITS,
 } from './baby';
@@ -24,8 +24,8 @@ export type TimedCategory = keyof typeof MAXIMUM_PLAUSIBLE_MILLISECONDS;
 export type EntryError = 'futureTime' | 'endBeforeStart' | 'invalidQuantity' | 'noMeasurement';
 
 /** A blank quantity is `undefined` and valid. Text that is not a number is `NaN` and invalid. */
-export function isQuantityValid(quantity: number | undefined, { minimum, maximum }: Limits): boolean {
-  return quantity === undefined || (quantity >= minimum && quantity <= maximum);
+export function isQuantityValid(quantity: number | undefined, limits: Limits): boolean {
+  return quantity === undefined || isWithinLimits(quantity, limits);
 }
 
 export function isDurationPlausible(category: TimedCategory, durationMilliseconds: number): boolean {

@@ -1,6 +1,7 @@
 import { getPackDay, type PackDay } from '@/domain/contraception/packSchedule';
 import { addDays, getDaysBetween, isDateInRange, listDates, type LocalDate } from '@/domain/dates/localDate';
 import type { Profile } from '@/domain/profile/profile';
+import { clampNumber } from '@/domain/units/limits';
 
 import type { Cycle, CycleAnalysis } from './cycleAnalysis';
 import { findCycle, getNaturalPhase } from './describeDay';
@@ -59,7 +60,7 @@ function buildPackWheel({ cycles, predictions }: CycleAnalysis, packDay: PackDay
 function buildCycleWheel(analysis: CycleAnalysis, cycle: Cycle, today: LocalDate): Wheel {
   const { startDate, ovulation, fertileWindow } = cycle;
   const nextStartDate = analysis.predictions[0]?.startDate ?? addDays(startDate, Math.round(analysis.usualLengthDays));
-  const overdueDayCount = Math.min(MAXIMUM_OVERDUE_DAY_COUNT, Math.max(0, getDaysBetween(nextStartDate, today) + 1));
+  const overdueDayCount = clampNumber(getDaysBetween(nextStartDate, today) + 1, 0, MAXIMUM_OVERDUE_DAY_COUNT);
   const dayTypes = [
     ...listDates({ startDate, endDate: addDays(nextStartDate, -1) }).map((date) => getCycleDayType(cycle, date)),
     ...Array<WheelDayType>(overdueDayCount).fill(analysis.status === 'current' ? 'neutral' : 'overdue'),

@@ -4,6 +4,7 @@ import { observeCompletedCycleOvulation } from '@/domain/ovulation/observeOvulat
 import type { Ovulation } from '@/domain/ovulation/ovulation';
 import { LUTEAL_LENGTH_LIMITS } from '@/domain/profile/profile';
 import { getMean } from '@/domain/statistics/descriptiveStatistics';
+import { isWithinLimits } from '@/domain/units/limits';
 
 import type { Cycle, CycleHistory } from './cycleAnalysis';
 
@@ -22,7 +23,7 @@ export function estimateLutealLength(
   defaultLengthDays: number,
 ): Omit<LutealObservation, 'ovulationByStartDate'> {
   const samples = observedLengths
-    .filter((lengthDays) => lengthDays >= LUTEAL_LENGTH_LIMITS.minimum && lengthDays <= LUTEAL_LENGTH_LIMITS.maximum)
+    .filter((lengthDays) => isWithinLimits(lengthDays, LUTEAL_LENGTH_LIMITS))
     .slice(-LUTEAL_SAMPLE_COUNT);
   return {
     lutealLengthDays: Math.round(getMean([defaultLengthDays, ...samples])),

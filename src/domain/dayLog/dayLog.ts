@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 import { localDateSchema } from '@/domain/dates/localDate';
-import { MAXIMUM_TEMPERATURE_MILLICELSIUS, MINIMUM_TEMPERATURE_MILLICELSIUS } from '@/domain/units/temperature';
+import { createIntegerSchema } from '@/domain/units/limits';
+import { TEMPERATURE_MILLICELSIUS_LIMITS } from '@/domain/units/temperature';
 
 import { symptomSchema } from './symptoms';
 
@@ -29,11 +30,7 @@ export const dayLogSchema = z.strictObject({
   medicationName: z.string().min(1).max(MAXIMUM_MEDICATION_LENGTH).optional(),
   medicationDose: z.string().min(1).max(MAXIMUM_MEDICATION_LENGTH).optional(),
   mucus: z.enum(MUCUS_TYPES).optional(),
-  temperatureMillicelsius: z
-    .int()
-    .min(MINIMUM_TEMPERATURE_MILLICELSIUS)
-    .max(MAXIMUM_TEMPERATURE_MILLICELSIUS)
-    .optional(),
+  temperatureMillicelsius: createIntegerSchema(TEMPERATURE_MILLICELSIUS_LIMITS).optional(),
   isTemperatureDisturbed: z.boolean().optional(),
   ovulationTest: z.enum(TEST_RESULTS).optional(),
   pregnancyTest: z.enum(TEST_RESULTS).optional(),

@@ -1,5 +1,6 @@
 import type { GrowthIndicator, Sex } from '@/domain/baby/baby';
 import { findPartitionIndex } from '@/domain/collections/binarySearch';
+import { clampNumber } from '@/domain/units/limits';
 import { GRAMS_PER_KILOGRAM, MILLIMETERS_PER_CENTIMETER } from '@/domain/units/measures';
 
 import { LMS_TABLES, TABLE_AGES_DAYS } from './whoGrowthStandards';
@@ -23,7 +24,7 @@ export function getLmsParameters(indicator: GrowthIndicator, sex: Sex, ageDays: 
   if (ageDays < 0 || nextIndex === TABLE_AGES_DAYS.length) {
     return null;
   }
-  const startIndex = Math.min(Math.max(0, nextIndex - 1), TABLE_AGES_DAYS.length - 3);
+  const startIndex = clampNumber(nextIndex - 1, 0, TABLE_AGES_DAYS.length - 3);
 
   function sliceTriple(values: number[]): Triple {
     return values.slice(startIndex, startIndex + 3) as Triple;

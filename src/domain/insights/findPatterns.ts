@@ -1,5 +1,6 @@
 import { countOccurrences } from '@/domain/collections/countOccurrences';
 import { getSum } from '@/domain/statistics/descriptiveStatistics';
+import { clampNumber } from '@/domain/units/limits';
 
 import { countInsideWindow, getCircularShiftPValue, type WindowSample } from './circularShiftTest';
 import type { CycleDays } from './cycleDays';
@@ -57,7 +58,7 @@ function buildSample(cycle: IndexedCycle, subject: Subject, window: PatternWindo
     loggedDayCounts,
     dayIndexes: dayIndexesBySubject.get(subject) ?? [],
     startIndex: Math.max(0, periodIndex + window.firstOffset),
-    endIndex: Math.max(0, Math.min(dayCount, periodIndex + window.lastOffset + 1)),
+    endIndex: clampNumber(periodIndex + window.lastOffset + 1, 0, dayCount),
   };
 }
 

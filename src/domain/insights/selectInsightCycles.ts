@@ -2,9 +2,9 @@ import type { CycleAnalysis } from '@/domain/cycle/cycleAnalysis';
 import { type CompletedCycle, isCompletedCycle, isEligibleCycle } from '@/domain/cycle/cycleKinds';
 import type { DayLog } from '@/domain/dayLog/dayLog';
 import { CYCLE_LENGTH_LIMITS } from '@/domain/profile/profile';
+import { isWithinLimits } from '@/domain/units/limits';
 
 import { type CycleDays, listCycleDays } from './cycleDays';
-import { getRangePosition } from './typicalRanges';
 
 const INSIGHT_CYCLE_COUNT = 12;
 
@@ -16,7 +16,7 @@ function listComparableCycles({ cycles, hormonalCourse }: CycleAnalysis): Comple
   return cycles
     .filter(isCompletedCycle)
     .filter(({ startDate, exclusionReason }) => startDate >= hormonalCourse.startDate && exclusionReason === 'hormones')
-    .filter(({ lengthDays }) => getRangePosition(lengthDays, CYCLE_LENGTH_LIMITS) === 'within');
+    .filter(({ lengthDays }) => isWithinLimits(lengthDays, CYCLE_LENGTH_LIMITS));
 }
 
 function hasWellbeingEntry(day: DayLog | null): boolean {

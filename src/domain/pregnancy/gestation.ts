@@ -1,4 +1,5 @@
 import { addDays, DAYS_PER_WEEK, getDaysBetween, type LocalDate } from '@/domain/dates/localDate';
+import { clampNumber } from '@/domain/units/limits';
 
 import type { Pregnancy } from './pregnancy';
 
@@ -34,7 +35,7 @@ export function getGestationalAge(pregnancy: PregnancyDating, date: LocalDate): 
 
 /** The nearest week that has a text and a picture. */
 export function clampWeekNumber(weekNumber: number): number {
-  return Math.min(LAST_WEEK_NUMBER, Math.max(1, weekNumber));
+  return clampNumber(weekNumber, 1, LAST_WEEK_NUMBER);
 }
 
 export function getWeekStartDate(pregnancy: PregnancyDating, weekNumber: number): LocalDate {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { localDateSchema } from '@/domain/dates/localDate';
+import { createIntegerSchema } from '@/domain/units/limits';
 import { TEMPERATURE_UNITS } from '@/domain/units/temperature';
 
 export const MODES = ['cycle', 'conceive', 'pregnancy', 'postpartum', 'perimenopause'] as const;
@@ -28,9 +29,9 @@ export const profileSchema = regionalPreferencesSchema.partial().extend({
   mode: z.enum(MODES).default('cycle'),
   language: z.enum(LANGUAGES).optional(),
   appearance: z.enum(['system', 'light', 'dark']).default('system'),
-  usualCycleLengthDays: z.int().min(CYCLE_LENGTH_LIMITS.minimum).max(CYCLE_LENGTH_LIMITS.maximum).default(28),
-  usualPeriodLengthDays: z.int().min(PERIOD_LENGTH_LIMITS.minimum).max(PERIOD_LENGTH_LIMITS.maximum).default(5),
-  lutealLengthDays: z.int().min(LUTEAL_LENGTH_LIMITS.minimum).max(LUTEAL_LENGTH_LIMITS.maximum).default(14),
+  usualCycleLengthDays: createIntegerSchema(CYCLE_LENGTH_LIMITS).default(28),
+  usualPeriodLengthDays: createIntegerSchema(PERIOD_LENGTH_LIMITS).default(5),
+  lutealLengthDays: createIntegerSchema(LUTEAL_LENGTH_LIMITS).default(14),
   isFertileWindowHidden: z.boolean().default(false),
   isDiscreet: z.boolean().default(true),
   /** The date of a birth that the user reported without creating a baby profile. */

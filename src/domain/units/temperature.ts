@@ -1,10 +1,10 @@
+import { isWithinLimits, type Limits } from './limits';
 import { parseDecimal } from './parseDecimal';
 
 export const TEMPERATURE_UNITS = ['celsius', 'fahrenheit'] as const;
 export type TemperatureUnit = (typeof TEMPERATURE_UNITS)[number];
 
-export const MINIMUM_TEMPERATURE_MILLICELSIUS = 34_000;
-export const MAXIMUM_TEMPERATURE_MILLICELSIUS = 42_000;
+export const TEMPERATURE_MILLICELSIUS_LIMITS: Limits = { minimum: 34_000, maximum: 42_000 };
 
 export type TemperatureInput =
   { status: 'valid'; millicelsius: number } | { status: 'blank' } | { status: 'notANumber' } | { status: 'outOfRange' };
@@ -28,8 +28,8 @@ export function parseTemperature(text: string): TemperatureInput {
   if (degrees === null) {
     return { status: 'notANumber' };
   }
-  const millicelsius = TEMPERATURE_UNITS.map((unit) => toMillicelsius(degrees, unit)).find(
-    (value) => value >= MINIMUM_TEMPERATURE_MILLICELSIUS && value <= MAXIMUM_TEMPERATURE_MILLICELSIUS,
+  const millicelsius = TEMPERATURE_UNITS.map((unit) => toMillicelsius(degrees, unit)).find((value) =>
+    isWithinLimits(value, TEMPERATURE_MILLICELSIUS_LIMITS),
   );
   return millicelsius === undefined ? { status: 'outOfRange' } : { status: 'valid', millicelsius };
 }

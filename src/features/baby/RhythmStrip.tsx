@@ -5,6 +5,7 @@ import Svg, { Path, Rect } from 'react-native-svg';
 import type { CareCategory } from '@/domain/baby/baby';
 import type { CareDay } from '@/domain/baby/describeCareDay';
 import type { Instant } from '@/domain/dates/instant';
+import { clampNumber } from '@/domain/units/limits';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { getDotsPath } from '@/ui/illustrations/arcGeometry';
 import { Row } from '@/ui/layout';
@@ -38,7 +39,7 @@ function getCategoryPath(day: CareDay, category: CareCategory, width: number): s
   const instants =
     category === 'feeds' ? day.feeds.map((feed) => feed.startedAt) : day.diapers.map((diaper) => diaper.changedAt);
   const points = instants.map((instant) => ({
-    x: Math.min(Math.max(DOT_RADIUS, getX(instant)), width - DOT_RADIUS),
+    x: clampNumber(getX(instant), DOT_RADIUS, width - DOT_RADIUS),
     y: STRIP_RADIUS,
   }));
   return getDotsPath(points, DOT_RADIUS);

@@ -5,6 +5,7 @@ import Svg, { Circle, Defs, LinearGradient, Path, Stop, Text as SvgText } from '
 
 import type { FertilityOutlook } from '@/domain/conceive/fertilityStage';
 import { getDaysBetween, listDates, type LocalDate } from '@/domain/dates/localDate';
+import { clampNumber } from '@/domain/units/limits';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/TodayProvider';
 import { getDotsPath } from '@/ui/illustrations/arcGeometry';
@@ -47,7 +48,7 @@ export function CycleTimeline({ outlook, width }: { outlook: FertilityOutlook; w
 
   function getX(date: LocalDate, offsetDays = 0): number {
     const fraction = (getDaysBetween(cycle.startDate, date) + offsetDays) / (cycleDates.length - 1);
-    return INSET + Math.min(1, Math.max(0, fraction)) * (width - 2 * INSET);
+    return INSET + clampNumber(fraction, 0, 1) * (width - 2 * INSET);
   }
 
   function getWindowPath(marginDays: number, peakY: number): string {

@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { TrackRecordEntry } from '@/domain/trackRecord/buildTrackRecord';
 import { isInsideMargin } from '@/domain/trackRecord/replayForecast';
+import { clampNumber } from '@/domain/units/limits';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { Icon } from '@/ui/Icon';
 import { useRowStyle } from '@/ui/ListGroup';
@@ -34,7 +35,7 @@ export function TrackRecordRow({ entry, scaleDays }: { entry: TrackRecordEntry; 
   const rowStyle = useRowStyle();
   const isInside = isInsideMargin(entry);
   const errorText = i18n._(getErrorMessage(entry.errorDays));
-  const dotPercent = 50 + 50 * Math.max(-1, Math.min(1, entry.errorDays / scaleDays));
+  const dotPercent = 50 + 50 * clampNumber(entry.errorDays / scaleDays, -1, 1);
   const label = joinLabels(
     formatDate(entry.startDate, 'longWithYear'),
     errorText,

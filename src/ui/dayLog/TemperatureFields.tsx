@@ -3,9 +3,9 @@ import { type ReactElement, useState } from 'react';
 
 import { type DayLogDraft, getDraftTemperature } from '@/domain/dayLog/dayLogDraft';
 import { FEVER_MILLICELSIUS, isReadingDisturbed } from '@/domain/ovulation/findTemperatureRise';
-import { fromMillicelsius } from '@/domain/units/temperature';
+import { fromMillicelsius, TEMPERATURE_MILLICELSIUS_LIMITS } from '@/domain/units/temperature';
 import { UNIT_SYMBOLS } from '@/i18n/createNumberFormats';
-import { getTemperatureError } from '@/i18n/getTemperatureError';
+import { getLimitsError } from '@/i18n/getLimitsError';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { SwitchRow } from '@/ui/SwitchRow';
 import { TextField } from '@/ui/TextField';
@@ -30,6 +30,7 @@ export function TemperatureFields({
   const [isFocused, setIsFocused] = useState(false);
   const { temperatureUnit, formatNumber } = formats;
   const millicelsius = getDraftTemperature(draft);
+  const limitsError = getLimitsError(TEMPERATURE_MILLICELSIUS_LIMITS, formats.formatTemperature);
   const hasReading = typeof millicelsius === 'number';
   const isFever = hasReading && millicelsius >= FEVER_MILLICELSIUS;
   return (
@@ -46,7 +47,7 @@ export function TemperatureFields({
           draft.temperatureText ??
           (hasReading ? formatNumber(fromMillicelsius(millicelsius, temperatureUnit), 2, 1) : '')
         }
-        error={millicelsius === null && (isSubmitted || !isFocused) ? i18n._(getTemperatureError(formats)) : undefined}
+        error={millicelsius === null && (isSubmitted || !isFocused) ? i18n._(limitsError) : undefined}
         onChangeText={(temperatureText) => onChange({ temperatureText })}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}

@@ -1,5 +1,7 @@
+import { clampNumber } from '@/domain/units/limits';
+
 function encodeChannel(linearValue: number): string {
-  const clippedValue = Math.min(1, Math.max(0, linearValue));
+  const clippedValue = clampNumber(linearValue, 0, 1);
   const encodedValue = clippedValue <= 0.0031308 ? 12.92 * clippedValue : 1.055 * clippedValue ** (1 / 2.4) - 0.055;
   return Math.round(encodedValue * 255)
     .toString(16)

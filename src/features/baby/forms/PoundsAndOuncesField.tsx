@@ -6,12 +6,13 @@ import { isQuantityValid } from '@/domain/baby/entryValidation';
 import { parsePoundsAndOunces } from '@/domain/baby/parseQuantity';
 import { toPoundsAndOunces } from '@/domain/units/measures';
 import { UNIT_SYMBOLS } from '@/i18n/createNumberFormats';
+import { getLimitsError } from '@/i18n/getLimitsError';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { FieldError } from '@/ui/FieldError';
 import { Column, Grid } from '@/ui/layout';
 import { TextField } from '@/ui/TextField';
 
-import { getLimitsError, MAXIMUM_NUMBER_LENGTH, type QuantityProps } from './QuantityField';
+import { MAXIMUM_NUMBER_LENGTH, type QuantityProps } from './QuantityField';
 
 const UNITS = ['pound', 'ounce'] as const;
 

@@ -1,22 +1,15 @@
-import type { MessageDescriptor } from '@lingui/core';
-import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { type ReactElement, useState } from 'react';
 
-import type { Limits } from '@/domain/baby/baby';
 import { isQuantityValid } from '@/domain/baby/entryValidation';
 import { parseQuantity } from '@/domain/baby/parseQuantity';
+import type { Limits } from '@/domain/units/limits';
 import type { DisplayUnit } from '@/features/baby/displayUnits';
+import { getLimitsError } from '@/i18n/getLimitsError';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { TextField } from '@/ui/TextField';
 
 export const MAXIMUM_NUMBER_LENGTH = 10;
-
-export function getLimitsError(limits: Limits, formatQuantity: DisplayUnit['formatQuantity']): MessageDescriptor {
-  const minimum = formatQuantity(limits.minimum);
-  const maximum = formatQuantity(limits.maximum);
-  return msg`Enter a number from ${minimum} to ${maximum}.`;
-}
 
 /** `value` is in stored units. It changes only when the text does, so rounding for display never alters it. */
 export type QuantityProps = { value: number | undefined; onChange: (value: number | undefined) => void };
