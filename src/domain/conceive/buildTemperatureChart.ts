@@ -1,11 +1,13 @@
 import type { Cycle, CycleAnalysis } from '@/domain/cycle/cycleAnalysis';
 import { describeFertility } from '@/domain/cycle/describeFertility';
-import { getDaysBetween, listDates, type LocalDate } from '@/domain/dates/localDate';
+import { getCycleDay } from '@/domain/cycle/getCycleDay';
+import { sliceCycleDayLogs } from '@/domain/cycle/sliceCycleDayLogs';
+import { listDates, type LocalDate } from '@/domain/dates/localDate';
 import type { DayLog } from '@/domain/dayLog/dayLog';
 import { isReadingDisturbed } from '@/domain/ovulation/findTemperatureRise';
 import { observeCompletedCycleOvulation } from '@/domain/ovulation/observeOvulation';
 
-import { describeTemperatures, sliceCycleDayLogs, type TemperatureSummary } from './describeTemperatures';
+import { describeTemperatures, type TemperatureSummary } from './describeTemperatures';
 import type { ChartPage } from './listChartPages';
 
 type ChartReading = { millicelsius: number; type: 'regular' | 'raised' | 'disturbed' };
@@ -44,7 +46,7 @@ export function buildTemperatureChart(
   const dayLogByDate = new Map(cycleDayLogs.map((dayLog) => [dayLog.date, dayLog]));
   const days = listDates(range).map((date): ChartDay => {
     const dayLog = dayLogByDate.get(date) ?? { date };
-    const cycleDay = getDaysBetween(cycle.startDate, date) + 1;
+    const cycleDay = getCycleDay(cycle.startDate, date);
     return { date, cycleDay, dayLog, reading: classifyReading(dayLog, summary) };
   });
 

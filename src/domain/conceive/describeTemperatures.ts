@@ -1,6 +1,6 @@
-import { sliceByDateRange } from '@/domain/collections/binarySearch';
 import type { Cycle } from '@/domain/cycle/cycleAnalysis';
 import { isInterruptedCycle } from '@/domain/cycle/cycleKinds';
+import { sliceCycleDayLogs } from '@/domain/cycle/sliceCycleDayLogs';
 import { addDays, type LocalDate } from '@/domain/dates/localDate';
 import type { DayLog } from '@/domain/dayLog/dayLog';
 import {
@@ -15,10 +15,6 @@ export type TemperatureSummary =
   | { status: 'risen'; rise: TemperatureRise }
   | { status: 'needsReadings'; missingReadingCount: number }
   | { status: 'awaitingRise' | 'tooFewReadings' | 'noRise' | 'hormones' | 'paused' };
-
-export function sliceCycleDayLogs(dayLogs: readonly DayLog[], cycle: Cycle, today: LocalDate): DayLog[] {
-  return sliceByDateRange(dayLogs, { startDate: cycle.startDate, endDate: cycle.endDate ?? today });
-}
 
 /** `missingReadingCount` is a lower bound, and leaves out readings too old to be part of a future rise. */
 export function describeTemperatures(dayLogs: readonly DayLog[], cycle: Cycle, today: LocalDate): TemperatureSummary {

@@ -1,5 +1,6 @@
 import type { Cycle } from '@/domain/cycle/cycleAnalysis';
-import { addDays, getDaysBetween, getRangeStartingOn, type DateRange, type LocalDate } from '@/domain/dates/localDate';
+import { getCycleDay } from '@/domain/cycle/getCycleDay';
+import { addDays, getRangeStartingOn, type DateRange, type LocalDate } from '@/domain/dates/localDate';
 
 const MINIMUM_CURRENT_PAGE_DAYS = 16;
 const MAXIMUM_PAGE_DAYS = 40;
@@ -9,7 +10,7 @@ const PAGE_STEP_DAYS = 30;
 export type ChartPage = { cycle: Cycle; range: DateRange };
 
 function listCyclePages(cycle: Cycle, today: LocalDate): ChartPage[] {
-  const dayCount = cycle.lengthDays ?? Math.max(MINIMUM_CURRENT_PAGE_DAYS, getDaysBetween(cycle.startDate, today) + 1);
+  const dayCount = cycle.lengthDays ?? Math.max(MINIMUM_CURRENT_PAGE_DAYS, getCycleDay(cycle.startDate, today));
   const pageDayCount = Math.min(dayCount, MAXIMUM_PAGE_DAYS);
   const lastOffsetDays = dayCount - pageDayCount;
   return Array.from({ length: Math.ceil(lastOffsetDays / PAGE_STEP_DAYS) + 1 }, (_, pageIndex) => {

@@ -5,7 +5,7 @@ import type { Ovulation } from '@/domain/ovulation/ovulation';
 import { buildCycles } from './buildCycles';
 import { buildForecast, type Forecast } from './buildForecast';
 import type { Cycle, CycleAnalysis, CycleHistory, Prediction } from './cycleAnalysis';
-import { isPregnancyCycle } from './cycleKinds';
+import { isEligibleCycle, isPregnancyCycle } from './cycleKinds';
 import { describeFertility, type FertilityRules, findFertileWindowHiddenReason } from './describeFertility';
 import { detectPeriods } from './detectPeriods';
 import { findPauseReason } from './findPauseReason';
@@ -83,7 +83,7 @@ export function analyzeCycles(history: CycleHistory, today: LocalDate): CycleAna
   };
 }
 
-/** Sets `exclusionReason` on the `cycles` that the length rules leave out, and returns statistics of the others. */
+/** Sets `exclusionReason` on the `cycles` that the length rules exclude, and returns statistics of the others. */
 function assignLengthExclusions(
   cycles: Cycle[],
   defaultLengthDays: number,
@@ -103,7 +103,7 @@ function assignLengthExclusions(
   };
 }
 
-/** Sets `ovulation` and `fertileWindow` on `cycles`. A completed cycle that is left out gets no calendar estimate. */
+/** Sets `ovulation` and `fertileWindow` on `cycles`. A completed cycle that is excluded gets no calendar estimate. */
 function assignFertility(
   cycles: Cycle[],
   ovulationByStartDate: ReadonlyMap<LocalDate, Ovulation>,
@@ -111,15 +111,13 @@ function assignFertility(
   rules: FertilityRules,
 ): void {
   cycles.forEach((cycle, index) => {
-    const isLeftOut = cycle.endDate !== null && cycle.exclusionReason !== null;
-    const nextStartDate = isLeftOut ? undefined : (cycles[index + 1] ?? nextPrediction)?.startDate;
+    const isExcluded = cycle.endDate !== null && cycle.exclusionReason !== null;
+    const nextStartDate = isExcluded ? undefined : (cycles[index + 1] ?? nextPrediction)?.startDate;
     Object.assign(cycle, describeFertility(ovulationByStartDate.get(cycle.startDate), nextStartDate, rules));
   });
 }
 
 function isInterruptionRecent(interruption: Interruption, cycles: readonly Cycle[]): boolean {
-  const laterCycles = cycles.filter(
-    (cycle) => cycle.startDate > interruption.endDate && cycle.endDate !== null && cycle.exclusionReason === null,
-  );
+  const laterCycles = cycles.filter((cycle) => cycle.startDate > interruption.endDate && isEligibleCycle(cycle));
   return laterCycles.length < MEDIUM_CONFIDENCE_CYCLE_COUNT;
 }

@@ -6,6 +6,7 @@ import { clampNumber } from '@/domain/units/limits';
 import type { Cycle, CycleAnalysis } from './cycleAnalysis';
 import { findCycle, getNaturalPhase } from './describeDay';
 import { describeFertility, type FertilityRules } from './describeFertility';
+import { getCycleDay } from './getCycleDay';
 
 export type WheelDayType = 'period' | 'predictedPeriod' | 'neutral' | 'fertile' | 'luteal' | 'hormones' | 'overdue';
 
@@ -65,7 +66,7 @@ function buildCycleWheel(analysis: CycleAnalysis, cycle: Cycle, today: LocalDate
     ...listDates({ startDate, endDate: addDays(nextStartDate, -1) }).map((date) => getCycleDayType(cycle, date)),
     ...Array<WheelDayType>(overdueDayCount).fill(analysis.status === 'current' ? 'neutral' : 'overdue'),
   ];
-  const dayNumber = getDaysBetween(startDate, today) + 1;
+  const dayNumber = getCycleDay(startDate, today);
   return {
     dayCount: dayTypes.length,
     segments: groupSegments(dayTypes),

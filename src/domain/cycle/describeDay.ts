@@ -3,11 +3,12 @@ import type { ContraceptionCourse } from '@/domain/contraception/contraception';
 import { findHormonalCourse } from '@/domain/contraception/findActiveCourse';
 import { listWithdrawalRanges } from '@/domain/contraception/listWithdrawalRanges';
 import { getPackDay } from '@/domain/contraception/packSchedule';
-import { getDaysBetween, isDateInRange, type LocalDate } from '@/domain/dates/localDate';
+import { isDateInRange, type LocalDate } from '@/domain/dates/localDate';
 import { CYCLE_LENGTH_LIMITS } from '@/domain/profile/profile';
 
 import type { Cycle, CycleAnalysis, CycleHistory } from './cycleAnalysis';
 import { isPregnancyCycle } from './cycleKinds';
+import { getCycleDay } from './getCycleDay';
 
 export type Phase = 'period' | 'follicular' | 'fertile' | 'luteal' | 'withdrawalBleed' | 'hormoneDays' | 'breakDays';
 
@@ -40,7 +41,7 @@ export function describeDay(
 ): { cycleDay: number | null; phase: Phase | null } {
   const cycle = findCycle(analysis.cycles, date);
   const phase = cycle ? getNaturalPhase(cycle, date) : null;
-  const cycleDay = cycle ? getDaysBetween(cycle.startDate, date) + 1 : null;
+  const cycleDay = cycle ? getCycleDay(cycle.startDate, date) : null;
   const course = findHormonalCourse(courses, date);
   if (cycle && phase === 'period') {
     return { cycleDay, phase: isWithdrawalBleed(cycle, courses) ? 'withdrawalBleed' : 'period' };

@@ -2,6 +2,7 @@ import type { LocalDate } from '@/domain/dates/localDate';
 
 import type { CycleAnalysis } from './cycleAnalysis';
 import { MINIMUM_START_INTERVAL_DAYS } from './detectPeriods';
+import { isPeriodOverdue } from './isPeriodOverdue';
 
 export type PeriodAction = 'start' | 'startOverdue' | 'confirmStart' | 'continue' | 'logBleeding' | 'edit';
 
@@ -13,5 +14,5 @@ export function getPeriodAction(analysis: CycleAnalysis, today: LocalDate): Peri
   if (pauseReason !== null && pauseReason !== 'afterHormones') return null;
   if (period && !period.hasEnded) return period.lastBleedingDate === today ? 'edit' : 'continue';
   if (hormonalCourse || (cycleDay !== null && cycleDay <= MINIMUM_START_INTERVAL_DAYS)) return 'logBleeding';
-  return status === 'late' || status === 'stale' ? 'startOverdue' : 'start';
+  return isPeriodOverdue(status) ? 'startOverdue' : 'start';
 }

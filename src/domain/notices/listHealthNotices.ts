@@ -3,9 +3,10 @@ import { isHormonalMethod } from '@/domain/contraception/contraception';
 import type { Cycle, CycleAnalysis, CycleHistory } from '@/domain/cycle/cycleAnalysis';
 import { isInterruptedCycle, isPregnancyCycle } from '@/domain/cycle/cycleKinds';
 import { findCycle } from '@/domain/cycle/describeDay';
+import { sliceCycleDayLogs } from '@/domain/cycle/sliceCycleDayLogs';
 import { addDays, getDaysBetween, getLaterDate, type LocalDate } from '@/domain/dates/localDate';
 import { addMonths } from '@/domain/dates/months';
-import { type DayLog, isBleedingFlow } from '@/domain/dayLog/dayLog';
+import { isBleedingFlow } from '@/domain/dayLog/dayLog';
 import { SEVERE_PAIN, TYPICAL_PERIOD_LENGTH } from '@/domain/insights/typicalRanges';
 
 import { listIntermenstrualDates } from './listIntermenstrualDates';
@@ -28,10 +29,6 @@ type NoticeInput = {
   dismissals: readonly NoticeDismissal[];
   today: LocalDate;
 };
-
-function listCycleDayLogs({ history, today }: NoticeInput, { startDate, endDate }: Cycle): DayLog[] {
-  return sliceByDateRange(history.dayLogs, { startDate, endDate: endDate ?? today });
-}
 
 /** `evidenceDates` holds one entry per cycle, oldest first. Returns the earlier of the last two recent ones. */
 function findRepeatedEvidence(evidenceDates: (LocalDate | undefined)[], today: LocalDate): LocalDate | undefined {
@@ -83,7 +80,9 @@ function findAbsentPeriod(input: NoticeInput): LocalDate | undefined {
   if (!cycle || isPregnancyCycle(cycle) || mode === 'perimenopause' || mode === 'postpartum') {
     return undefined;
   }
-  const lastTestResult = listCycleDayLogs(input, cycle).findLast((dayLog) => dayLog.pregnancyTest)?.pregnancyTest;
+  const lastTestResult = sliceCycleDayLogs(history.dayLogs, cycle, today).findLast(
+    (dayLog) => dayLog.pregnancyTest,
+  )?.pregnancyTest;
   const startDate = findAbsenceStart(input, cycle);
   const thresholdDate = startDate && addDays(startDate, ABSENT_PERIOD_DAYS);
   return thresholdDate && thresholdDate <= today && lastTestResult !== 'positive' ? thresholdDate : undefined;
@@ -97,12 +96,12 @@ function findIntermenstrualBleeding({ history, analysis, today }: NoticeInput): 
   return findRepeatedEvidence(evidenceDates, today);
 }
 
-function findSeverePain(input: NoticeInput): LocalDate | undefined {
-  const evidenceDates = input.analysis.cycles
+function findSeverePain({ history, analysis, today }: NoticeInput): LocalDate | undefined {
+  const evidenceDates = analysis.cycles
     .slice(-PAIN_CYCLE_COUNT)
     .filter((cycle) => !isPregnancyCycle(cycle))
-    .map((cycle) => listCycleDayLogs(input, cycle).find(({ pain = 0 }) => pain >= SEVERE_PAIN)?.date);
-  return findRepeatedEvidence(evidenceDates, input.today);
+    .map((cycle) => sliceCycleDayLogs(history.dayLogs, cycle, today).find(({ pain = 0 }) => pain >= SEVERE_PAIN)?.date);
+  return findRepeatedEvidence(evidenceDates, today);
 }
 
 const NOTICE_RULES: { type: HealthNoticeType; findEvidenceDate: (input: NoticeInput) => LocalDate | undefined }[] = [

@@ -1,5 +1,6 @@
 import { FORECAST_MONTH_COUNT } from '@/domain/cycle/buildForecast';
 import type { CycleAnalysis } from '@/domain/cycle/cycleAnalysis';
+import { isPeriodOverdue } from '@/domain/cycle/isPeriodOverdue';
 import {
   addDays,
   type DateRange,
@@ -80,7 +81,7 @@ export function planDateRange({ analysis, range, isPremium, today }: PlannerInpu
   if (!lastPrediction) {
     return { status: 'unknown', reason: 'noForecast' };
   }
-  if (analysis.status === 'late' || analysis.status === 'stale') {
+  if (isPeriodOverdue(analysis.status)) {
     return { status: 'unknown', reason: 'late' };
   }
 

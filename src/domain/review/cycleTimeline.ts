@@ -1,6 +1,7 @@
 import type { Cycle, CycleAnalysis } from '@/domain/cycle/cycleAnalysis';
 import { isInterruptedCycle } from '@/domain/cycle/cycleKinds';
 import { describeFertility } from '@/domain/cycle/describeFertility';
+import { getCycleDay } from '@/domain/cycle/getCycleDay';
 import { addDays, type DateRange, getDaysBetween, type LocalDate } from '@/domain/dates/localDate';
 
 /** Index 0 is cycle day 1. `endIndex` is exclusive. */
@@ -20,7 +21,7 @@ function toIndexRange(range: DateRange | null, startDate: LocalDate, dayCount: n
 
 /** The current cycle is counted up to and including `today`. */
 export function getCycleDayCount({ startDate, lengthDays }: Cycle, today: LocalDate): number {
-  return lengthDays ?? getDaysBetween(startDate, today) + 1;
+  return lengthDays ?? getCycleDay(startDate, today);
 }
 
 export function getCycleTimeline(cycle: Cycle, today: LocalDate): CycleTimeline {

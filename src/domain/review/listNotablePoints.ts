@@ -1,7 +1,8 @@
 import type { Cycle } from '@/domain/cycle/cycleAnalysis';
 import { isCompletedCycle, isEligibleCycle, isInterruptedCycle } from '@/domain/cycle/cycleKinds';
+import { getCycleDay } from '@/domain/cycle/getCycleDay';
 import { RECENT_CYCLE_COUNT } from '@/domain/cycle/lengthStatistics';
-import { getDaysBetween, type LocalDate } from '@/domain/dates/localDate';
+import type { LocalDate } from '@/domain/dates/localDate';
 import type { DayLog } from '@/domain/dayLog/dayLog';
 import {
   getRangePosition,
@@ -44,7 +45,7 @@ function findOvulationPoint({ cycle, cycleDayLogs }: NotableInput): NotablePoint
   if (!ovulation || ovulation.evidence === 'calendar' || isInterruptedCycle(cycle)) {
     return null;
   }
-  const cycleDay = getDaysBetween(cycle.startDate, ovulation.date) + 1;
+  const cycleDay = getCycleDay(cycle.startDate, ovulation.date);
   return { type: 'ovulation', cycleDay, evidence: ovulation.evidence };
 }
 

@@ -3,6 +3,7 @@ import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 
+import { isPeriodOverdue } from '@/domain/cycle/isPeriodOverdue';
 import type { LocalDate } from '@/domain/dates/localDate';
 import { PAUSE_MESSAGES } from '@/i18n/cycleLabels';
 import { useToday } from '@/services/TodayProvider';
@@ -19,7 +20,7 @@ export function ForecastLimitRow({ endDate }: { endDate: LocalDate }): ReactElem
   if (endDate < today) {
     return null;
   }
-  if (pauseReason || status === 'late' || status === 'stale') {
+  if (pauseReason || isPeriodOverdue(status)) {
     const subtitle = pauseReason
       ? i18n._(PAUSE_MESSAGES[pauseReason])
       : t`They start again when you log your next period.`;

@@ -7,8 +7,9 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import TestTube from 'lucide-react-native/icons/test-tube-diagonal';
 import type { ReactElement } from 'react';
 
-import { describeTemperatures, sliceCycleDayLogs } from '@/domain/conceive/describeTemperatures';
+import { describeTemperatures } from '@/domain/conceive/describeTemperatures';
 import { findPregnancyTestDate } from '@/domain/conceive/fertilityStage';
+import { sliceCycleDayLogs } from '@/domain/cycle/sliceCycleDayLogs';
 import type { DayLog } from '@/domain/dayLog/dayLog';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/TodayProvider';

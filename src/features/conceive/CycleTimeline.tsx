@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Path, Stop, Text as SvgText } from 'react-native-svg';
 
 import type { FertilityOutlook } from '@/domain/conceive/fertilityStage';
+import { getCycleDay } from '@/domain/cycle/getCycleDay';
 import { getDaysBetween, listDates, type LocalDate } from '@/domain/dates/localDate';
 import { clampNumber } from '@/domain/units/limits';
 import { useFormats } from '@/i18n/LocaleProvider';
@@ -43,7 +44,7 @@ export function CycleTimeline({ outlook, width }: { outlook: FertilityOutlook; w
   const gradientId = useId();
   const { cycle, ovulation, fertileWindow, nextPeriod } = outlook;
   const cycleDates = listDates({ startDate: cycle.startDate, endDate: nextPeriod.startDate });
-  const cycleDay = getDaysBetween(cycle.startDate, today) + 1;
+  const cycleDay = getCycleDay(cycle.startDate, today);
   const dates = formatDateRange(fertileWindow);
 
   function getX(date: LocalDate, offsetDays = 0): number {

@@ -6,7 +6,7 @@ import TestTube from 'lucide-react-native/icons/test-tube-diagonal';
 import type { ReactElement } from 'react';
 
 import { listOvulationTests, type OvulationTest } from '@/domain/conceive/listOvulationTests';
-import { getDaysBetween } from '@/domain/dates/localDate';
+import { getCycleDay } from '@/domain/cycle/getCycleDay';
 import { TEST_RESULT_LABELS } from '@/i18n/dayLogLabels';
 import { useFormats } from '@/i18n/LocaleProvider';
 import type { ScreenProps } from '@/services/routes/routeTypes';
@@ -37,7 +37,7 @@ function TestRow({ test, isFirstOfCycle }: { test: OvulationTest; isFirstOfCycle
   const navigation = useNavigation();
   const { formatDate } = useFormats();
   const { date, result, cycle } = test;
-  const cycleDay = cycle && getDaysBetween(cycle.startDate, date) + 1;
+  const cycleDay = cycle && getCycleDay(cycle.startDate, date);
   return (
     <Column gap={10} style={{ paddingBottom: 8 }}>
       {isFirstOfCycle && <CycleHeading cycle={cycle} />}

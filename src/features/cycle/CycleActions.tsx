@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import TestTube from 'lucide-react-native/icons/test-tube-diagonal';
 import type { ReactElement } from 'react';
 
+import { isPeriodOverdue } from '@/domain/cycle/isPeriodOverdue';
 import { useToday } from '@/services/TodayProvider';
 import { useCycleAnalysis } from '@/storage/cycleHooks';
 import { Button, ButtonRow } from '@/ui/Button';
@@ -15,7 +16,7 @@ export function CycleActions(): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
   const { status } = useCycleAnalysis();
-  if (status === 'late' || status === 'stale') {
+  if (isPeriodOverdue(status)) {
     return (
       <ButtonRow>
         <PeriodButton />

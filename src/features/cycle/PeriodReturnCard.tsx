@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 
 import { buildWheel, type Wheel } from '@/domain/cycle/buildWheel';
+import { isPeriodOverdue } from '@/domain/cycle/isPeriodOverdue';
 import { FERTILE_WINDOW_CAVEAT, PAUSE_MESSAGES } from '@/i18n/cycleLabels';
 import { useToday } from '@/services/TodayProvider';
 import { useCycleAnalysis } from '@/storage/cycleHooks';
@@ -31,7 +32,7 @@ function NextPeriodCard({ wheel }: { wheel: Wheel }): ReactElement {
           </Text>
         )}
       </Column>
-      {status === 'late' || status === 'stale' ? <CycleActions /> : <PeriodButton />}
+      {isPeriodOverdue(status) ? <CycleActions /> : <PeriodButton />}
     </Card>
   );
 }

@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 
 import { getPackRegimen } from '@/domain/contraception/packSchedule';
 import type { Wheel } from '@/domain/cycle/buildWheel';
+import { isPeriodOverdue } from '@/domain/cycle/isPeriodOverdue';
 import { getDaysBetween } from '@/domain/dates/localDate';
 import { isSameYear } from '@/domain/dates/months';
 import { getDayCountMessage, getMarginMessage } from '@/i18n/cycleLabels';
@@ -29,7 +30,7 @@ export function useWheelText(wheel: Wheel): WheelText {
       : { lead: t`Since your last bleed began`, figure: i18n._(getDayCountMessage(dayNumber - 1)), detail };
   }
 
-  if (status === 'late' || status === 'stale') {
+  if (isPeriodOverdue(status)) {
     const expectedDate = formatDate(
       prediction.startDate,
       isSameYear(prediction.startDate, today) ? 'long' : 'shortWithYear',
