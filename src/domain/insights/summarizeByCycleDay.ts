@@ -1,6 +1,6 @@
 import { countOccurrences } from '@/domain/collections/countOccurrences';
 import type { DayLog } from '@/domain/dayLog/dayLog';
-import { getMean, getMedian } from '@/domain/statistics/descriptiveStatistics';
+import { findMean, getMedian } from '@/domain/statistics/descriptiveStatistics';
 
 import type { CycleDays } from './cycleDays';
 import type { Subject } from './subjects';
@@ -46,8 +46,7 @@ function buildFrequencyRows(subjectsByDay: readonly Subject[][], cycleCount: num
 }
 
 function getMeanLevel(dayLogs: readonly DayLog[], field: 'pain' | 'energy'): number | null {
-  const levels = dayLogs.flatMap((dayLog) => dayLog[field] ?? []);
-  return levels.length === 0 ? null : getMean(levels);
+  return findMean(dayLogs.flatMap((dayLog) => dayLog[field] ?? []));
 }
 
 /** Overlays `cycles`, which must not be empty, on one cycle of their median length. */

@@ -4,7 +4,7 @@ import { addDays, type DateRange, listDates, type LocalDate } from '@/domain/dat
 import { addMonths, getMonthRange, getMonthStart, MONTHS_PER_YEAR } from '@/domain/dates/months';
 import type { DayLog, Mood } from '@/domain/dayLog/dayLog';
 import type { Symptom } from '@/domain/dayLog/symptoms';
-import { getMean } from '@/domain/statistics/descriptiveStatistics';
+import { findMean } from '@/domain/statistics/descriptiveStatistics';
 
 const FOUR_WEEKS_DAYS = 28;
 const PLEASANT_MOODS: readonly Mood[] = ['happy', 'calm'];
@@ -33,11 +33,7 @@ export type SymptomTrends = TrendSummary & {
   hormoneTherapyDayCount: number;
 };
 
-function findMean(values: readonly number[]): number | null {
-  return values.length > 0 ? getMean(values) : null;
-}
-
-function summarizeDayLogs(dayLogs: readonly DayLog[]): TrendSummary {
+function getTrendSummary(dayLogs: readonly DayLog[]): TrendSummary {
   const moods = dayLogs.flatMap(({ mood }) => mood ?? []);
   return {
     meanHotFlashCount: findMean(dayLogs.flatMap(({ hotFlashCount }) => hotFlashCount ?? [])),
@@ -58,12 +54,12 @@ export function buildSymptomTrends(allDayLogs: readonly DayLog[], span: TrendSpa
   const range = { startDate, endDate: today };
   const dayLogs = sliceByDateRange(allDayLogs, range);
   return {
-    ...summarizeDayLogs(dayLogs),
+    ...getTrendSummary(dayLogs),
     span,
     startDate,
     buckets: listBucketRanges(span, range).map((bucketRange) => ({
       startDate: bucketRange.startDate,
-      ...summarizeDayLogs(sliceByDateRange(dayLogs, bucketRange)),
+      ...getTrendSummary(sliceByDateRange(dayLogs, bucketRange)),
     })),
     moods: countOccurrences(dayLogs.flatMap(({ mood }) => mood ?? [])),
     symptoms: countOccurrences(dayLogs.flatMap(({ symptoms }) => symptoms ?? [])),

@@ -1,5 +1,5 @@
 import { type Instant, MILLISECONDS_PER_HOUR, MILLISECONDS_PER_MINUTE } from '@/domain/dates/instant';
-import { getMedian } from '@/domain/statistics/descriptiveStatistics';
+import { findMedian } from '@/domain/statistics/descriptiveStatistics';
 
 import {
   getLatestInstant,
@@ -34,15 +34,10 @@ export type ContractionAnalysis = ContractionMedians & {
   prolongedContraction: Contraction | undefined;
 };
 
-function getOptionalMedian(values: readonly (number | null)[]): number | null {
-  const knownValues = values.filter((value) => value !== null);
-  return knownValues.length === 0 ? null : getMedian(knownValues);
-}
-
 function getMedians(contractions: readonly MeasuredContraction[]): ContractionMedians {
   return {
-    medianDurationMilliseconds: getOptionalMedian(contractions.map((entry) => entry.durationMilliseconds)),
-    medianIntervalMilliseconds: getOptionalMedian(contractions.slice(1).map((entry) => entry.intervalMilliseconds)),
+    medianDurationMilliseconds: findMedian(contractions.flatMap((entry) => entry.durationMilliseconds ?? [])),
+    medianIntervalMilliseconds: findMedian(contractions.slice(1).flatMap((entry) => entry.intervalMilliseconds ?? [])),
   };
 }
 

@@ -2,6 +2,7 @@ import { sliceByDateRange } from '@/domain/collections/binarySearch';
 import { countOccurrences, type Occurrence } from '@/domain/collections/countOccurrences';
 import type { LocalDate } from '@/domain/dates/localDate';
 import { getMonthRange, getMonthStart } from '@/domain/dates/months';
+import { countMedications } from '@/domain/dayLog/countMedications';
 import type { DayLog, Mood } from '@/domain/dayLog/dayLog';
 import type { Symptom } from '@/domain/dayLog/symptoms';
 import { getMean } from '@/domain/statistics/descriptiveStatistics';
@@ -26,7 +27,6 @@ export type DayLogSummary = {
   symptoms: Occurrence<Symptom>[];
   sexualSymptoms: Occurrence<Symptom>[];
   moods: Occurrence<Mood>[];
-  /** Each value is a name and a dose as the user typed them. A day has at most one. */
   medications: Occurrence<string>[];
   hotFlashMonths: HotFlashMonth[];
   intercourseDates: LocalDate[];
@@ -57,9 +57,6 @@ function listHotFlashMonths(dayLogs: readonly DayLog[]): HotFlashMonth[] {
 }
 
 export function summarizeDayLogs(dayLogs: readonly DayLog[]): DayLogSummary {
-  const medications = dayLogs
-    .filter(({ medicationName, medicationDose }) => medicationName ?? medicationDose)
-    .map(({ medicationName = '', medicationDose = '' }) => `${medicationName} ${medicationDose}`.trim());
   const symptoms = countOccurrences(dayLogs.flatMap((dayLog) => dayLog.symptoms ?? []));
   return {
     loggedDayCount: dayLogs.length,
@@ -67,7 +64,7 @@ export function summarizeDayLogs(dayLogs: readonly DayLog[]): DayLogSummary {
     symptoms: symptoms.filter(({ value }) => !SEXUAL_SYMPTOMS.includes(value)),
     sexualSymptoms: symptoms.filter(({ value }) => SEXUAL_SYMPTOMS.includes(value)),
     moods: countOccurrences(dayLogs.flatMap(({ mood }) => mood ?? [])),
-    medications: countOccurrences(medications),
+    medications: countMedications(dayLogs),
     hotFlashMonths: listHotFlashMonths(dayLogs),
     intercourseDates: dayLogs.filter(({ hadIntercourse }) => hadIntercourse).map(({ date }) => date),
     notes: dayLogs.flatMap(({ date, note }) => (note === undefined ? [] : { date, note })),

@@ -1,6 +1,7 @@
 import { countOccurrences, type Occurrence } from '@/domain/collections/countOccurrences';
 import type { Cycle } from '@/domain/cycle/cycleAnalysis';
 import type { LocalDate } from '@/domain/dates/localDate';
+import { countMedications } from '@/domain/dayLog/countMedications';
 import type { DayLog, Flow } from '@/domain/dayLog/dayLog';
 import type { Symptom } from '@/domain/dayLog/symptoms';
 import { type CycleDays, findDistinctPeak, findPeak, listCycleDays, type Peak } from '@/domain/insights/cycleDays';
@@ -26,11 +27,6 @@ function findHeaviestCycleDay(periodDays: CycleDays): number | null {
   return findDistinctPeak(periodDays.map((day) => FLOW_LEVELS[day?.flow ?? 'none'] ?? null))?.cycleDay ?? null;
 }
 
-/** Empty when `dayLog` has no medication. */
-function describeMedication({ medicationName, medicationDose }: DayLog): string {
-  return [medicationName, medicationDose].filter(Boolean).join(' ');
-}
-
 export function buildCycleReview({ cycle, cycles, dayLogs, today }: ReviewInput): CycleReview {
   const days = listCycleDays(dayLogs, { startDate: cycle.startDate, endDate: cycle.endDate ?? today });
   const cycleDayLogs = days.filter((day) => day !== null);
@@ -38,7 +34,7 @@ export function buildCycleReview({ cycle, cycles, dayLogs, today }: ReviewInput)
   return {
     heaviestCycleDay: findHeaviestCycleDay(days.slice(0, cycle.period.lengthDays ?? 0)),
     highestPain: findPeak(days.map((day) => day?.pain ?? null)),
-    medications: countOccurrences(cycleDayLogs.map(describeMedication).filter(Boolean)),
+    medications: countMedications(cycleDayLogs),
     energyLevels: days.map((day) => day?.energy ?? null),
     frequentSymptoms: countOccurrences(symptoms).slice(0, FREQUENT_SYMPTOM_COUNT),
     notablePoints: listNotablePoints({ cycle, cycles, cycleDayLogs, today }),

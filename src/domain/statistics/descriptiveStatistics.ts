@@ -15,6 +15,16 @@ export function getMedian(values: readonly number[]): number {
   return getMean(sortedValues.slice(Math.floor(middleIndex), Math.ceil(middleIndex) + 1));
 }
 
+/** Null when `values` is empty. */
+export function findMean(values: readonly number[]): number | null {
+  return values.length === 0 ? null : getMean(values);
+}
+
+/** Null when `values` is empty. */
+export function findMedian(values: readonly number[]): number | null {
+  return values.length === 0 ? null : getMedian(values);
+}
+
 /** The sample standard deviation; 0 for fewer than 2 values. */
 export function getStandardDeviation(values: readonly number[]): number {
   if (values.length < 2) {
