@@ -4,10 +4,9 @@ import BabyIcon from 'lucide-react-native/icons/baby';
 import type { ReactElement } from 'react';
 
 import { getBabyName } from '@/i18n/babyLabels';
+import { joinDetails } from '@/i18n/joinDetails';
 import { useProfile, useRecords } from '@/storage/readHooks';
 import { ListRow } from '@/ui/ListRow';
-
-import { joinDetails } from './careText';
 
 export function BabySettingsRow(): ReactElement | null {
   const { t, i18n } = useLingui();

@@ -9,11 +9,7 @@ import { MILLISECONDS_PER_DAY } from '@/domain/dates/localDate';
 import type { Formats } from '@/i18n/createFormats';
 import { getDaysAgoMessage } from '@/i18n/cycleLabels';
 import { formatDuration } from '@/i18n/formatDuration';
-
-/** Joins the present `parts` of a caption. Undefined when none is present. */
-export function joinDetails(...parts: (string | false | undefined)[]): string | undefined {
-  return parts.filter(Boolean).join(' · ') || undefined;
-}
+import { joinDetails } from '@/i18n/joinDetails';
 
 export function formatTimeSince(i18n: I18n, instant: Instant, now: Instant): string {
   const elapsedMilliseconds = now - instant;

@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { describeDay } from '@/domain/cycle/describeDay';
 import type { LocalDate } from '@/domain/dates/localDate';
 import { PHASE_LABELS } from '@/i18n/cycleLabels';
+import { joinDetails } from '@/i18n/joinDetails';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/TodayProvider';
 import { useCycleAnalysis, useCycleHistory } from '@/storage/cycleHooks';
@@ -20,18 +21,16 @@ import { Text } from '@/ui/Text';
 import { DAY_MARK_STYLES } from './dayMarkStyles';
 import { useDayMarks } from './useDayMarks';
 
-/** The cycle day and phase of a past `date`, or the prediction for a future one. Empty when there is neither. */
-function useDayCaption(date: LocalDate): string {
+/** The cycle day and phase of a past `date`, or the prediction for a future one. Undefined when there is neither. */
+function useDayCaption(date: LocalDate): string | undefined {
   const { t, i18n } = useLingui();
   const today = useToday();
   const mark = useDayMarks({ startDate: date, endDate: date }).get(date);
   const { cycleDay, phase } = describeDay(useCycleAnalysis(), useCycleHistory(), date);
   if (date > today) {
-    return mark ? i18n._(DAY_MARK_STYLES[mark].spokenLabel) : '';
+    return mark && i18n._(DAY_MARK_STYLES[mark].spokenLabel);
   }
-  return [cycleDay !== null && t`Cycle day ${cycleDay}`, phase && i18n._(PHASE_LABELS[phase])]
-    .filter(Boolean)
-    .join(' · ');
+  return joinDetails(cycleDay !== null && t`Cycle day ${cycleDay}`, phase && i18n._(PHASE_LABELS[phase]));
 }
 
 export function DaySummaryCard({ date }: { date: LocalDate }): ReactElement {
@@ -49,7 +48,7 @@ export function DaySummaryCard({ date }: { date: LocalDate }): ReactElement {
           <Text variant="heading" role="heading">
             {date === today ? t`Today, ${dayAndMonth}` : formatDateTitle(date, 'longWithWeekday')}
           </Text>
-          {caption !== '' && (
+          {caption !== undefined && (
             <Text variant="caption" color="textMuted">
               {caption}
             </Text>

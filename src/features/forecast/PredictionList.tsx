@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import type { Prediction } from '@/domain/cycle/cycleAnalysis';
 import { getYear } from '@/domain/dates/months';
 import { getMarginMessage } from '@/i18n/cycleLabels';
+import { joinDetails } from '@/i18n/joinDetails';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/TodayProvider';
 import { useCycleAnalysis, useVisiblePredictions } from '@/storage/cycleHooks';
@@ -36,9 +37,7 @@ function PredictionRow({ prediction, scaleDays }: { prediction: Prediction; scal
   const endDate = formatDate(prediction.endDate, 'longWithYear');
   const marginText = i18n._(getMarginMessage(marginDays));
   const roughGuessText = prediction.isRoughGuess && t`Rough guess`;
-  const caption = [year !== getYear(today) && year, isCompact && marginText, roughGuessText]
-    .filter(Boolean)
-    .join(' · ');
+  const caption = joinDetails(year !== getYear(today) && String(year), isCompact && marginText, roughGuessText);
   const label = t({
     message: plural(marginDays, {
       one: `${startDate} to ${endDate}, give or take # day`,
@@ -49,7 +48,7 @@ function PredictionRow({ prediction, scaleDays }: { prediction: Prediction; scal
     <View accessible role="listitem" aria-label={joinLabels(label, roughGuessText)} style={rowStyle}>
       <Column gap={0} style={{ flex: 6 }}>
         <Text variant="label">{formatDateRange(prediction)}</Text>
-        {caption !== '' && (
+        {caption !== undefined && (
           <Text variant="caption" color="textMuted">
             {caption}
           </Text>

@@ -16,6 +16,7 @@ import type { ReactElement } from 'react';
 import type { DayLog, Flow } from '@/domain/dayLog/dayLog';
 import type { Formats } from '@/i18n/createFormats';
 import { getSymptomLabel, MOOD_LABELS, MUCUS_LABELS, TEST_RESULT_LABELS } from '@/i18n/dayLogLabels';
+import { joinDetails } from '@/i18n/joinDetails';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { Row } from '@/ui/layout';
 import { Tag, type TagProps } from '@/ui/Tag';
@@ -36,7 +37,7 @@ type OptionalTag = TagProps | false | undefined;
 
 function listWellbeingTags(i18n: I18n, dayLog: DayLog): OptionalTag[] {
   const { flow, mood, symptoms = [], pain, energy, sleepQuality, hotFlashCount } = dayLog;
-  const medication = [dayLog.medicationName, dayLog.medicationDose].filter(Boolean).join(' · ');
+  const medication = joinDetails(dayLog.medicationName, dayLog.medicationDose);
   return [
     flow && { label: i18n._(FLOW_SUMMARIES[flow]), icon: Droplet, tone: flow === 'none' ? 'neutral' : 'period' },
     mood && { label: i18n._(MOOD_LABELS[mood]), icon: MOOD_ICONS[mood], tone: 'fertile' },
@@ -53,7 +54,7 @@ function listWellbeingTags(i18n: I18n, dayLog: DayLog): OptionalTag[] {
     },
     energy !== undefined && { label: i18n._(msg`Energy ${energy} of 5`), icon: BatteryMedium },
     sleepQuality !== undefined && { label: i18n._(msg`Sleep ${sleepQuality} of 5`), icon: Moon },
-    medication !== '' && { label: medication, icon: Pill },
+    medication !== undefined && { label: medication, icon: Pill },
     dayLog.tookHormoneTherapy && { label: i18n._(msg`Hormone therapy`), icon: Pill },
   ];
 }
