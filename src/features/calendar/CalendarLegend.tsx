@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import type { DayMark } from '@/domain/cycle/buildDayMarks';
 import { FERTILE_WINDOW_CAVEAT } from '@/i18n/cycleLabels';
+import { LegendItem } from '@/ui/charts/LegendItem';
 import { Icon } from '@/ui/Icon';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
@@ -22,25 +23,27 @@ export function CalendarLegend({ marks, hasAppointments }: CalendarLegendProps):
   const { colors } = useTheme();
   const visibleStyles = Object.entries(DAY_MARK_STYLES).filter(([mark]) => marks.includes(mark as DayMark));
   const items = visibleStyles.map(([mark, markStyle]) => (
-    <Row key={mark} gap={5}>
-      <View
-        style={[
-          { width: 12, height: 12, borderRadius: 6 },
-          markStyle.bandColor && { backgroundColor: colors[markStyle.bandColor] },
-          getRingStyle(markStyle, colors),
-        ]}
-      />
-      <Text variant="footnote" color="textMuted">
-        {i18n._(markStyle.legendLabel)}
-      </Text>
-    </Row>
+    <LegendItem
+      key={mark}
+      label={i18n._(markStyle.legendLabel)}
+      marker={
+        <View
+          style={[
+            { width: 12, height: 12, borderRadius: 6 },
+            markStyle.bandColor && { backgroundColor: colors[markStyle.bandColor] },
+            getRingStyle(markStyle, colors),
+          ]}
+        />
+      }
+    />
   ));
   if (hasAppointments) {
     items.push(
-      <Row key="appointment" gap={5}>
-        <Icon icon={Stethoscope} size={13} color="accent" />
-        <Text variant="footnote" color="textMuted">{t`Appointment`}</Text>
-      </Row>,
+      <LegendItem
+        key="appointment"
+        label={t`Appointment`}
+        marker={<Icon icon={Stethoscope} size={13} color="accent" />}
+      />,
     );
   }
   const middleIndex = Math.ceil(items.length / 2);
