@@ -5,6 +5,7 @@ import type { Pregnancy } from './pregnancy';
 
 export const DATING_METHODS = ['lastPeriod', 'dueDate', 'scan', 'conception', 'embryoTransfer'] as const;
 export const EMBRYO_AGES_DAYS = [2, 3, 4, 5, 6];
+export const SCAN_WEEK_LIMITS = { minimum: 5, maximum: 41 };
 
 /** 44+0. An older start date is taken to be an input error. */
 const MAXIMUM_GESTATIONAL_DAY = 308;

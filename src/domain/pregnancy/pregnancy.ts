@@ -4,7 +4,8 @@ import { instantSchema } from '@/domain/dates/instant';
 import { type LocalDate, localDateSchema } from '@/domain/dates/localDate';
 import { MAXIMUM_NOTE_LENGTH } from '@/domain/dayLog/dayLog';
 
-export const MAXIMUM_BABY_COUNT = 4;
+const MAXIMUM_BABY_COUNT = 4;
+export const BABY_COUNTS = Array.from({ length: MAXIMUM_BABY_COUNT }, (_, index) => index + 1);
 export const MAXIMUM_APPOINTMENT_TITLE_LENGTH = 100;
 export const MAXIMUM_PHONE_NUMBER_LENGTH = 30;
 

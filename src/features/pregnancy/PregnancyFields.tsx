@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { DAYS_PER_WEEK } from '@/domain/dates/localDate';
 import { DATING_METHODS, EMBRYO_AGES_DAYS } from '@/domain/pregnancy/dating';
 import { getDueGestationalDay } from '@/domain/pregnancy/gestation';
-import { MAXIMUM_BABY_COUNT } from '@/domain/pregnancy/pregnancy';
+import { BABY_COUNTS } from '@/domain/pregnancy/pregnancy';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/TodayProvider';
 import { Card } from '@/ui/Card';
@@ -75,7 +75,7 @@ export function PregnancyFields({ form }: { form: PregnancyForm }): ReactElement
       {dating && <DueDatePreview dating={dating} />}
       <NumberChoice
         label={t`Number of babies`}
-        values={Array.from({ length: MAXIMUM_BABY_COUNT }, (_, index) => index + 1)}
+        values={BABY_COUNTS}
         value={draft.babyCount}
         onChange={(babyCount) => updateDraft({ babyCount })}
       />

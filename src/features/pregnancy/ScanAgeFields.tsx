@@ -2,10 +2,9 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 
 import { DAYS_PER_WEEK } from '@/domain/dates/localDate';
+import { SCAN_WEEK_LIMITS } from '@/domain/pregnancy/dating';
 import { ListGroup } from '@/ui/ListGroup';
 import { StepperRow } from '@/ui/Stepper';
-
-const SCAN_WEEK_LIMITS = { minimum: 5, maximum: 41 };
 
 type ScanAgeFieldsProps = { scanAgeDays: number; onChange: (scanAgeDays: number) => void };
 

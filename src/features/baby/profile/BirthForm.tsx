@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 
 import type { Baby } from '@/domain/baby/baby';
 import type { LocalDate } from '@/domain/dates/localDate';
+import { BABY_COUNTS } from '@/domain/pregnancy/pregnancy';
 import { useServices } from '@/services/ServicesContext';
 import { deleteRecord, patchSettings } from '@/storage/changes';
 import { useStore } from '@/storage/StoreProvider';
@@ -18,8 +19,6 @@ import { type BabyDraft, BabyFields, BirthDateField } from './BabyFields';
 import { listEntryDeletions } from './listEntryDeletions';
 import { putBabies } from './putBabies';
 import { resolveBabyName } from './resolveBabyName';
-
-const BABY_COUNTS = [1, 2, 3, 4];
 
 type BirthFormProps = {
   title?: string;

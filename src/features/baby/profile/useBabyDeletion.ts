@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 
 import type { Baby } from '@/domain/baby/baby';
-import { listBirthDates } from '@/domain/cycle/listInterruptions';
+import { isOnlyRecordOfLatestBirth } from '@/domain/baby/isOnlyRecordOfLatestBirth';
 import { getBabyName } from '@/i18n/babyLabels';
 import { deleteRecord, patchSettings } from '@/storage/changes';
 import { useCycleHistory } from '@/storage/cycleHooks';
@@ -31,8 +31,7 @@ export function useBabyDeletion(): (baby: Baby) => Promise<boolean> {
     }
     const changes = [...listEntryDeletions(store, baby.id), deleteRecord('babies', baby.id)];
     // Without a record of the latest birth, the bleeding that followed it would be read as a period.
-    const otherBirthDates = listBirthDates({ ...history, babies: history.babies.filter(({ id }) => id !== baby.id) });
-    if (otherBirthDates.every((date) => date < baby.birthDate)) {
+    if (isOnlyRecordOfLatestBirth(baby, history)) {
       changes.push(patchSettings('profile', { reportedBirthDate: baby.birthDate }));
     }
     return saveChanges(changes, { undoMessage: t`Profile deleted` });
