@@ -56,7 +56,11 @@ captureStates({
     'pill-stopped',
     'hormonal-iud',
   ]),
-  ...createStates('contraception-help', ['pill', 'pill-progestin', 'copper-iud'], ['MissedDoseHelp']),
+  ...createStates(
+    'contraception-help',
+    ['pill', 'pill-progestin', 'patch', 'ring', 'injection', 'copper-iud'],
+    ['MissedDoseHelp'],
+  ),
   'contraception-home-taken': { launch: PILL, prepareState: (app) => app.pressButton('Mark as taken') },
   'contraception-calendar': { launch: PILL, route: ['Tabs', { screen: 'Calendar' }] },
   'contraception-onboarding': { route: ONBOARDING },
@@ -80,6 +84,21 @@ captureStates({
     route: OVERVIEW,
     prepareState: (app) => app.pressButton('Entries'),
   },
+  'contraception-log-pill': {
+    launch: { scenario: 'pill-not-logged' },
+    route: OVERVIEW,
+    prepareState: (app) => app.pressButton('Entries'),
+  },
+  'contraception-form-edit': {
+    launch: { scenario: 'patch' },
+    route: ['ContraceptionCourse', { courseId: 'patch-2027-04-04' }],
+  },
+  'contraception-restart': {
+    launch: PILL,
+    route: OVERVIEW,
+    prepareState: (app) => app.pressButton('Start a new pack today'),
+  },
+  'contraception-history-empty': { launch: REGULAR, route: ['ContraceptionHistory'] },
   'contraception-log-empty': {
     launch: { scenario: 'copper-iud' },
     route: OVERVIEW,
@@ -136,6 +155,11 @@ captureStates({
     launch: REGULAR,
     route: SYNC,
     prepareState: (app) => enableSync(app, { permission: 'denied' }),
+  },
+  'contraception-sync-failed': {
+    launch: SYNCED,
+    route: SYNC,
+    prepareState: (app) => changeFake(app, 'deviceCalendar', { isFailing: true }),
   },
   'contraception-sync-revoked': {
     launch: SYNCED,

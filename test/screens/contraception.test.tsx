@@ -173,7 +173,32 @@ describe('the schedule', () => {
 test('missed-dose help gives the time limits of a progestin-only pill', async () => {
   await openOverview('pill-progestin');
   await pressButton(/^Late or missed a pill/);
-  expect(screen.getByText(/3 hours for most, 12 for desogestrel/)).toBeVisible();
+  expect(screen.getByText(/12 for desogestrel and only 3 for the others/)).toBeVisible();
+});
+
+test.each([
+  ['patch', 'The third patch stayed on into the break'],
+  ['ring', 'The ring stayed in for more than 4 weeks'],
+  ['copper-iud', 'Get medical help now'],
+])('missed-dose help in the scenario %s has the case "%s"', async (scenario, expectedHeading) => {
+  await renderApp({ scenario });
+  await openRoute('MissedDoseHelp');
+  expect(screen.getByRole('heading', { name: expectedHeading })).toBeVisible();
+});
+
+describe('the entries of a pill', () => {
+  test('show a day without an entry as not logged', async () => {
+    await openOverview('pill-not-logged');
+    await pressButton(/^Entries/);
+    expect(screen.getByRole('button', { name: 'Day 11, Tuesday 11 May, Not logged' })).toBeVisible();
+  });
+
+  test('open a pill of an earlier pack for editing', async () => {
+    await openOverview('pill');
+    await pressButton(/^Entries/);
+    await pressButton('Day 1, Saturday 3 April, Taken');
+    expect(screen.getByRole('button', { name: 'Delete entry' })).toBeVisible();
+  });
 });
 
 describe('onboarding', () => {

@@ -1,5 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
+import Clock from 'lucide-react-native/icons/clock';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Pill from 'lucide-react-native/icons/pill';
 import type { ReactElement } from 'react';
 
@@ -7,11 +9,11 @@ import type { CourseLog } from '@/domain/contraception/doseSchedule';
 import { findUnloggedPreviousPill } from '@/domain/contraception/getDoseStatus';
 import { useCurrentCourseLog } from '@/storage/contraceptionHooks';
 import { useProfile } from '@/storage/readHooks';
-import { Button, ButtonRow } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { CheckIndicator } from '@/ui/ChoiceList';
 import { ListRow } from '@/ui/ListRow';
 
+import { CardLink } from './CardLink';
 import { DoseButton } from './DoseButton';
 import { MethodRow } from './MethodRow';
 import { useDoseSummary } from './useDoseSummary';
@@ -31,25 +33,20 @@ function DoseCard({ log }: { log: CourseLog }): ReactElement {
         trailing={state === 'done' ? <CheckIndicator isChecked /> : undefined}
         onPress={() => navigation.navigate('Contraception')}
       />
-      {actionableDose && (
-        <ButtonRow>
-          <DoseButton method={method} dose={actionableDose} size="small" />
-          {state === 'overdue' && (
-            <Button
-              label={t`What to do`}
-              variant="outline"
-              size="small"
-              onPress={() => navigation.navigate('MissedDoseHelp')}
-            />
-          )}
-        </ButtonRow>
+      {actionableDose && <DoseButton method={method} dose={actionableDose} size="small" />}
+      {state === 'overdue' && (
+        <CardLink
+          label={t`What to do`}
+          icon={LifeBuoy}
+          color="warning"
+          onPress={() => navigation.navigate('MissedDoseHelp')}
+        />
       )}
       {unloggedPill && (
-        <Button
+        <CardLink
           label={t`Previous pill not logged`}
-          variant={state === 'overdue' ? 'outline' : 'soft'}
-          tone="warning"
-          size="small"
+          icon={Clock}
+          color="warning"
           onPress={() => navigation.navigate('ContraceptionEntry', { courseId, date: unloggedPill.date })}
         />
       )}

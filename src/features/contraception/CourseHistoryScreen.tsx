@@ -19,6 +19,7 @@ import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme/ThemeContext';
 import { joinLabels } from '@/ui/Touchable';
 
+import { CardLink } from './CardLink';
 import { formatCourseSummary } from './courseLabels';
 import { MethodRow } from './MethodRow';
 
@@ -45,13 +46,11 @@ function TimelineItem({ course }: { course: ContraceptionCourse }): ReactElement
             subtitle={endDate ? `${date} – ${formatDate(endDate, 'shortWithYear')}` : t`Start: ${date}`}
             onPress={() => navigation.navigate('ContraceptionCourse', { courseId })}
           />
-          <Button
+          <CardLink
             label={t`Entries`}
             spokenLabel={joinLabels(t`Entries`, i18n._(METHOD_LABELS[method]), date)}
             icon={ListChecks}
-            variant="soft"
-            tone="neutral"
-            size="small"
+            color="accent"
             onPress={() => navigation.navigate('ContraceptionLog', { courseId })}
           />
         </Card>

@@ -1,12 +1,14 @@
+import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { FlashList } from '@shopify/flash-list';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
+import type { ContraceptionCourse } from '@/domain/contraception/contraception';
 import { addDays, getLaterDate } from '@/domain/dates/localDate';
 import { getMonthStart } from '@/domain/dates/months';
-import { useFormats } from '@/i18n/LocaleProvider';
 import type { ScreenProps } from '@/services/routes/routeTypes';
 import { useToday } from '@/services/TodayProvider';
 import { useCourseLog } from '@/storage/contraceptionHooks';
@@ -14,21 +16,37 @@ import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { Column } from '@/ui/layout';
 import { Screen } from '@/ui/screen/Screen';
-import { Section } from '@/ui/Section';
 import { SCREEN_GUTTER } from '@/ui/theme/metrics';
 
-import { EventRow } from './EventRow';
+import { formatCourseSummary } from './courseLabels';
+import { CourseLogMonth } from './CourseLogMonth';
+import { MethodTitle } from './MethodTitle';
+import { PillLegend } from './pictures/PillMonth';
+
+function LogHeader({ course, entryCount }: { course: ContraceptionCourse; entryCount: number }): ReactElement {
+  const { t, i18n } = useLingui();
+  return (
+    <Column>
+      <MethodTitle
+        method={course.method}
+        overline={formatCourseSummary(i18n, course)}
+        title={t({ message: plural(entryCount, { one: '# entry', other: '# entries' }) })}
+      />
+      {course.method === 'pill' && <PillLegend />}
+    </Column>
+  );
+}
 
 export function CourseLogScreen({ route, navigation }: ScreenProps<'ContraceptionLog'>): ReactElement | null {
   const { t } = useLingui();
-  const { formatDateTitle } = useFormats();
   const today = useToday();
   const { courseId } = route.params;
   const log = useCourseLog(courseId);
   if (!log) {
     return null;
   }
-  const events = log.events.filter((event) => event.courseId === courseId).reverse();
+  const events = log.events.filter((event) => event.courseId === courseId);
+  const monthStarts = [...new Set(events.map(({ date }) => getMonthStart(date)))].reverse();
   const { startDate, endDate } = log.course;
   const lastDate = getLaterDate(startDate, endDate ? addDays(endDate, -1) : today);
   return (
@@ -45,10 +63,11 @@ export function CourseLogScreen({ route, navigation }: ScreenProps<'Contraceptio
       }
     >
       <FlashList
-        data={events}
-        keyExtractor={(event) => event.id}
-        contentContainerStyle={{ paddingHorizontal: SCREEN_GUTTER }}
+        data={monthStarts}
+        keyExtractor={(monthStart) => monthStart}
+        contentContainerStyle={{ paddingHorizontal: SCREEN_GUTTER, paddingVertical: 8 }}
         maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={events.length > 0 ? <LogHeader course={log.course} entryCount={events.length} /> : null}
         ListEmptyComponent={
           <EmptyState
             icon={ListChecks}
@@ -56,16 +75,11 @@ export function CourseLogScreen({ route, navigation }: ScreenProps<'Contraceptio
             message={t`What you mark as done appears here. You can add earlier days too.`}
           />
         }
-        renderItem={({ item: event, index }) => {
-          const laterEvent = events[index - 1];
-          const isFirstOfMonth = !laterEvent || getMonthStart(laterEvent.date) !== getMonthStart(event.date);
-          return (
-            <Column gap={10} style={{ paddingBottom: 8 }}>
-              {isFirstOfMonth && <Section title={formatDateTitle(event.date, 'monthWithYear')} />}
-              <EventRow event={event} />
-            </Column>
-          );
-        }}
+        renderItem={({ item }) => (
+          <View style={{ paddingTop: 12 }}>
+            <CourseLogMonth log={log} monthStart={item} />
+          </View>
+        )}
       />
     </Screen>
   );

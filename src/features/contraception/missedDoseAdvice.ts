@@ -3,14 +3,19 @@ import { msg } from '@lingui/core/macro';
 
 import type { ContraceptionCourse } from '@/domain/contraception/contraception';
 
-export type AdviceCase = { situation: MessageDescriptor; steps: MessageDescriptor[] };
+export type AdviceCase = { situation: MessageDescriptor; steps: MessageDescriptor[]; needsCondoms?: boolean };
 
-type MissedDoseAdvice = { title: MessageDescriptor; cases: AdviceCase[]; leafletNote: MessageDescriptor };
+type MissedDoseAdvice = {
+  title: MessageDescriptor;
+  cases: AdviceCase[];
+  leafletNote: MessageDescriptor;
+  urgentSigns?: MessageDescriptor;
+};
 
 // The thresholds follow the US Selected Practice Recommendations; `leafletNote` names the stricter product labels.
 const COMBINED_PILL_ADVICE: MissedDoseAdvice = {
   title: msg`Late or missed a pill?`,
-  leafletNote: msg`Many leaflets count a pill as missed after 12 hours, and some pills have their own rules. Inactive pills don’t count.`,
+  leafletNote: msg`Many leaflets count a pill as missed after 12 hours, and some pills have their own rules. Starting a pack late counts too. Inactive pills don’t.`,
   cases: [
     {
       situation: msg`One pill late or missed`,
@@ -18,6 +23,7 @@ const COMBINED_PILL_ADVICE: MissedDoseAdvice = {
     },
     {
       situation: msg`Two or more missed in a row`,
+      needsCondoms: true,
       steps: [
         msg`Take only the latest missed pill now.`,
         msg`Take the next at the usual time, even if that makes two in one day.`,
@@ -30,25 +36,30 @@ const COMBINED_PILL_ADVICE: MissedDoseAdvice = {
 
 const PROGESTIN_PILL_ADVICE: MissedDoseAdvice = {
   title: msg`Late or missed a pill?`,
-  leafletNote: msg`The time limit depends on your pill: 3 hours for most, 12 for desogestrel and 24 for drospirenone.`,
+  leafletNote: msg`The time limit depends on your pill: 24 hours for drospirenone, 12 for desogestrel and only 3 for the others.`,
   cases: [
     { situation: msg`Within the time limit`, steps: [msg`Take it now.`, msg`Keep your usual schedule.`] },
     {
       situation: msg`Past the time limit`,
+      needsCondoms: true,
       steps: [
         msg`Take only the latest missed pill now.`,
         msg`Take the next at the usual time, even if that makes two in one day.`,
         msg`Use condoms for 2 days, or for 7 with drospirenone.`,
+        msg`With drospirenone, skip the inactive pills if you missed one of the last 7 hormone pills.`,
       ],
     },
   ],
 };
+
+const CLINIC_STEPS = [msg`Call your doctor or clinic today.`, msg`Use condoms until they say you can stop.`];
 
 function listDelayCases(firstStep: MessageDescriptor): AdviceCase[] {
   return [
     { situation: msg`Less than 48 hours`, steps: [firstStep, msg`Keep your usual schedule.`] },
     {
       situation: msg`48 hours or more, or not sure`,
+      needsCondoms: true,
       steps: [firstStep, msg`Use condoms for 7 days.`, msg`In the last week before the break, skip the break.`],
     },
   ];
@@ -57,16 +68,27 @@ function listDelayCases(firstStep: MessageDescriptor): AdviceCase[] {
 const PATCH_ADVICE: MissedDoseAdvice = {
   title: msg`Patch late or came off?`,
   leafletNote: msg`Some leaflets allow only 24 hours, and no delay at all after the break.`,
-  cases: listDelayCases(msg`Put on a new patch now.`),
+  cases: [
+    ...listDelayCases(msg`Put on a new patch now.`),
+    {
+      situation: msg`The third patch stayed on into the break`,
+      steps: [msg`Take the patch off now.`, msg`Put on the next patch on the usual day.`],
+    },
+  ],
 };
 
 const RING_ADVICE: MissedDoseAdvice = {
   title: msg`Ring late or came out?`,
   leafletNote: msg`Some leaflets allow only 3 hours without the ring, and no delay at all after the break.`,
-  cases: listDelayCases(msg`Put in a ring now.`),
+  cases: [
+    ...listDelayCases(msg`Put in a ring now.`),
+    {
+      situation: msg`The ring stayed in for 3 to 4 weeks`,
+      steps: [msg`Take the ring out now.`, msg`Put in the next ring on the usual day.`],
+    },
+    { situation: msg`The ring stayed in for more than 4 weeks`, needsCondoms: true, steps: CLINIC_STEPS },
+  ],
 };
-
-const CLINIC_STEPS = [msg`Call your doctor or clinic today.`, msg`Use condoms until they say you can stop.`];
 
 const INJECTION_ADVICE: MissedDoseAdvice = {
   title: msg`Late for an injection?`,
@@ -74,6 +96,7 @@ const INJECTION_ADVICE: MissedDoseAdvice = {
   cases: [
     {
       situation: msg`The date has passed`,
+      needsCondoms: true,
       steps: [...CLINIC_STEPS, msg`You may need a pregnancy test first.`],
     },
   ],
@@ -83,13 +106,10 @@ function createDeviceAdvice(displacedSituation: MessageDescriptor): MissedDoseAd
   return {
     title: msg`Overdue or out of place?`,
     leafletNote: msg`How long it lasts depends on the product and the country.`,
+    urgentSigns: msg`If you have strong pain, a fever, very heavy bleeding or a positive pregnancy test.`,
     cases: [
-      {
-        situation: msg`Strong pain, fever, heavy bleeding or a positive pregnancy test`,
-        steps: [msg`Get medical help now.`],
-      },
-      { situation: msg`The date has passed`, steps: CLINIC_STEPS },
-      { situation: displacedSituation, steps: CLINIC_STEPS },
+      { situation: msg`The date has passed`, needsCondoms: true, steps: CLINIC_STEPS },
+      { situation: displacedSituation, needsCondoms: true, steps: CLINIC_STEPS },
     ],
   };
 }

@@ -4,6 +4,7 @@ import { useLingui } from '@lingui/react/macro';
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileText from 'lucide-react-native/icons/file-text';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactElement } from 'react';
@@ -21,20 +22,19 @@ const STEP_ITEMS: Record<DeletionStep, { icon: IconComponent; label: MessageDesc
   temporaryFiles: { icon: FileText, label: msg`Temporary files` },
 };
 
-const ALL_STEPS = Object.keys(STEP_ITEMS) as DeletionStep[];
+export const DELETION_STEPS = Object.keys(STEP_ITEMS) as DeletionStep[];
 
-export function DeletionStepList({
-  title,
-  steps = ALL_STEPS,
-}: {
-  title: string;
-  steps?: DeletionStep[];
-}): ReactElement {
+type DeletionStepListProps = { title: string; steps?: DeletionStep[]; isCompleted?: boolean };
+
+export function DeletionStepList({ title, steps = DELETION_STEPS, isCompleted }: DeletionStepListProps): ReactElement {
   const { i18n } = useLingui();
-  const items = steps.map((step) => ({ icon: STEP_ITEMS[step].icon, text: i18n._(STEP_ITEMS[step].label) }));
+  const items = steps.map((step) => ({
+    icon: isCompleted ? CircleCheck : STEP_ITEMS[step].icon,
+    text: i18n._(STEP_ITEMS[step].label),
+  }));
   return (
     <Card title={title}>
-      <IconList tone="period" items={items} />
+      <IconList tone={isCompleted ? 'fertile' : 'period'} items={items} />
     </Card>
   );
 }

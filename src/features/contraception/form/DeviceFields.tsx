@@ -41,7 +41,11 @@ export function DeviceFields({ draft, onChange, suggestedYearCounts }: DeviceFie
         title={t({ message: 'Checkup', context: 'IUD or implant' })}
         accessory={
           draft.checkDate && (
-            <InlineAction label={t`No checkup`} onPress={() => onChange({ ...draft, checkDate: undefined })} />
+            <InlineAction
+              label={t`Remove`}
+              spokenLabel={t`Remove the checkup date`}
+              onPress={() => onChange({ ...draft, checkDate: undefined })}
+            />
           )
         }
       >

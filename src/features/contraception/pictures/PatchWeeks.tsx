@@ -45,7 +45,12 @@ function WeekTile({ log, packDay, weekNumber }: PatchWeeksProps & { weekNumber: 
     <Column
       accessible
       role="img"
-      aria-label={joinLabels(title, formatDate(startDate, 'long'), isCurrent && t`This week`, isLogged && t`Done`)}
+      aria-label={joinLabels(
+        title,
+        formatDate(startDate, 'long'),
+        isCurrent && t`This week`,
+        isLogged && t({ message: 'Done', context: 'completed task' }),
+      )}
       align="center"
       gap={8}
       style={[

@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import type { CourseLog } from '@/domain/contraception/doseSchedule';
 import { listPackCells, type PackCell } from '@/domain/contraception/listPackCells';
@@ -11,6 +12,7 @@ import { Card } from '@/ui/Card';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { COMPACT_FONT_SCALE } from '@/ui/theme/metrics';
+import { useIsCompact } from '@/ui/useIsCompact';
 
 import { PictureCaption, usePackDateTexts } from './PictureCaption';
 import { PillCell } from './PillCell';
@@ -18,6 +20,7 @@ import { PillCell } from './PillCell';
 export function PillPack({ log, packDay }: { log: CourseLog; packDay: PackDay }): ReactElement {
   const { t } = useLingui();
   const navigation = useNavigation();
+  const isCompact = useIsCompact();
   const { formatDate } = useFormats();
   const { breakDate, restartDate } = usePackDateTexts(packDay);
   const { packStartDate } = packDay;
@@ -28,7 +31,7 @@ export function PillPack({ log, packDay }: { log: CourseLog; packDay: PackDay })
   }
 
   return (
-    <Card tone="accent" gap={8} style={{ paddingHorizontal: 12 }}>
+    <Card tone="accent" gap={8} style={{ paddingHorizontal: isCompact ? 4 : 12 }}>
       <Row gap={0} aria-hidden>
         {firstWeekDates.map((date) => (
           <Text
@@ -45,12 +48,14 @@ export function PillPack({ log, packDay }: { log: CourseLog; packDay: PackDay })
       </Row>
       <Row isWrapping gap={0}>
         {listPackCells(log, packDay).map((cell) => (
-          <PillCell
-            key={cell.date}
-            cell={cell}
-            isCurrent={cell.dayNumber === packDay.dayNumber}
-            onPress={cell.dayNumber <= packDay.dayNumber || cell.event ? () => openEntry(cell) : undefined}
-          />
+          <View key={cell.date} style={{ width: '14.28%', paddingVertical: 1 }}>
+            <PillCell
+              cell={cell}
+              text={cell.state === 'taken' ? null : String(cell.dayNumber)}
+              isCurrent={cell.dayNumber === packDay.dayNumber}
+              onPress={cell.dayNumber <= packDay.dayNumber || cell.event ? () => openEntry(cell) : undefined}
+            />
+          </View>
         ))}
       </Row>
       <PictureCaption

@@ -1,0 +1,23 @@
+import type { ComponentProps, ReactElement } from 'react';
+
+import type { ContraceptionMethod } from '@/domain/contraception/contraception';
+import { Column, Row } from '@/ui/layout';
+import { PageTitle } from '@/ui/screen/PageTitle';
+import { useHasLargeText } from '@/ui/useHasLargeText';
+
+import { MethodArt } from './pictures/MethodArt';
+
+type MethodTitleProps = ComponentProps<typeof PageTitle> & { method: ContraceptionMethod };
+
+/** A page title beside the drawing of `method`. */
+export function MethodTitle({ method, ...titleProps }: MethodTitleProps): ReactElement {
+  const hasLargeText = useHasLargeText();
+  return (
+    <Row>
+      <Column isFlexible>
+        <PageTitle {...titleProps} />
+      </Column>
+      {!hasLargeText && <MethodArt method={method} size={56} />}
+    </Row>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Column, Row } from './layout';
+import { Text } from './Text';
+import { COMPACT_FONT_SCALE } from './theme/metrics';
+import { type Tone, TONES } from './theme/palette';
+import { useTheme } from './theme/ThemeContext';
+
+type StepListProps = { steps: readonly { text: string; detail?: string }[]; tone?: Tone };
+
+/** Numbered instructions, joined by a line. */
+export function StepList({ steps, tone = 'accent' }: StepListProps): ReactElement {
+  const { colors } = useTheme();
+  const { strong, soft } = TONES[tone];
+  const fillStyle = { backgroundColor: colors[soft] };
+  return (
+    <View>
+      {steps.map(({ text, detail }, index) => {
+        const isLast = index === steps.length - 1;
+        return (
+          <Row key={text} accessible align="stretch">
+            <Column gap={0} align="center">
+              <View style={[styles.number, fillStyle]}>
+                <Text variant="captionStrong" color={strong} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+                  {index + 1}
+                </Text>
+              </View>
+              {!isLast && <View style={[styles.connector, fillStyle]} />}
+            </Column>
+            <Column gap={2} isFlexible style={{ paddingTop: 3, paddingBottom: isLast ? 0 : 16 }}>
+              <Text variant={detail === undefined ? 'body' : 'label'}>{text}</Text>
+              {detail !== undefined && (
+                <Text variant="caption" color="textMuted">
+                  {detail}
+                </Text>
+              )}
+            </Column>
+          </Row>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  number: { width: 28, height: 28, borderRadius: 14, alignItems: 'center', justifyContent: 'center' },
+  connector: { flexGrow: 1, width: 2 },
+});
