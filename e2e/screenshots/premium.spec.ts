@@ -2,6 +2,7 @@ import { captureStates } from '../captureStates';
 
 const FREE = { scenario: 'regular-cycles' };
 const TRIAL = { scenario: 'theme-trial' };
+const REPORT = { launch: { scenario: 'doctor-report' }, route: ['DoctorReport'] };
 const BUY_BUTTON_NAME = /€14\.99/;
 
 function configureStore(app, fields) {
@@ -36,6 +37,7 @@ captureStates({
   'premium-cancelled': createPaymentState({ purchaseOutcome: 'cancelled' }),
   'premium-pending': createPaymentState({ purchaseOutcome: 'pending' }),
   'premium-offline': createPaymentState({ connection: 'offline' }),
+  'premium-unavailable': createPaymentState({ connection: 'unavailable' }),
   'premium-timeout': createPaymentState({ connection: 'unresponsive' }, BUY_BUTTON_NAME, 30_000),
   'premium-not-owned': createPaymentState({}, 'Restore my purchase'),
   'premium-restored': {
@@ -60,7 +62,9 @@ captureStates({
   },
   'premium-home-ad': { launch: TRIAL },
   'premium-settings': { launch: TRIAL, route: ['Tabs', { screen: 'Settings' }] },
-  'premium-report': { launch: { scenario: 'doctor-report' }, route: ['DoctorReport'] },
+  'premium-report': REPORT,
+  'premium-report-dates': { ...REPORT, prepareState: (app) => app.pressButton('Dates covered') },
+  'premium-report-details': { ...REPORT, prepareState: (app) => app.pressButton('Details to add') },
   'premium-report-locked': { launch: FREE, route: ['DoctorReport'] },
   'premium-report-empty': { launch: { scenario: 'empty', premium: true }, route: ['DoctorReport'] },
   'premium-report-failed': {

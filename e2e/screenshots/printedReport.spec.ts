@@ -12,15 +12,27 @@ const REPORTS = {
   perimenopause: { scenario: 'perimenopause-bleeding' },
 };
 
+async function selectEverything(app) {
+  await app.pressButton('Dates covered');
+  await app.pressControl('radio', 'Everything');
+  await app.pressButton('Done');
+  await app.getControl('button', 'Create PDF').waitFor();
+  if (await app.getControl('button', 'Details to add').isVisible()) {
+    await app.pressButton('Details to add');
+    await app.getControl('button', 'Done').waitFor();
+    const uncheckedSwitches = app.page.getByRole('switch', { checked: false });
+    while ((await uncheckedSwitches.count()) > 0) {
+      await uncheckedSwitches.first().click();
+    }
+    await app.pressButton('Done');
+  }
+}
+
 for (const [name, launchOptions] of Object.entries(REPORTS)) {
   test(`report-${name} printed with every section`, async ({ app, page, context }) => {
     await app.launchApp({ ...launchOptions, premium: true });
     await app.openRoute('DoctorReport');
-    await app.pressControl('radio', 'Everything');
-    const uncheckedSwitches = page.getByRole('switch', { checked: false });
-    while ((await uncheckedSwitches.count()) > 0) {
-      await uncheckedSwitches.first().click();
-    }
+    await selectEverything(app);
     await Promise.all([page.waitForEvent('download'), app.pressButton('Create PDF')]);
 
     const printPage = await context.newPage();

@@ -35,13 +35,17 @@ test('the form previews the summary page', async () => {
 
 test('a picked first day narrows the report', async () => {
   await openReport();
+  await pressButton(/^Dates covered/);
   await pickValue(/^First day/, '2027-03-20');
-  expect(screen.getByLabelText('Complete cycles, 1, Outliers included')).toBeVisible();
+  await pressButton('Done');
+  expect(screen.getByLabelText('Completed cycles, 1, Outliers included')).toBeVisible();
 });
 
 test('"Everything" starts at the first log', async () => {
   await openReport();
+  await pressButton(/^Dates covered/);
   await pressControl('radio', 'Everything');
+  await pressButton('Done');
   expect(screen.getByText('Self-recorded, 31 Jan 2027 – 12 May 2027')).toBeVisible();
 });
 
@@ -52,6 +56,7 @@ test('dates without a log are explained', async () => {
 
 test.each(['Sex and sexual symptoms', 'Notes', 'Past pregnancies'])('"%s" is off by default', async (name) => {
   await openReport({ pregnancies: [buildPregnancy({ gestationalStartDate: '2025-01-01', endDate: '2025-03-01' })] });
+  await pressButton(/^Details to add/);
   expect(screen.getByRole('switch', { name })).not.toBeChecked();
 });
 
@@ -61,8 +66,18 @@ test('a note is absent from the default report', async () => {
 
 test('a note is printed once its section is on', async () => {
   const services = await openReport();
+  await pressButton(/^Details to add/);
   await pressControl('switch', 'Notes');
+  await pressButton('Done');
   expect((await createPdf(services)).html).toContain('Private note');
+});
+
+test('a section that is turned off stays off when its sheet is dismissed', async () => {
+  await openReport();
+  await pressButton(/^Details to add/);
+  await pressControl('switch', 'Cycle by cycle');
+  await pressButton('Close');
+  expect(screen.getByRole('button', { name: 'Details to add, Only the summary page' })).toBeVisible();
 });
 
 test('the report can have another language than the app', async () => {

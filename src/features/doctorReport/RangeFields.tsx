@@ -5,7 +5,6 @@ import type { DateRange } from '@/domain/dates/localDate';
 import { getRecentRange, getWholeRange } from '@/domain/report/reportOptions';
 import { useToday } from '@/services/TodayProvider';
 import { useCycleHistory } from '@/storage/cycleHooks';
-import { Card } from '@/ui/Card';
 import { Grid } from '@/ui/layout';
 import { DateField } from '@/ui/PickerFields';
 import { SegmentedControl } from '@/ui/SegmentedControl';
@@ -31,7 +30,7 @@ export function RangeFields({ range, onChange }: RangeFieldsProps): ReactElement
   );
 
   return (
-    <Card title={t`Dates covered`}>
+    <>
       <SegmentedControl
         label={t`Dates covered`}
         options={options}
@@ -53,6 +52,6 @@ export function RangeFields({ range, onChange }: RangeFieldsProps): ReactElement
           onChange={(endDate) => onChange({ ...range, endDate })}
         />
       </Grid>
-    </Card>
+    </>
   );
 }

@@ -9,6 +9,7 @@ import { getDefaultSections, getRecentRange } from '@/domain/report/reportOption
 import { useFormats } from '@/i18n/LocaleProvider';
 import { Button } from '@/ui/Button';
 import { FieldError } from '@/ui/FieldError';
+import { ListGroup } from '@/ui/ListGroup';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/screen/Screen';
 import { Section } from '@/ui/Section';
@@ -16,8 +17,8 @@ import { Text } from '@/ui/Text';
 
 import { createReportLocale } from './document/reportLocale';
 import { LanguageRow } from './LanguageRow';
-import { RangeFields } from './RangeFields';
-import { SectionSwitches } from './SectionSwitches';
+import { RangeRow } from './RangeRow';
+import { SectionsRow } from './SectionsRow';
 import { SummaryPreview } from './SummaryPreview';
 import { useReportExport } from './useReportExport';
 import { useReportSource } from './useReportSource';
@@ -58,7 +59,11 @@ export function ReportForm(): ReactElement {
   );
   return (
     <Screen title={t`Report for my doctor`} footer={footer}>
-      <RangeFields range={range} onChange={setRange} />
+      <ListGroup>
+        <RangeRow range={range} onChange={setRange} />
+        <SectionsRow report={report} onChange={setSections} />
+        <LanguageRow language={language} onChange={setLanguage} />
+      </ListGroup>
       {isEmpty && (
         <Notice
           icon={Info}
@@ -66,8 +71,6 @@ export function ReportForm(): ReactElement {
           message={t`Choose other dates, or come back once you have logged a few days.`}
         />
       )}
-      <LanguageRow language={language} onChange={setLanguage} />
-      <SectionSwitches report={report} onChange={setSections} />
       <Section title={t`Summary page`} subtitle={t`Always included. Your doctor sees this first.`}>
         <SummaryPreview report={report} locale={locale} />
       </Section>

@@ -16,14 +16,13 @@ import { listAvailableSections } from '@/domain/report/listAvailableSections';
 import type { ReportSection } from '@/domain/report/reportOptions';
 import { ListGroup } from '@/ui/ListGroup';
 import type { RowContentProps } from '@/ui/ListRow';
-import { Section } from '@/ui/Section';
 import { SwitchRow } from '@/ui/SwitchRow';
 
 import { SECTION_TITLES } from './document/reportMessages';
 
 type SectionSwitchesProps = { report: Report; onChange: (sections: ReportSection[]) => void };
 
-export function SectionSwitches({ report, onChange }: SectionSwitchesProps): ReactElement | null {
+export function SectionSwitches({ report, onChange }: SectionSwitchesProps): ReactElement {
   const { t, i18n } = useLingui();
   const availableSections = listAvailableSections(report);
   const rows: Record<ReportSection, Omit<RowContentProps, 'title'>> = {
@@ -43,22 +42,17 @@ export function SectionSwitches({ report, onChange }: SectionSwitchesProps): Rea
     onChange(isOn ? [...report.sections, section] : report.sections.filter((selected) => selected !== section));
   }
 
-  if (availableSections.length === 0) {
-    return null;
-  }
   return (
-    <Section title={t`Details to add`} subtitle={t`They follow the summary page. What is off stays out.`}>
-      <ListGroup>
-        {availableSections.map((section) => (
-          <SwitchRow
-            key={section}
-            {...rows[section]}
-            title={i18n._(SECTION_TITLES[section])}
-            isOn={report.sections.includes(section)}
-            onChange={(isOn) => toggleSection(section, isOn)}
-          />
-        ))}
-      </ListGroup>
-    </Section>
+    <ListGroup>
+      {availableSections.map((section) => (
+        <SwitchRow
+          key={section}
+          {...rows[section]}
+          title={i18n._(SECTION_TITLES[section])}
+          isOn={report.sections.includes(section)}
+          onChange={(isOn) => toggleSection(section, isOn)}
+        />
+      ))}
+    </ListGroup>
   );
 }

@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
 import type { Report } from '@/domain/report/buildReport';
-import { Card } from '@/ui/Card';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
-import { COMPACT_FONT_SCALE } from '@/ui/theme/metrics';
 import { useTheme } from '@/ui/theme/ThemeContext';
 import { FONT_FAMILIES } from '@/ui/theme/typography';
 import { joinLabels } from '@/ui/Touchable';
@@ -16,31 +14,26 @@ import { describeSummary } from './document/describeSummary';
 import { describeCycleChart, renderCycleChart } from './document/renderCycleChart';
 import type { ReportLocale } from './document/reportLocale';
 import type { SummaryFact } from './document/summaryFact';
+import { PaperStack } from './PaperStack';
 
 const CHART_HEIGHT = 130;
 
 type SummaryPreviewProps = { report: Report; locale: ReportLocale };
 
-function FactCell({ fact, absentValueText }: { fact: SummaryFact; absentValueText: string }): ReactElement {
-  const { fontScale } = useWindowDimensions();
+function FactRow({ fact, absentValueText }: { fact: SummaryFact; absentValueText: string }): ReactElement {
   const { label, value, detail } = fact;
   return (
-    <Column
-      accessible
-      aria-label={joinLabels(label, value ?? absentValueText, detail)}
-      gap={1}
-      style={{ flexBasis: fontScale > COMPACT_FONT_SCALE ? '100%' : '40%', flexGrow: 1 }}
-    >
-      <Text variant="caption" color="textMuted">
-        {label}
-      </Text>
-      {value === undefined ? <Text color="textMuted">{absentValueText}</Text> : <Text variant="label">{value}</Text>}
+    <View accessible aria-label={joinLabels(label, value ?? absentValueText, detail)}>
+      <Row isWrapping justify="space-between" style={{ rowGap: 0 }}>
+        <Text>{label}</Text>
+        {value === undefined ? <Text color="textMuted">{absentValueText}</Text> : <Text variant="label">{value}</Text>}
+      </Row>
       {detail !== undefined && (
         <Text variant="footnote" color="textMuted">
           {detail}
         </Text>
       )}
-    </Column>
+    </View>
   );
 }
 
@@ -66,20 +59,28 @@ export function SummaryPreview({ report, locale }: SummaryPreviewProps): ReactEl
   const { colors } = useTheme();
   const { title, subtitle, absentValueText, groups } = describeSummary(report, locale);
   return (
-    <Card title={title} subtitle={subtitle} gap={14}>
+    <PaperStack>
+      <Column gap={2}>
+        <Text variant="heading" role="heading">
+          {title}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {subtitle}
+        </Text>
+      </Column>
       {groups.map((group) => (
-        <Column key={group.id} gap={8} style={{ borderTopWidth: 1, borderTopColor: colors.border, paddingTop: 12 }}>
-          <Text variant="captionStrong" color="accent" role="heading">
-            {group.title}
-          </Text>
-          <Row isWrapping align="flex-start" gap={14}>
-            {group.facts.map((fact) => (
-              <FactCell key={fact.label} fact={fact} absentValueText={absentValueText} />
-            ))}
-          </Row>
+        <Column key={group.id} gap={8}>
+          <View style={{ borderBottomWidth: 1, borderBottomColor: colors.border, paddingBottom: 4 }}>
+            <Text variant="captionStrong" color="accent" role="heading">
+              {group.title}
+            </Text>
+          </View>
+          {group.facts.map((fact) => (
+            <FactRow key={fact.label} fact={fact} absentValueText={absentValueText} />
+          ))}
           {group.id === 'cycles' && report.cycleStatistics && <CycleChart report={report} locale={locale} />}
         </Column>
       ))}
-    </Card>
+    </PaperStack>
   );
 }

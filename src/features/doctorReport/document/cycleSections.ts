@@ -41,7 +41,7 @@ export function renderCycleTable({ cycles }: Report, { i18n, formatDate }: Repor
   return [
     renderTable(
       i18n,
-      [msg`First day`, msg`Cycle length`, PHASE_LABELS.period, msg`Heavy bleeding`, msg`Worst pain`],
+      [msg`First day`, msg`Cycle length`, PHASE_LABELS.period, msg`Heavy bleeding`, msg`Highest pain`],
       rows,
     ),
     cycles.some(({ isOnHormones }) => isOnHormones) &&

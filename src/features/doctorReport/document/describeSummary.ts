@@ -15,7 +15,7 @@ import type { FactGroup, SummaryFact } from './summaryFact';
 type Summary = { title: string; subtitle: string; absentValueText: string; groups: FactGroup[] };
 
 function listCycleFacts({ cycleStatistics }: Report, { i18n }: ReportLocale): SummaryFact[] {
-  const label = i18n._(msg`Complete cycles`);
+  const label = i18n._(msg`Completed cycles`);
   if (!cycleStatistics) {
     return [{ label }];
   }
@@ -82,7 +82,7 @@ function listPainFacts(report: Report, locale: ReportLocale): SummaryFact[] {
   const { worstPain, medications } = report;
   return [
     {
-      label: locale.i18n._(msg`Worst pain`),
+      label: locale.i18n._(msg`Highest pain`),
       ...(worstPain && {
         value: `${worstPain.pain}/${MAXIMUM_PAIN}`,
         detail: locale.formatDate(worstPain.date, 'shortWithYear'),

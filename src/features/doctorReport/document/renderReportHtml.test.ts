@@ -47,7 +47,7 @@ describe('the summary page', () => {
     expect(listTexts(renderDocument({}), 'strong')).toEqual(['Self-recorded, 1 Jan 2026 – 12 May 2027']);
   });
 
-  test.each(['First day of the last period', 'Birth control', 'Complete cycles', 'Heavy bleeding', 'Worst pain'])(
+  test.each(['First day of the last period', 'Birth control', 'Completed cycles', 'Heavy bleeding', 'Highest pain'])(
     'says that "%s" is not logged when there is no data',
     (label) => {
       expect(getFact(renderDocument({}), label)).toEqual(['Not logged', '']);
