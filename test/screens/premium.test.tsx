@@ -310,3 +310,11 @@ describe('the ad banner', () => {
     expect(adProvider.openLink).toHaveBeenCalledWith('https://example.com');
   });
 });
+
+test.each([
+  [{ purchaseOutcome: 'refused' }, 'Purchase, Declined'],
+  [{ connection: 'offline' }, 'Store, No connection'],
+])('a purchase with %j stops at "%s"', async (storeFields, expectedLabel) => {
+  await buyPremium(storeFields);
+  expect(screen.getByLabelText(expectedLabel)).toBeVisible();
+});

@@ -6,9 +6,11 @@ import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { Column } from '@/ui/layout';
 import { Screen } from '@/ui/screen/Screen';
+import { Text } from '@/ui/Text';
 import { useAnnouncement } from '@/ui/useAnnouncement';
 
 import type { PaymentProblem } from './paymentProblems';
+import { PaymentStages } from './PaymentStages';
 
 type PaymentProblemViewProps = { problem: PaymentProblem; onRetry: () => void; onDismiss: () => void };
 
@@ -30,6 +32,12 @@ export function PaymentProblemView({ problem, onRetry, onDismiss }: PaymentProbl
     <Screen title={t`Premium`} glow={problem.tone} footer={footer}>
       <Column justify="center" style={{ flexGrow: 1 }}>
         <EmptyState icon={problem.icon} tone={problem.tone} title={title} message={i18n._(problem.message)} />
+        <PaymentStages problem={problem} />
+        <Text
+          variant="caption"
+          color="textMuted"
+          align="center"
+        >{t`Your entries and the free features aren’t affected.`}</Text>
       </Column>
     </Screen>
   );

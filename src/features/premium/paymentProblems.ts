@@ -17,6 +17,9 @@ export type PaymentProblem = {
   tone: Tone;
   title: MessageDescriptor;
   message: MessageDescriptor;
+  /** The stage at which the attempt stopped, and its outcome in a few words. */
+  stage: 'store' | 'purchase';
+  stageStatus: MessageDescriptor;
   isRetryable: boolean;
 };
 
@@ -27,6 +30,8 @@ export const PAYMENT_PROBLEMS: Partial<Record<PaymentAttempt['status'], PaymentP
     tone: 'accent',
     title: msg`Waiting for approval`,
     message: msg`The store hasn’t confirmed the payment yet. Premium turns on by itself when it does, so there’s no need to buy again.`,
+    stage: 'purchase',
+    stageStatus: msg({ message: 'Waiting', context: 'purchase' }),
     isRetryable: false,
   },
   refused: {
@@ -34,6 +39,8 @@ export const PAYMENT_PROBLEMS: Partial<Record<PaymentAttempt['status'], PaymentP
     tone: 'period',
     title: msg`The payment didn’t go through`,
     message: msg`Check the payment method in your store account, then try again.`,
+    stage: 'purchase',
+    stageStatus: msg({ message: 'Declined', context: 'purchase' }),
     isRetryable: true,
   },
   offline: {
@@ -41,6 +48,8 @@ export const PAYMENT_PROBLEMS: Partial<Record<PaymentAttempt['status'], PaymentP
     tone: 'warning',
     title: msg`Can’t reach the store`,
     message: msg`Buying or restoring needs an internet connection. After that, Premium works offline.`,
+    stage: 'store',
+    stageStatus: msg`No connection`,
     isRetryable: true,
   },
   unavailable: {
@@ -48,6 +57,8 @@ export const PAYMENT_PROBLEMS: Partial<Record<PaymentAttempt['status'], PaymentP
     tone: 'warning',
     title: msg`The store isn’t available`,
     message: msg`Check that you’re signed in to the store and that this phone allows purchases.`,
+    stage: 'store',
+    stageStatus: msg({ message: 'Not available', context: 'app store' }),
     isRetryable: true,
   },
   timedOut: {
@@ -55,13 +66,17 @@ export const PAYMENT_PROBLEMS: Partial<Record<PaymentAttempt['status'], PaymentP
     tone: 'warning',
     title: msg`The store is taking too long`,
     message: msg`If a payment still goes through, Premium turns on by itself. You can’t be charged twice.`,
+    stage: 'store',
+    stageStatus: msg`No answer`,
     isRetryable: true,
   },
   notOwned: {
     icon: SearchX,
     tone: 'accent',
     title: msg`No purchase found`,
-    message: msg`Sign in to the store with the account that bought Premium. A purchase doesn’t move between the App Store and Google Play.`,
+    message: msg`Sign in to the store with the account that bought Premium. A purchase counts only in the store where it was made.`,
+    stage: 'purchase',
+    stageStatus: msg({ message: 'Not found', context: 'purchase' }),
     isRetryable: true,
   },
 };
