@@ -39,6 +39,11 @@ captureStates({
   'privacy-lock-forgotten': { launch: PIN_LOCK, prepareState: (app) => app.pressButton('Forgot your PIN?') },
   'privacy-lock-settings': { launch: PIN_LOCK, route: ['LockSettings'], prepareState: (app) => enterPin(app, PIN) },
   'privacy-pin-setup': { launch: REGULAR, route: ['PinSetup'] },
+  'privacy-pin-mismatch': {
+    launch: REGULAR,
+    route: ['PinSetup'],
+    prepareState: (app) => enterPin(app, `${PIN}111111`),
+  },
   'privacy-pin-dialog': {
     launch: PIN_LOCK,
     route: ['LockSettings'],
@@ -51,6 +56,11 @@ captureStates({
   'privacy-onboarding-lock': { route: ['Onboarding', { stepIndex: 5 }] },
   'privacy-onboarding-analytics': { route: ['Onboarding', { stepIndex: 6 }] },
   'privacy-backup': { launch: REGULAR, route: ['Backup'] },
+  'privacy-backup-invalid': {
+    launch: REGULAR,
+    route: ['Backup'],
+    prepareState: (app) => app.pressButton('Encrypt and save'),
+  },
   'privacy-backup-shared': { launch: REGULAR, route: ['Backup'], prepareState: submitBackupForm },
   'privacy-backup-progress': {
     launch: REGULAR,
@@ -103,6 +113,11 @@ captureStates({
     },
   },
   'privacy-delete': { launch: REGULAR, route: ['DeleteData'] },
+  'privacy-delete-confirmation': {
+    launch: REGULAR,
+    route: ['DeleteData'],
+    prepareState: (app) => app.pressButton('Delete everything'),
+  },
   'privacy-delete-report': {
     launch: REGULAR,
     route: ['DeleteData'],

@@ -26,13 +26,13 @@ describe('backup', () => {
     expect(services.fileSystem.sharedFiles).toEqual([]);
   });
 
-  test('progress is shown while the file is written', async () => {
+  test('progress is indeterminate until the first photo is written', async () => {
     const services = await renderApp(CURRENT_DATA);
     services.backupArchive.writeArchive = () => new Promise(() => undefined);
 
     await submitBackupForm();
 
-    expect(screen.getByRole('progressbar', { name: 'Encrypting your backup' })).toBeVisible();
+    expect(screen.getByRole('progressbar', { name: 'Encrypting your backup' })).not.toHaveProp('aria-valuenow');
   });
 
   test('the shared file has a discreet name', async () => {

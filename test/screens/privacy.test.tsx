@@ -96,6 +96,17 @@ describe('delete all data', () => {
     expect(services.fileSystem.bytesByUri.size).toBe(0);
   });
 
+  test('the report lists no calendar as deleted when none was known', async () => {
+    const services = await renderApp({ data: {} });
+    services.fileSystem.deleteAllFiles = () => Promise.reject(new Error('injected failure'));
+    await openRoute('DeleteData');
+
+    await confirmDeletion();
+
+    expect(await screen.findByText('Already deleted')).toBeVisible();
+    expect(screen.queryByText('The calendar that this app created')).toBeNull();
+  });
+
   test('a retry deletes the calendar and closes the report', async () => {
     const services = await launchWithDeviceData();
     services.deviceCalendar.isFailing = true;

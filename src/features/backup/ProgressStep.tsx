@@ -11,10 +11,7 @@ import { Screen } from '@/ui/screen/Screen';
 import { useTheme } from '@/ui/theme/ThemeContext';
 import { useAnnouncement } from '@/ui/useAnnouncement';
 
-// Key derivation comes first and reports no progress.
-const INITIAL_FRACTION = 0.1;
-
-/** The route cannot be left while this step is shown. */
+/** The route cannot be left while this step is shown. `fraction` stays 0 during key derivation, which reports none. */
 export function ProgressStep({ title, fraction }: { title: string; fraction: number }): ReactElement {
   const { t } = useLingui();
   const { colors } = useTheme();
@@ -24,8 +21,13 @@ export function ProgressStep({ title, fraction }: { title: string; fraction: num
     <Screen glow="accent">
       <Column justify="center" style={{ flexGrow: 1 }}>
         <EmptyState icon={FileLock} title={title} message={t`Keep the app open. This can take a moment.`}>
-          <ProgressBar label={title} fraction={Math.max(INITIAL_FRACTION, fraction)} />
-          <ActivityIndicator aria-hidden color={colors.accent} />
+          <Column justify="center" style={{ height: 40 }}>
+            {fraction > 0 ? (
+              <ProgressBar label={title} fraction={fraction} />
+            ) : (
+              <ActivityIndicator accessible role="progressbar" aria-label={title} size="large" color={colors.accent} />
+            )}
+          </Column>
         </EmptyState>
       </Column>
     </Screen>

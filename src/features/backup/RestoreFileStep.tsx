@@ -2,10 +2,7 @@ import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
-import Eye from 'lucide-react-native/icons/eye';
-import FileSearch from 'lucide-react-native/icons/file-search';
 import FileX from 'lucide-react-native/icons/file-x';
-import KeyRound from 'lucide-react-native/icons/key-round';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import Moon from 'lucide-react-native/icons/moon';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -16,12 +13,12 @@ import { useDatabaseState } from '@/storage/StoreProvider';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
-import { IconList } from '@/ui/IconList';
 import { PhoneScene } from '@/ui/illustrations/PhoneScene';
 import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
 import { PageTitle } from '@/ui/screen/PageTitle';
 import { Screen } from '@/ui/screen/Screen';
+import { StepList } from '@/ui/StepList';
 import type { PressHandler } from '@/ui/Touchable';
 import { useAnnouncement } from '@/ui/useAnnouncement';
 
@@ -50,7 +47,7 @@ const PROBLEM_TEXTS: Record<RestoreProblem, { title: MessageDescriptor; message:
   },
   newerVersion: {
     title: msg`This backup needs a newer app`,
-    message: msg`A newer version of the app saved it. Update the app to open it.`,
+    message: msg`A newer version of the app made this backup. Update the app to open it.`,
   },
 };
 
@@ -73,11 +70,14 @@ function RestoreIntroduction(): ReactElement {
       <PhoneScene icon={Moon} file={{ icon: LockKeyhole, direction: 'incoming' }} />
       <PageTitle title={t`Bring your history back`} description={t`Nothing on this phone changes until you confirm.`} />
       <Card>
-        <IconList
-          items={[
-            { icon: FileSearch, text: t`Choose your backup file` },
-            { icon: KeyRound, text: t`Enter its passphrase` },
-            { icon: Eye, text: t`Check what it holds` },
+        <StepList
+          steps={[
+            { text: t`Choose your backup file`, detail: t`Look for a file whose name ends in “.backup”.` },
+            { text: t`Enter its passphrase`, detail: t`It’s the one from when the backup was made, not your app PIN.` },
+            {
+              text: t`Check what it holds`,
+              detail: t`You compare it with this phone before it replaces your entries.`,
+            },
           ]}
         />
       </Card>
@@ -97,7 +97,7 @@ export function RestoreFileStep({ problem, onPickFile }: RestoreFileStepProps): 
       footer={
         <>
           <Button label={problem ? t`Choose another file` : t`Choose a file`} onPress={onPickFile} />
-          {problem === 'foreign' && canImport && (
+          {(problem === undefined || problem === 'foreign') && canImport && (
             <Button label={t`Import from another app`} variant="text" onPress={() => navigation.navigate('Import')} />
           )}
         </>

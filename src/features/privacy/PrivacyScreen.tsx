@@ -36,7 +36,7 @@ function StorageCard(): ReactElement {
           { icon: FileLock, text: t`Everything you log, photos included, is in one encrypted file on this phone.` },
           {
             icon: KeyRound,
-            text: t`Its key never leaves this phone. To move to a new one, make a backup in this app.`,
+            text: t`Its key never leaves this phone. To move to a new phone, make a backup in this app.`,
           },
           { icon: CloudOff, text: t`There is no account, and no server that holds your entries.` },
           { icon: Megaphone, text: t`Ads are built into the app. No ad network learns about you.` },
