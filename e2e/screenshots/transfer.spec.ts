@@ -67,6 +67,8 @@ captureStates({
   },
   'transfer-date-order': { ...IMPORT, prepareState: (app) => chooseFile(app, 'Start\n03/04/2026\n01/05/2026') },
   'transfer-unrecognized': defineResultState('A shopping list'),
+  'transfer-damaged': defineResultState('[{"date":'),
+  'transfer-mixed-dates': defineResultState('Start\n25/03/2026\n04/22/2026'),
   'transfer-no-cycle-data': defineResultState('[{"type":"weight","date":"2027-03-01","value":{"kilograms":64}}]'),
   'transfer-export': { launch: { scenario: 'regular-cycles' }, route: ['Export'] },
   'transfer-export-empty': { launch: { scenario: 'empty' }, route: ['Export'] },

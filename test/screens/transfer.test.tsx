@@ -276,3 +276,12 @@ describe('an export', () => {
     expect(screen.getByText('Nothing to export yet')).toBeVisible();
   });
 });
+
+test('an unrecognized file links to restoring a backup', async () => {
+  await openFile('A shopping list');
+  await screen.findByText('This file isn’t recognized');
+
+  await pressButton(/^Restore a backup/);
+
+  expect(screen.getByText('Bring your history back')).toBeVisible();
+});

@@ -11,7 +11,7 @@ import { Card } from '@/ui/Card';
 import { Notice } from '@/ui/Notice';
 import { Text } from '@/ui/Text';
 
-import { CategoryTags } from './CategoryTags';
+import { CategoryCounts } from './CategoryCounts';
 import { CompletionStep } from './CompletionStep';
 import { ConflictNotice } from './ConflictNotice';
 import { ImportLayout } from './ImportLayout';
@@ -69,7 +69,7 @@ export function PreviewStep({
       {plan.conflictDates.length > 0 && <ConflictNotice dates={plan.conflictDates} />}
       <PeriodTimeline periods={summary.periods} />
       <Card title={t`What is in the file`} accessory={t`Number of days`}>
-        <CategoryTags summary={summary} />
+        <CategoryCounts summary={summary} />
         {history.dayLogs.some(({ flow }) => flow === 'unspecified') && (
           <Text
             variant="caption"

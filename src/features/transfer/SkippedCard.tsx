@@ -6,9 +6,8 @@ import type { ReactElement } from 'react';
 import type { SkippedGroup, SkipReason } from '@/domain/transfer/importedHistory';
 import { Card } from '@/ui/Card';
 import { Column, Row } from '@/ui/layout';
+import { Tag } from '@/ui/Tag';
 import { Text } from '@/ui/Text';
-
-import { CountTag } from './CountTag';
 
 const REASON_LABELS: Record<SkipReason, MessageDescriptor> = {
   invalidDate: msg`Dates that can’t be read`,
@@ -29,6 +28,7 @@ function SkippedRow({
   count: number;
   examples: readonly string[];
 }): ReactElement {
+  const { i18n } = useLingui();
   return (
     <Row accessible align="flex-start">
       <Column gap={1} isFlexible style={{ marginTop: 3 }}>
@@ -39,7 +39,7 @@ function SkippedRow({
           </Text>
         )}
       </Column>
-      <CountTag count={count} tone="neutral" />
+      <Tag label={count.toLocaleString(i18n.locale)} tone="neutral" />
     </Row>
   );
 }

@@ -20,7 +20,7 @@ export function describeRefusal(refusal: ImportRefusal): RefusalDescription {
       return {
         icon: FileQuestionMark,
         title: msg`This file isn’t recognized`,
-        message: msg`Choose an export from Clue, Flo, Apple Health, drip or this app, or a CSV file with a “Start” column. An encrypted backup is opened with “Restore a backup”.`,
+        message: msg`Check that you chose the right one. A spreadsheet needs a column named “Start”.`,
       };
     case 'unsupportedArchive':
       return {

@@ -1,5 +1,9 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
+import Droplets from 'lucide-react-native/icons/droplets';
+import Milk from 'lucide-react-native/icons/milk';
+import Moon from 'lucide-react-native/icons/moon';
+import Ruler from 'lucide-react-native/icons/ruler';
 import type { ReactElement } from 'react';
 
 import { type BabyLogs, buildBabyLogRows } from '@/domain/transfer/buildBabyLogRows';
@@ -9,10 +13,9 @@ import { summarizeRecords } from '@/domain/transfer/summarizeRecords';
 import { useServices } from '@/services/ServicesContext';
 import { useToday } from '@/services/TodayProvider';
 import { Card } from '@/ui/Card';
-import { Row } from '@/ui/layout';
 
-import { CategoryTags } from './CategoryTags';
-import { CountTag } from './CountTag';
+import { CategoryCounts } from './CategoryCounts';
+import { CountList } from './CountList';
 import { ExportButton } from './ExportButton';
 
 export function DayLogExportCard({ records }: { records: TransferredRecords }): ReactElement {
@@ -21,7 +24,7 @@ export function DayLogExportCard({ records }: { records: TransferredRecords }): 
   const dayCount = records.dayLogs.length;
   return (
     <Card title={t`Day logs`} accessory={t`${plural(dayCount, { one: '# day', other: '# days' })}`}>
-      <CategoryTags summary={summarizeRecords(records, today)} />
+      <CategoryCounts summary={summarizeRecords(records, today)} />
       <ExportButton label={t`Export day logs`} content="dayLogs" buildRows={() => buildDayLogRows(records)} />
     </Card>
   );
@@ -30,19 +33,15 @@ export function DayLogExportCard({ records }: { records: TransferredRecords }): 
 export function BabyLogExportCard({ logs }: { logs: BabyLogs }): ReactElement {
   const { t } = useLingui();
   const { clock } = useServices();
-  const tags = [
-    { name: t`Feeds`, count: logs.feeds.length, tone: 'period' },
-    { name: t`Diapers`, count: logs.diapers.length, tone: 'fertile' },
-    { name: t`Sleep`, count: logs.sleeps.length, tone: 'accent' },
-    { name: t`Growth`, count: logs.growthMeasurements.length, tone: 'warning' },
+  const items = [
+    { name: t`Feeds`, count: logs.feeds.length, icon: Milk, tone: 'warning' },
+    { name: t`Diapers`, count: logs.diapers.length, icon: Droplets, tone: 'fertile' },
+    { name: t`Sleep`, count: logs.sleeps.length, icon: Moon, tone: 'accent' },
+    { name: t`Growth`, count: logs.growthMeasurements.length, icon: Ruler, tone: 'period' },
   ] as const;
   return (
     <Card title={t`Baby logs`}>
-      <Row isWrapping gap={6}>
-        {tags.map(({ name, count, tone }) => (
-          <CountTag key={name} name={name} count={count} tone={tone} />
-        ))}
-      </Row>
+      <CountList items={items} />
       <ExportButton
         label={t`Export baby logs`}
         content="babyLogs"

@@ -16,12 +16,11 @@ import type { ReactElement } from 'react';
 
 import type { LogCategory, RecordSummary } from '@/domain/transfer/summarizeRecords';
 import type { IconComponent } from '@/ui/Icon';
-import { Row } from '@/ui/layout';
 import type { Tone } from '@/ui/theme/palette';
 
-import { CountTag } from './CountTag';
+import { type CountItem, CountList } from './CountList';
 
-const CATEGORY_TAGS: Record<LogCategory, { name: MessageDescriptor; icon: IconComponent; tone: Tone }> = {
+const CATEGORY_DEFINITIONS: Record<LogCategory, { name: MessageDescriptor; icon: IconComponent; tone: Tone }> = {
   flow: { name: msg`Flow`, icon: Droplet, tone: 'period' },
   symptoms: { name: msg`Symptoms`, icon: Activity, tone: 'warning' },
   mood: { name: msg`Mood`, icon: Smile, tone: 'fertile' },
@@ -35,18 +34,16 @@ const CATEGORY_TAGS: Record<LogCategory, { name: MessageDescriptor; icon: IconCo
 };
 
 /** The number of days that have each kind of value. */
-export function CategoryTags({ summary }: { summary: RecordSummary }): ReactElement {
+export function CategoryCounts({ summary }: { summary: RecordSummary }): ReactElement {
   const { t, i18n } = useLingui();
   const { categories, excludedCycleCount } = summary;
+  const items = categories.map(({ category, dayCount }): CountItem => {
+    const { name, icon, tone } = CATEGORY_DEFINITIONS[category];
+    return { name: i18n._(name), count: dayCount, icon, tone };
+  });
   return (
-    <Row isWrapping gap={6}>
-      {categories.map(({ category, dayCount }) => {
-        const { name, icon, tone } = CATEGORY_TAGS[category];
-        return <CountTag key={category} name={i18n._(name)} count={dayCount} icon={icon} tone={tone} />;
-      })}
-      {excludedCycleCount > 0 && (
-        <CountTag name={t`Excluded cycles`} count={excludedCycleCount} icon={CircleSlash} tone="neutral" />
-      )}
-    </Row>
+    <CountList
+      items={[...items, { name: t`Cycles not counted`, count: excludedCycleCount, icon: CircleSlash, tone: 'neutral' }]}
+    />
   );
 }
