@@ -84,7 +84,14 @@ export function getReminderActions(content: ReminderContent, options: ReminderTe
   const { i18n, isDiscreet } = options;
   const isPill = content.dose.action === 'takePill' || content.dose.action === 'takeBreakPill';
   return [
-    { id: 'logDose', label: i18n._(isPill && !isDiscreet ? msg({ message: 'Taken', context: 'pill' }) : msg`Done`) },
+    {
+      id: 'logDose',
+      label: i18n._(
+        isPill && !isDiscreet
+          ? msg({ message: 'Taken', context: 'pill' })
+          : msg({ message: 'Done', context: 'completed task' }),
+      ),
+    },
     { id: 'snooze', label: i18n._(msg`Snooze`) },
   ];
 }

@@ -221,7 +221,7 @@ describe('the introduction', () => {
     const services = await turnOnFirstReminder();
     await advanceTime(services, 1000);
     await pressButton('Close');
-    await pressControl('switch', 'Daily log');
+    await pressControl('switch', 'Day log');
     expect(await isIntroductionShown(services)).toBe(false);
   });
 

@@ -28,7 +28,7 @@ export function useEnableSync(): () => Promise<EnableSyncResult> {
   return async () => {
     const hasConsented = await requestConfirmation({
       title: t`Add your dates to your calendar?`,
-      message: t`${APP_NAME} creates its own calendar and leaves the others alone. Its encryption and lock don’t apply there: anyone who opens your calendar, and any app with access to it, can see the dates.`,
+      message: t`${APP_NAME} creates its own calendar and leaves the others alone. The app’s encryption and lock don’t apply there: anyone who opens your calendar, and any app with access to it, can see the dates.`,
       confirmLabel: t`Turn on sync`,
     });
     if (!hasConsented) return 'cancelled';

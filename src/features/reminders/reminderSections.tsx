@@ -77,7 +77,7 @@ export function DailyReminderSection(): ReactElement {
       <ListGroup>
         <SwitchRow
           icon={NotebookPen}
-          title={t`Daily log`}
+          title={t`Day log`}
           subtitle={t`Only if it isn’t logged yet`}
           isOn={settings.isDailyLogReminderEnabled}
           onChange={(isOn) => patchSettings({ isDailyLogReminderEnabled: isOn })}
