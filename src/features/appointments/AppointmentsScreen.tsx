@@ -13,8 +13,8 @@ import { useRecord } from '@/storage/readHooks';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { EntryList } from '@/ui/pregnancy/EntryList';
-import { UnavailableScreen } from '@/ui/pregnancy/UnavailableScreen';
 import { Screen } from '@/ui/screen/Screen';
+import { UnavailableScreen } from '@/ui/screen/UnavailableScreen';
 
 import { AppointmentCard } from './AppointmentCard';
 

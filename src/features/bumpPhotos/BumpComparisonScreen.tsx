@@ -9,8 +9,8 @@ import type { ScreenProps } from '@/services/routes/routeTypes';
 import { usePregnancyEntries } from '@/storage/pregnancyHooks';
 import { useRecord } from '@/storage/readHooks';
 import { Column, Row } from '@/ui/layout';
-import { UnavailableScreen } from '@/ui/pregnancy/UnavailableScreen';
 import { Screen } from '@/ui/screen/Screen';
+import { UnavailableScreen } from '@/ui/screen/UnavailableScreen';
 import { Text } from '@/ui/Text';
 
 import { PhotoCaption } from './PhotoCaption';

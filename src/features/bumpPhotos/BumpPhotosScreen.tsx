@@ -14,8 +14,8 @@ import { usePregnancyEntries } from '@/storage/pregnancyHooks';
 import { useRecord } from '@/storage/readHooks';
 import { EmptyState } from '@/ui/EmptyState';
 import { ListRow } from '@/ui/ListRow';
-import { UnavailableScreen } from '@/ui/pregnancy/UnavailableScreen';
 import { Screen } from '@/ui/screen/Screen';
+import { UnavailableScreen } from '@/ui/screen/UnavailableScreen';
 import { SCREEN_GUTTER } from '@/ui/theme/metrics';
 import { joinLabels, Touchable } from '@/ui/Touchable';
 

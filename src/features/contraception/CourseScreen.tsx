@@ -12,6 +12,7 @@ import { useConfirmation } from '@/ui/dialogs/useConfirmation';
 import { useDiscardGuard } from '@/ui/dialogs/useDiscardGuard';
 import { FieldError } from '@/ui/FieldError';
 import { Screen } from '@/ui/screen/Screen';
+import { UnavailableScreen } from '@/ui/screen/UnavailableScreen';
 
 import { getDeletionChanges } from './courseChanges';
 import { CourseFields } from './form/CourseFields';
@@ -59,9 +60,9 @@ function CourseForm({ source }: { source: CourseLog | ContraceptionMethod }): Re
   );
 }
 
-export function CourseScreen({ route: { params } }: ScreenProps<'ContraceptionCourse'>): ReactElement | undefined {
+export function CourseScreen({ route: { params } }: ScreenProps<'ContraceptionCourse'>): ReactElement {
   const log = useCourseLog('courseId' in params ? params.courseId : undefined);
   // The form stays mounted while it closes after a deletion.
   const [source] = useState('method' in params ? params.method : log);
-  return source && <CourseForm source={source} />;
+  return source ? <CourseForm source={source} /> : <UnavailableScreen />;
 }

@@ -23,6 +23,7 @@ import { Button } from '@/ui/Button';
 import { useDiscardGuard } from '@/ui/dialogs/useDiscardGuard';
 import { FieldError } from '@/ui/FieldError';
 import { Sheet } from '@/ui/screen/Sheet';
+import { UnavailableScreen } from '@/ui/screen/UnavailableScreen';
 
 import { EventFieldsEditor } from './form/EventFieldsEditor';
 import { getMissedDoseAdvice } from './missedDoseAdvice';
@@ -85,8 +86,8 @@ function EntryForm({ log, date, eventId }: { log: CourseLog; date: LocalDate; ev
   );
 }
 
-export function EntrySheet({ route }: ScreenProps<'ContraceptionEntry'>): ReactElement | undefined {
+export function EntrySheet({ route }: ScreenProps<'ContraceptionEntry'>): ReactElement {
   const { courseId, date, eventId } = route.params;
   const log = useCourseLog(courseId);
-  return log && <EntryForm log={log} date={date} eventId={eventId} />;
+  return log ? <EntryForm log={log} date={date} eventId={eventId} /> : <UnavailableScreen />;
 }

@@ -26,8 +26,8 @@ import { useDiscardGuard } from '@/ui/dialogs/useDiscardGuard';
 import { FieldError } from '@/ui/FieldError';
 import { ListGroup } from '@/ui/ListGroup';
 import { InstantField } from '@/ui/PickerFields';
-import { UnavailableScreen } from '@/ui/pregnancy/UnavailableScreen';
 import { Screen } from '@/ui/screen/Screen';
+import { UnavailableScreen } from '@/ui/screen/UnavailableScreen';
 import { StepperRow } from '@/ui/Stepper';
 import { SwitchRow } from '@/ui/SwitchRow';
 

@@ -15,9 +15,9 @@ import { useWakeLock } from '@/services/useWakeLock';
 import { useOngoingPregnancy, usePregnancyEntries } from '@/storage/pregnancyHooks';
 import { IconButton } from '@/ui/Button';
 import { ListGroup } from '@/ui/ListGroup';
-import { UnavailableScreen } from '@/ui/pregnancy/UnavailableScreen';
 import { WarningSignsLink } from '@/ui/pregnancy/WarningSignsLink';
 import { Screen } from '@/ui/screen/Screen';
+import { UnavailableScreen } from '@/ui/screen/UnavailableScreen';
 import { Text } from '@/ui/Text';
 
 import { ContractionAlerts } from './ContractionAlerts';

@@ -16,8 +16,8 @@ import { Column } from '@/ui/layout';
 import { ListGroup } from '@/ui/ListGroup';
 import { Notice } from '@/ui/Notice';
 import { KickDurationCard } from '@/ui/pregnancy/KickDurationCard';
-import { UnavailableScreen } from '@/ui/pregnancy/UnavailableScreen';
 import { Screen } from '@/ui/screen/Screen';
+import { UnavailableScreen } from '@/ui/screen/UnavailableScreen';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 

@@ -12,9 +12,9 @@ import { useOngoingPregnancy } from '@/storage/pregnancyHooks';
 import { useSaveChanges } from '@/storage/useSaveChanges';
 import { Button } from '@/ui/Button';
 import { DateField } from '@/ui/PickerFields';
-import { UnavailableScreen } from '@/ui/pregnancy/UnavailableScreen';
 import { PageTitle } from '@/ui/screen/PageTitle';
 import { Screen } from '@/ui/screen/Screen';
+import { UnavailableScreen } from '@/ui/screen/UnavailableScreen';
 import { SwitchRow } from '@/ui/SwitchRow';
 
 import { type Retention, RetentionChoice } from './RetentionChoice';
