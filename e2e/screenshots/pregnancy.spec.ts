@@ -15,6 +15,7 @@ async function logKicks(app, kickCount) {
 captureStates({
   'pregnancy-home': { launch: WEEK_24 },
   'pregnancy-home-few-kicks': { launch: { scenario: 'pregnancy-few-kicks' } },
+  'pregnancy-home-contraction-alert': { launch: { scenario: 'pregnancy-labor' } },
   'pregnancy-home-bleeding': { launch: { scenario: 'pregnancy-bleeding' } },
   'pregnancy-home-post-term': { launch: { scenario: 'pregnancy-post-term' } },
   'pregnancy-home-no-dates': { launch: { scenario: 'pregnancy-no-dates' } },
@@ -37,6 +38,14 @@ captureStates({
   'pregnancy-kicks-idle': { launch: EARLY, route: ['KickCounter'] },
   'pregnancy-kicks-timed-out': { launch: { scenario: 'pregnancy-few-kicks' }, route: ['KickCounter'] },
   'pregnancy-kicks-running': { launch: TERM, route: ['KickCounter'], prepareState: (app) => logKicks(app, 4) },
+  'pregnancy-kicks-permission': {
+    launch: TERM,
+    route: ['KickCounter'],
+    async prepareState(app) {
+      await app.page.evaluate(() => (globalThis.fakeServices.reminderScheduler.permission = 'undetermined'));
+      await logKicks(app, 1);
+    },
+  },
   'pregnancy-kicks-completed': {
     launch: { scenario: 'pregnancy-twins' },
     route: ['KickCounter'],
