@@ -64,6 +64,13 @@ describe('archives', () => {
     expect(await importContent(archive, { password: 'secret' })).toEqual(await importContent(FLO_JSON));
   });
 
+  test('an archive entry with one altered byte is refused', async () => {
+    const archive = Buffer.from(await createArchive({ 'periods.csv': 'Start\n2027-03-01' }, { level: 0 }));
+    archive.write('2027-03-02', archive.indexOf('2027-03-01'));
+
+    expect(await importContent(archive)).toEqual({ reason: 'corruptFile' });
+  });
+
   test('the Health entry is selected by content, not by name or size', async () => {
     const archive = await createArchive({
       'apple_health_export/export_cda.xml': '<ClinicalDocument/>'.padEnd(500_000),

@@ -4,6 +4,7 @@ import { yieldToEventLoop } from '@/importers/scheduling';
 import { assertSizeWithinLimit, MAXIMUM_DOCUMENT_BYTES } from '@/importers/sizeLimits';
 
 export const HEAD_SIZE_BYTES = 4096;
+export const CHUNK_SIZE_BYTES = 512 * 1024;
 
 /** The content of a file or of an archive entry. */
 export type ByteSource = {
@@ -24,12 +25,17 @@ export async function streamBytes(
 ): Promise<void> {
   assertSizeWithinLimit(source.sizeBytes, limitBytes);
   let byteCount = 0;
+  let reportedByteCount = 0;
   await source.readChunks(async (chunk) => {
     byteCount += chunk.length;
     assertSizeWithinLimit(byteCount, limitBytes);
     consumeChunk(chunk);
-    onProgress?.(Math.min(1, byteCount / source.sizeBytes));
-    await yieldToEventLoop(signal);
+    // An archive entry arrives in smaller chunks, and a timeout after each would add idle time.
+    if (byteCount - reportedByteCount >= CHUNK_SIZE_BYTES || byteCount === source.sizeBytes) {
+      reportedByteCount = byteCount;
+      onProgress?.(Math.min(1, byteCount / source.sizeBytes));
+      await yieldToEventLoop(signal);
+    }
   });
 }
 

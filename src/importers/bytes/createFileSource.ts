@@ -3,9 +3,7 @@ import memoizeOne from 'memoize-one';
 import { ImportRefusalError } from '@/importers/ImportRefusal';
 import type { ReadableFile } from '@/services/FilePicker';
 
-import { type ByteSource, HEAD_SIZE_BYTES } from './ByteSource';
-
-const CHUNK_SIZE_BYTES = 512 * 1024;
+import { type ByteSource, CHUNK_SIZE_BYTES, HEAD_SIZE_BYTES } from './ByteSource';
 
 export async function readFileRange(file: ReadableFile, offset: number, length: number): Promise<Uint8Array> {
   try {

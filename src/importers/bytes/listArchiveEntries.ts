@@ -14,6 +14,7 @@ import type { ReadableFile } from '@/services/FilePicker';
 
 import { type ByteSource, HEAD_SIZE_BYTES } from './ByteSource';
 import { readFileRange } from './createFileSource';
+import { updateCrc32 } from './updateCrc32';
 
 export type ArchiveEntry = ByteSource & { path: string };
 
@@ -49,11 +50,27 @@ function toRefusalError(error: unknown, entry?: Entry): ImportRefusalError {
 
 function createArchiveEntry(entry: FileEntry): ArchiveEntry {
   async function readChunks(consumeChunk: (chunk: Uint8Array) => Promise<void>): Promise<void> {
+    let checksum = 0;
+    function writeChunk(chunk: Uint8Array): Promise<void> {
+      checksum = updateCrc32(checksum, chunk);
+      return consumeChunk(chunk);
+    }
+
     try {
-      // Closing an errored stream throws, which would replace the error of `consumeChunk`.
-      await entry.getData(new WritableStream({ write: consumeChunk }), { preventClose: true });
+      await entry.getData(new WritableStream({ write: writeChunk }), {
+        // Closing an errored stream throws, which would replace the error of `consumeChunk`.
+        preventClose: true,
+        // zip.js verifies an encrypted entry, which can have an authentication code instead of a CRC.
+        checkSignature: entry.encrypted,
+      });
     } catch (error) {
       throw toRefusalError(error, entry);
+    }
+    if (!entry.encrypted && checksum !== entry.signature) {
+      throw new ImportRefusalError(
+        { reason: 'corruptFile' },
+        `CRC-32 must be ${entry.signature}; received ${checksum}`,
+      );
     }
   }
 
@@ -81,7 +98,7 @@ function createArchiveEntry(entry: FileEntry): ArchiveEntry {
 export async function listArchiveEntries(file: ReadableFile, password: string | undefined): Promise<ArchiveEntry[]> {
   configure(ZIP_CONFIGURATION);
   try {
-    const entries = await new ZipReader(new RangeReader(file), { password, checkSignature: true }).getEntries();
+    const entries = await new ZipReader(new RangeReader(file), { password }).getEntries();
     return entries
       .flatMap((entry) => (entry.directory || entry.filename.startsWith('__MACOSX/') ? [] : createArchiveEntry(entry)))
       .sort((first, second) => second.sizeBytes - first.sizeBytes);
