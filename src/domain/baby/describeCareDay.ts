@@ -1,8 +1,8 @@
 import { findPartitionIndex } from '@/domain/collections/binarySearch';
 import { type Instant, toInstant } from '@/domain/dates/instant';
-import { addDays, type LocalDate } from '@/domain/dates/localDate';
+import { addDays, type DateRange, listDates, type LocalDate } from '@/domain/dates/localDate';
 
-import type { CareEntries } from './baby';
+import type { CareEntries, Sleep } from './baby';
 import { pauseFeed } from './feedTimer';
 import { getSleepEnd } from './sleepTimer';
 
@@ -31,18 +31,28 @@ function sliceByInterval<Entry>(
   );
 }
 
-export function describeCareDay(entries: CareEntries, date: LocalDate, { now, timeZone }: ClockReading): CareDay {
-  const dayStart = toInstant(date, '00:00', timeZone);
-  const dayEnd = toInstant(addDays(date, 1), '00:00', timeZone);
-  const interval = { startedAt: dayStart, endedAt: dayEnd };
-  const sleeps = entries.sleeps.filter(
-    (sleep) => sleep.startedAt < dayEnd && (sleep.startedAt >= dayStart || getSleepEnd(sleep, now) > dayStart),
+function toInterval({ startDate, endDate }: DateRange, timeZone: string): Interval {
+  return {
+    startedAt: toInstant(startDate, '00:00', timeZone),
+    endedAt: toInstant(addDays(endDate, 1), '00:00', timeZone),
+  };
+}
+
+/** Scans all of `sleeps`, because the length of a sleep has no limit. */
+function selectOverlappingSleeps(sleeps: readonly Sleep[], { startedAt, endedAt }: Interval, now: Instant): Sleep[] {
+  return sleeps.filter(
+    (sleep) => sleep.startedAt < endedAt && (sleep.startedAt >= startedAt || getSleepEnd(sleep, now) > startedAt),
   );
+}
+
+export function describeCareDay(entries: CareEntries, date: LocalDate, { now, timeZone }: ClockReading): CareDay {
+  const interval = toInterval({ startDate: date, endDate: date }, timeZone);
+  const sleeps = selectOverlappingSleeps(entries.sleeps, interval, now);
 
   const sleepIntervals: Interval[] = [];
   for (const sleep of sleeps) {
-    const startedAt = Math.max(sleep.startedAt, sleepIntervals.at(-1)?.endedAt ?? dayStart);
-    const endedAt = Math.min(getSleepEnd(sleep, now), dayEnd);
+    const startedAt = Math.max(sleep.startedAt, sleepIntervals.at(-1)?.endedAt ?? interval.startedAt);
+    const endedAt = Math.min(getSleepEnd(sleep, now), interval.endedAt);
     if (endedAt > startedAt) {
       sleepIntervals.push({ startedAt, endedAt });
     }
@@ -56,4 +66,10 @@ export function describeCareDay(entries: CareEntries, date: LocalDate, { now, ti
     sleeps,
     sleepIntervals,
   };
+}
+
+/** Each day of `range`, oldest first. */
+export function describeCareDays(entries: CareEntries, range: DateRange, clock: ClockReading): CareDay[] {
+  const sleeps = selectOverlappingSleeps(entries.sleeps, toInterval(range, clock.timeZone), clock.now);
+  return listDates(range).map((date) => describeCareDay({ ...entries, sleeps }, date, clock));
 }

@@ -20,8 +20,10 @@ function listEpochDays(entries: CareEntries, category: CareCategory, { now, time
       return entries.sleeps.flatMap((sleep) => {
         const firstDay = toLocalEpochDay(sleep.startedAt, timeZone);
         // The end is exclusive, so a sleep that ends at midnight does not reach the next day.
-        const lastDay = Math.max(firstDay, toLocalEpochDay(getSleepEnd(sleep, now) - 1, timeZone));
-        return Array.from({ length: lastDay - firstDay + 1 }, (_, index) => firstDay + index);
+        const lastDay = toLocalEpochDay(getSleepEnd(sleep, now) - 1, timeZone);
+        return lastDay > firstDay
+          ? Array.from({ length: lastDay - firstDay + 1 }, (_, index) => firstDay + index)
+          : firstDay;
       });
   }
 }

@@ -1,4 +1,4 @@
-import { MILLISECONDS_PER_DAY } from './localDate';
+import { DAYS_PER_WEEK, MILLISECONDS_PER_DAY } from './localDate';
 
 // Time zone libraries read the `longOffset` zone name, which on Hermes requires a polyfill with its own zone data.
 // Plain numeric fields need no polyfill and use the operating system's current zone data.
@@ -35,11 +35,20 @@ function getDayStartOffset(cache: ZoneCache, epochDay: number): number {
   return cache.offsetByEpochDay[epochDay];
 }
 
+/** The offset during the `dayCount` days from `startEpochDay`, or null when the clocks change within them. */
+function findConstantOffset(cache: ZoneCache, startEpochDay: number, dayCount: number): number | null {
+  const offset = getDayStartOffset(cache, startEpochDay);
+  return offset === getDayStartOffset(cache, startEpochDay + dayCount) ? offset : null;
+}
+
 /** Positive east of Greenwich. Throws a `RangeError` for an unknown `timeZone`. */
 export function getUtcOffsetMilliseconds(instant: number, timeZone: string): number {
   const cache = getZoneCache(timeZone);
   const epochDay = Math.floor(instant / MILLISECONDS_PER_DAY);
-  const dayStartOffset = getDayStartOffset(cache, epochDay);
-  // Formatting is slow, so an instant is measured individually only on the day of a clock change.
-  return dayStartOffset === getDayStartOffset(cache, epochDay + 1) ? dayStartOffset : measureOffset(cache, instant);
+  // Formatting is slow, so days are measured only in the week of a clock change, and instants only on its day.
+  return (
+    findConstantOffset(cache, Math.floor(epochDay / DAYS_PER_WEEK) * DAYS_PER_WEEK, DAYS_PER_WEEK) ??
+    findConstantOffset(cache, epochDay, 1) ??
+    measureOffset(cache, instant)
+  );
 }

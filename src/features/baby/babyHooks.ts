@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
 import type { Baby, CareCategory, CareEntries } from '@/domain/baby/baby';
-import { type CareDay, type ClockReading, describeCareDay } from '@/domain/baby/describeCareDay';
+import { type CareDay, type ClockReading, describeCareDays } from '@/domain/baby/describeCareDay';
 import { findLatestBirth } from '@/domain/baby/findLatestBirth';
 import { MILLISECONDS_PER_MINUTE } from '@/domain/dates/instant';
-import { addDays, listDates } from '@/domain/dates/localDate';
+import { addDays } from '@/domain/dates/localDate';
 import { useTimeZone, useToday } from '@/services/TodayProvider';
 import { useNow } from '@/services/useNow';
 import { useCycleHistory } from '@/storage/cycleHooks';
@@ -35,8 +35,7 @@ export function useRecentCareDays(babyId: string, dayCount: number): CareDay[] {
   const entries = useCareEntries(babyId);
   const clock = useClockReading();
   const today = useToday();
-  const dates = listDates({ startDate: addDays(today, 1 - dayCount), endDate: today });
-  return dates.map((date) => describeCareDay(entries, date, clock));
+  return describeCareDays(entries, { startDate: addDays(today, 1 - dayCount), endDate: today }, clock);
 }
 
 type BabySelection = { babies: Baby[]; selectedBaby: Baby | undefined; selectBaby: (babyId: string) => void };
