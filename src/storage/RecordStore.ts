@@ -145,12 +145,11 @@ export class RecordStore {
     const cache = new TableCache(rows, isRecordTableId(tableId) ? RECORD_TABLES[tableId] : SETTINGS_SORT_FIELDS);
     this.unloadedRowsByTableId.delete(tableId);
     this.cacheByTableId.set(tableId, cache);
-    // TinyBase ignores setTable with an empty table.
-    if (rows.length === 0) {
+    // `setCell` takes about a third less time than `setTable`.
+    this.store.transaction(() => {
       this.store.delTable(tableId);
-    } else {
-      this.store.setTable(tableId, Object.fromEntries(rows.map((row) => [row.rowId, { [DATA_CELL_ID]: row.data }])));
-    }
+      rows.forEach(({ rowId, data }) => this.store.setCell(tableId, rowId, DATA_CELL_ID, data));
+    });
     return cache;
   }
 

@@ -4,7 +4,8 @@ import { getRowId, getTableSchema, isTableId } from './tables';
 
 /** Returns `rows` with schema defaults filled in. Throws for the first row that fails the current schema. */
 export function validateRows(rows: readonly StoredRow[]): StoredRow[] {
-  return rows.map(({ tableId, rowId, data }) => {
+  return rows.map((row) => {
+    const { tableId, rowId, data } = row;
     if (!isTableId(tableId)) {
       throw new RangeError(`tableId must name a known table; received ${tableId}`);
     }
@@ -12,6 +13,8 @@ export function validateRows(rows: readonly StoredRow[]): StoredRow[] {
     if (getRowId(tableId, record) !== rowId) {
       throw new RangeError(`rowId must equal the id field of its record; tableId is ${tableId}`);
     }
-    return { tableId, rowId, data: JSON.stringify(record) };
+    const validData = JSON.stringify(record);
+    // Reusing an unchanged row keeps one copy of a backup in memory instead of two.
+    return validData === data ? row : { tableId, rowId, data: validData };
   });
 }

@@ -18,21 +18,26 @@ export type RowComparison = {
   lostRowCount: number;
 };
 
-function selectRows(rows: readonly StoredRow[], category: RowCategory): StoredRow[] {
-  const tableIds = new Set<string>(TABLE_IDS_BY_CATEGORY[category]);
-  return rows.filter((row) => tableIds.has(row.tableId));
+/** `data` includes the row id, and the schema fixes the order of its fields, so equal rows have equal `data`. */
+function groupDataByTableId(rows: readonly StoredRow[]): Partial<Record<string, string[]>> {
+  const dataByTableId: Partial<Record<string, string[]>> = {};
+  for (const { tableId, data } of rows) {
+    (dataByTableId[tableId] ??= []).push(data);
+  }
+  return dataByTableId;
 }
 
 /** Describes what restoring `backupRows` over `currentRows` would change. */
 export function compareRows(backupRows: readonly StoredRow[], currentRows: readonly StoredRow[]): RowComparison {
   const comparison: RowComparison = { counts: [], lostRowCount: 0 };
-  for (const category of Object.keys(TABLE_IDS_BY_CATEGORY) as RowCategory[]) {
-    // `data` includes the row id, and the schema fixes the order of its fields.
-    const backupData = new Set(selectRows(backupRows, category).map((row) => row.data));
-    const rows = selectRows(currentRows, category);
-    comparison.lostRowCount += rows.filter((row) => !backupData.has(row.data)).length;
-    if (category === 'days' || backupData.size + rows.length > 0) {
-      comparison.counts.push({ category, backupCount: backupData.size, currentCount: rows.length });
+  const backupTables = groupDataByTableId(backupRows);
+  const currentTables = groupDataByTableId(currentRows);
+  for (const [category, tableIds] of Object.entries(TABLE_IDS_BY_CATEGORY) as [RowCategory, RecordTableId[]][]) {
+    const backupData = new Set(tableIds.flatMap((tableId) => backupTables[tableId] ?? []));
+    const currentData = tableIds.flatMap((tableId) => currentTables[tableId] ?? []);
+    comparison.lostRowCount += currentData.filter((data) => !backupData.has(data)).length;
+    if (category === 'days' || backupData.size + currentData.length > 0) {
+      comparison.counts.push({ category, backupCount: backupData.size, currentCount: currentData.length });
     }
   }
   return comparison;
