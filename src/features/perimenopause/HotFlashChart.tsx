@@ -12,8 +12,8 @@ const MINIMUM_SCALE_COUNT = 4;
 export function HotFlashChart({ trends }: { trends: SymptomTrends }): ReactElement {
   const { t } = useLingui();
   const { formatNumber } = useFormats();
-  const counts = trends.buckets.map(({ meanHotFlashCount }) => meanHotFlashCount ?? 0);
-  const maximumCount = Math.ceil(Math.max(MINIMUM_SCALE_COUNT, ...counts));
+  const counts = trends.buckets.map(({ meanHotFlashCount }) => Math.ceil(meanHotFlashCount ?? 0));
+  const maximumCount = Math.max(MINIMUM_SCALE_COUNT, ...counts);
 
   function formatDailyCount(value: number): string {
     const count = formatNumber(value, 1);

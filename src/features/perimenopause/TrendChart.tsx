@@ -62,10 +62,11 @@ export function TrendChart({
   const { colors } = useTheme();
   const { formatDate } = useFormats();
   const { span, buckets } = trends;
-  const spokenValues = buckets.flatMap(({ startDate, [measure]: value }) =>
+  const points = buckets.map((bucket) => ({ startDate: bucket.startDate, value: bucket[measure] }));
+  const spokenValues = points.flatMap(({ startDate, value }) =>
     value === null ? [] : `${formatDate(startDate, span === 'fourWeeks' ? 'long' : 'month')}: ${formatValue(value)}`,
   );
-  const bars = buckets.map(({ [measure]: value }, index) =>
+  const bars = points.map(({ value }, index) =>
     value === null ? UNLOGGED_BAR : { ...createBar(value), opacity: index < buckets.length - 1 ? PAST_BAR_OPACITY : 1 },
   );
   return (
