@@ -10,6 +10,7 @@ import { patchSettings } from '@/storage/changes';
 import { useProfile, useSettings } from '@/storage/readHooks';
 import { useStore } from '@/storage/StoreProvider';
 
+import { useStablePlan } from './useStablePlan';
 import { useSynchronization } from './useSynchronization';
 
 export function CalendarSynchronizer(): null {
@@ -17,7 +18,7 @@ export function CalendarSynchronizer(): null {
   const { deviceCalendar } = useServices();
   const store = useStore();
   const today = useToday();
-  const plannedEvents = useCalendarPlan();
+  const plannedEvents = useStablePlan(useCalendarPlan());
   const { isDiscreet } = useProfile();
   const { isEnabled, problem } = useSettings('calendarLink');
 

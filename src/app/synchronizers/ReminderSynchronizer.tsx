@@ -13,6 +13,7 @@ import { useStore } from '@/storage/StoreProvider';
 
 import { useReminderIntroduction } from './useReminderIntroduction';
 import { useReminderResponses } from './useReminderResponses';
+import { useStablePlan } from './useStablePlan';
 import { useSynchronization } from './useSynchronization';
 
 export function ReminderSynchronizer(): null {
@@ -21,7 +22,7 @@ export function ReminderSynchronizer(): null {
   const store = useStore();
   const formats = useFormats();
   const timeZone = useTimeZone();
-  const reminders = useReminderPlan();
+  const reminders = useStablePlan(useReminderPlan());
   const { isDiscreet } = useProfile();
   // A force stop or a revoked permission removes Android's alarms, but the library still lists them as pending.
   const shouldRescheduleAllRef = useRef(true);
