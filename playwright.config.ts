@@ -25,6 +25,7 @@ export default defineConfig({
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },
     { name: 'screenshots', testDir: 'e2e/screenshots' },
+    { name: 'benchmarks', testDir: 'e2e/benchmarks', timeout: 1_800_000 },
   ],
   // PREVIEW_URL names a server that is already running, such as that of `npm run dev`.
   webServer: process.env.PREVIEW_URL

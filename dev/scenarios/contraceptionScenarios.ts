@@ -34,7 +34,10 @@ function createCourse({ today, timeZone }: ScenarioContext, options: CourseOptio
 }
 
 /** Regular cycles until the first course starts, then every dose logged but those of the last `unloggedDayCount` days. */
-function createCourseScenario(courseOptions: [CourseOptions, ...CourseOptions[]], unloggedDayCount = 1): Scenario {
+export function createCourseScenario(
+  courseOptions: [CourseOptions, ...CourseOptions[]],
+  unloggedDayCount = 1,
+): Scenario {
   return (context) => {
     const { today } = context;
     const [{ method, ageDays }] = courseOptions;

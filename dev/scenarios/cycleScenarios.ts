@@ -1,4 +1,4 @@
-import { generateDayLogs, generateYearsOfDayLogs } from './generateDayLogs';
+import { generateDayLogs } from './generateDayLogs';
 import type { Scenario } from './scenario';
 
 export const REGULAR_CYCLE_LENGTHS = [28, 27, 29, 28, 27, 30, 28, 28];
@@ -18,5 +18,4 @@ export const CYCLE_SCENARIOS: Record<string, Scenario> = {
   'irregular-cycles': createCycleScenario([21, 50, 28, 45, 24, 38], 12),
   'long-cycles': createCycleScenario([35, 75, 34, 90, 36, 110, 35], 20, 'flow'),
   'missed-period': createCycleScenario([28, 28, 56, 28, 28, 28], 17, 'flow'),
-  'ten-years': ({ today }) => ({ dayLogs: generateYearsOfDayLogs(today, 10) }),
 };

@@ -88,3 +88,9 @@ export function generateYearsOfDayLogs(today: LocalDate, yearCount: number, seed
   const cycleLengths = Array.from({ length: cycleCount }, () => 25 + Math.floor(getRandom() * 7));
   return generateDayLogs({ today, cycleLengths, cycleDay: 20, detail: 'charting', seed });
 }
+
+/** Copies of `dayLogs` that have a flow only on the dates of `bleedingDayLogs`. */
+export function replaceFlows(dayLogs: readonly DayLog[], bleedingDayLogs: readonly DayLog[]): DayLog[] {
+  const flowByDate = new Map(bleedingDayLogs.map(({ date, flow }) => [date, flow]));
+  return dayLogs.map((dayLog) => ({ ...dayLog, flow: flowByDate.get(dayLog.date) }));
+}

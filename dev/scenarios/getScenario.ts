@@ -7,6 +7,7 @@ import { PREGNANCY_SCENARIOS } from './pregnancyScenarios';
 import { PREMIUM_SCENARIOS } from './premiumScenarios';
 import { PRIVACY_SCENARIOS } from './privacyScenarios';
 import type { Scenario } from './scenario';
+import { TEN_YEAR_SCENARIOS } from './tenYearScenarios';
 
 const SCENARIOS: Record<string, Scenario> = {
   ...CYCLE_SCENARIOS,
@@ -17,6 +18,7 @@ const SCENARIOS: Record<string, Scenario> = {
   ...BABY_SCENARIOS,
   ...PRIVACY_SCENARIOS,
   ...PREMIUM_SCENARIOS,
+  ...TEN_YEAR_SCENARIOS,
 };
 
 export const SCENARIO_NAMES = Object.keys(SCENARIOS);
