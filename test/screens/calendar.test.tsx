@@ -78,3 +78,23 @@ test('a future period day cannot be ticked', async () => {
 
   expect(screen.getByRole('checkbox', { name: '13 May 2027' })).toBeDisabled();
 });
+
+describe('after a save on another tab', () => {
+  const LOGGED_DAY_LABEL = / 12 May 2027, Today, Period, Has a log$/;
+
+  beforeEach(async () => {
+    await openCalendar();
+    await pressControl('tab', 'Today');
+    await pressButton('Period started');
+  });
+
+  test('the hidden calendar does not render again', () => {
+    expect(screen.queryByLabelText(LOGGED_DAY_LABEL, { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('the calendar shows the change once it is selected', async () => {
+    await pressControl('tab', 'Calendar');
+
+    expect(screen.getByLabelText(LOGGED_DAY_LABEL)).toBeVisible();
+  });
+});

@@ -5,10 +5,10 @@ import { CalendarTab } from '@/app/CalendarTab';
 import { HomeScreen } from '@/app/home/HomeScreen';
 import { InsightsScreen } from '@/app/insights/InsightsScreen';
 import { SettingsScreen } from '@/app/SettingsScreen';
-import { ScreenErrorBoundary } from '@/features/recovery/ScreenErrorBoundary';
 import type { TabParams } from '@/services/routes/coreRouteParams';
 
 import { TabBar } from './TabBar';
+import { TabFrame } from './TabFrame';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -16,7 +16,7 @@ export function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
+      screenLayout={({ route, children }) => <TabFrame routeKey={route.key}>{children}</TabFrame>}
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tab.Screen name="Today" getComponent={() => HomeScreen} />
