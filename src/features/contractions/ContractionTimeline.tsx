@@ -53,12 +53,14 @@ export function ContractionTimeline({ contractions, highlightedId, height }: Con
         <Line x1={0} x2={width} y1={baseline} y2={baseline} stroke={colors.border} strokeWidth={STROKE_WIDTH} />
         {contractions.map((contraction) => {
           const isMuted = highlightedId !== undefined && contraction.id !== highlightedId;
+          const color = isMuted ? colors.textMuted : colors.period;
           return (
             <Path
               key={contraction.id}
               d={getWavePath(getX(contraction.startedAt), getX(getLatestInstant(contraction)), height)}
-              fill={isMuted ? colors.surfaceMuted : colors.periodSoft}
-              stroke={isMuted ? colors.textMuted : colors.period}
+              fill={color}
+              fillOpacity={0.14}
+              stroke={color}
               strokeOpacity={isMuted ? 0.4 : 1}
               strokeWidth={STROKE_WIDTH}
               strokeLinecap="round"

@@ -6,30 +6,29 @@ import type { ReactElement } from 'react';
 import { hasPersistentLowMood } from '@/domain/baby/hasPersistentLowMood';
 import { getBleedingContext } from '@/domain/cycle/getBleedingContext';
 import { listInterruptions } from '@/domain/cycle/listInterruptions';
-import { type DayLog, FLOWS, isBleedingFlow } from '@/domain/dayLog/dayLog';
-import { FLOW_LABELS } from '@/i18n/dayLogLabels';
+import { type DayLog, isBleedingFlow } from '@/domain/dayLog/dayLog';
 import { useToday } from '@/services/TodayProvider';
 import { useCycleHistory } from '@/storage/cycleHooks';
 import { useRecord } from '@/storage/readHooks';
 import { useUpdateDayLogs } from '@/storage/useUpdateDayLogs';
 import { Card } from '@/ui/Card';
-import { ChipGroup } from '@/ui/Chip';
 import { BleedingAdvice } from '@/ui/dayLog/BleedingAdvice';
+import { FlowTiles } from '@/ui/dayLog/FlowTiles';
 import { MoodTiles } from '@/ui/dayLog/MoodTiles';
 import { InlineAction } from '@/ui/InlineAction';
 import { LabeledControl } from '@/ui/LabeledControl';
 import { Notice } from '@/ui/Notice';
+import { Text } from '@/ui/Text';
 
 /** Today's bleeding and mood, each saved with one tap, and the advice that follows from them. */
 export function RecoveryLog(): ReactElement {
-  const { t, i18n } = useLingui();
+  const { t } = useLingui();
   const navigation = useNavigation();
   const today = useToday();
   const history = useCycleHistory();
   const updateDayLogs = useUpdateDayLogs();
   const { flow, mood, periodOverride } = useRecord('dayLogs', today) ?? {};
   const bleedingContext = getBleedingContext(today, history.profile, listInterruptions(history, today));
-  const selectableFlows = FLOWS.filter((value) => value !== 'unspecified' || value === flow);
 
   function saveFields(fields: Partial<DayLog>): Promise<boolean> {
     return updateDayLogs([today], (dayLog) => ({ ...dayLog, ...fields }));
@@ -48,14 +47,19 @@ export function RecoveryLog(): ReactElement {
         }
       >
         <LabeledControl label={t`Bleeding`}>
-          <ChipGroup
+          <FlowTiles
             label={t`Bleeding`}
-            options={selectableFlows.map((value) => ({ value, label: i18n._(FLOW_LABELS[value]) }))}
             value={flow}
             onChange={(value) =>
               saveFields({ flow: value, periodOverride: isBleedingFlow(value) ? periodOverride : undefined })
             }
           />
+          {flow === 'unspecified' && (
+            <Text
+              variant="caption"
+              color="textMuted"
+            >{t`Marked as a bleeding day. Add how heavy it was, if you like.`}</Text>
+          )}
         </LabeledControl>
         {bleedingContext && isBleedingFlow(flow) && <BleedingAdvice context={bleedingContext} />}
         <LabeledControl label={t`Mood`}>

@@ -8,6 +8,6 @@ export function formatPregnancySpan(
   { gestationalStartDate, endDate }: EndedPregnancy,
 ): string {
   return [gestationalStartDate, endDate]
-    .map((date) => `${formatDateTitle(date, 'monthShort')} ${getYear(date)}`)
+    .map((date) => `${formatDateTitle(date, 'monthShort')}\u00A0${getYear(date)}`)
     .join(' – ');
 }

@@ -106,7 +106,7 @@ export function useWarningSignGroups(isPregnant: boolean): WarningSignGroup[] {
       ],
     },
   ];
-  return [
+  const groups: WarningSignGroup[] = [
     { title: t`Call emergency services`, tone: 'period', items: emergencySigns },
     {
       title: isPregnant ? t`Call your maternity unit now` : t`Call a doctor or midwife now`,
@@ -115,4 +115,5 @@ export function useWarningSignGroups(isPregnant: boolean): WarningSignGroup[] {
     },
     ...(hasInfant ? infantGroups : []),
   ];
+  return [...groups.filter(({ tone }) => tone === 'period'), ...groups.filter(({ tone }) => tone === 'warning')];
 }

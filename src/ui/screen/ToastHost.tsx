@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useShowToast, useToast } from '@/services/ToastProvider';
 import { Text } from '@/ui/Text';
-import { CONTROL_RADIUS, MINIMUM_TOUCH_SIZE, SCREEN_GUTTER } from '@/ui/theme/metrics';
+import { BUTTON_HEIGHT, CONTROL_RADIUS, MINIMUM_TOUCH_SIZE, SCREEN_GUTTER } from '@/ui/theme/metrics';
 import { useTheme } from '@/ui/theme/ThemeContext';
 import { Touchable } from '@/ui/Touchable';
 import { useAnnouncement } from '@/ui/useAnnouncement';
@@ -64,6 +64,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: SCREEN_GUTTER,
     right: SCREEN_GUTTER,
+    minHeight: BUTTON_HEIGHT,
     marginVertical: 8,
     borderWidth: 1,
     borderRadius: CONTROL_RADIUS,
