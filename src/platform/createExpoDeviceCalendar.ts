@@ -67,19 +67,21 @@ export function createExpoDeviceCalendar(clock: Pick<Clock, 'getTimeZone'>): Dev
   /** An all-day event ends at the following midnight on Android, and one second earlier on iOS. */
   function toNativeRange({ startDate, endDate }: DateRange): { startDate: Date; endDate: Date } {
     const endOffsetMilliseconds = Platform.OS === 'android' ? 0 : MILLISECONDS_PER_SECOND;
+    const timeZone = getEventTimeZone();
     return {
-      startDate: new Date(toInstant(startDate, '00:00', getEventTimeZone())),
-      endDate: new Date(toInstant(addDays(endDate, 1), '00:00', getEventTimeZone()) - endOffsetMilliseconds),
+      startDate: new Date(toInstant(startDate, '00:00', timeZone)),
+      endDate: new Date(toInstant(addDays(endDate, 1), '00:00', timeZone) - endOffsetMilliseconds),
     };
   }
 
   function toDeviceEvent({ id, title, notes, startDate, endDate }: ExpoCalendarEvent): DeviceCalendarEvent {
+    const timeZone = getEventTimeZone();
     return {
       id,
       title,
       notes: notes ?? '',
-      startDate: toLocalDate(new Date(startDate).getTime(), getEventTimeZone()),
-      endDate: toLocalDate(new Date(endDate).getTime() - 1, getEventTimeZone()),
+      startDate: toLocalDate(new Date(startDate).getTime(), timeZone),
+      endDate: toLocalDate(new Date(endDate).getTime() - 1, timeZone),
     };
   }
 

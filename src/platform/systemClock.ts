@@ -1,12 +1,11 @@
-import { getCalendars } from 'expo-localization';
-
 import type { Clock } from '@/services/Clock';
 
 export const systemClock: Clock = {
   getNow: () => Date.now(),
   getUptimeMilliseconds: () => performance.now(),
-  // The native module reports a zone change without a restart. It returns null only in a browser.
-  getTimeZone: () => getCalendars()[0].timeZone ?? 'UTC',
+  // On iOS, Hermes can reject a zone name such as `Asia/Kolkata` or `US/Pacific` until `Intl` itself has resolved it
+  // as the default zone. The name that expo-localization reports would therefore throw at launch.
+  getTimeZone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone,
   setTimeout(callback, delayMilliseconds) {
     const timeoutId = setTimeout(callback, delayMilliseconds);
     return () => clearTimeout(timeoutId);

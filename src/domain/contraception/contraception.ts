@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 import { instantSchema, localTimeSchema } from '@/domain/dates/instant';
-import { isKnownTimeZone } from '@/domain/dates/isKnownTimeZone';
 import { localDateSchema } from '@/domain/dates/localDate';
 
 export const CONTRACEPTION_METHODS = [
@@ -39,7 +38,7 @@ export const contraceptionCourseSchema = z.strictObject({
   isReminderEnabled: z.boolean(),
   reminderTime: localTimeSchema,
   /** The zone in which `reminderTime` was set, so that pill reminders keep a 24-hour spacing after travel. */
-  reminderTimeZone: z.string().refine(isKnownTimeZone),
+  reminderTimeZone: z.string().min(1),
   isRepeatReminderEnabled: z.boolean().optional(),
   isBreakReminderEnabled: z.boolean().optional(),
 });

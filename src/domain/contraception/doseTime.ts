@@ -1,12 +1,20 @@
 import { type Instant, type LocalTime, toInstant, toLocalTime } from '@/domain/dates/instant';
+import { isKnownTimeZone } from '@/domain/dates/isKnownTimeZone';
 import { type LocalDate, MILLISECONDS_PER_DAY } from '@/domain/dates/localDate';
 import { getUtcOffsetMilliseconds } from '@/domain/dates/utcOffset';
 
 import type { ContraceptionCourse } from './contraception';
 
-/** A pill keeps the zone in which its time was set, and so its 24-hour spacing. Other methods follow the device. */
+/**
+ * A pill keeps the zone in which its time was set, and so its 24-hour spacing. Other methods follow the device, as does
+ * a pill whose zone name the device rejects: the accepted names differ between systems and their versions.
+ */
+function getScheduleTimeZone({ method, reminderTimeZone }: ContraceptionCourse, deviceTimeZone: string): string {
+  return method === 'pill' && isKnownTimeZone(reminderTimeZone) ? reminderTimeZone : deviceTimeZone;
+}
+
 export function getDueInstant(course: ContraceptionCourse, date: LocalDate, deviceTimeZone: string): Instant {
-  return toInstant(date, course.reminderTime, course.method === 'pill' ? course.reminderTimeZone : deviceTimeZone);
+  return toInstant(date, course.reminderTime, getScheduleTimeZone(course, deviceTimeZone));
 }
 
 /** The time on the device's clock at which the dose of `date` is due. */
@@ -27,10 +35,11 @@ export function setDueTime(
   function getShiftMilliseconds(candidate: ContraceptionCourse): number {
     return Math.abs(getDueInstant(candidate, today, deviceTimeZone) - getDueInstant(course, today, deviceTimeZone));
   }
+  const scheduleTimeZone = getScheduleTimeZone(course, deviceTimeZone);
   const localCourse = { ...course, reminderTime: time, reminderTimeZone: deviceTimeZone };
-  const convertedTime = toLocalTime(toInstant(today, time, deviceTimeZone), course.reminderTimeZone);
+  const convertedTime = toLocalTime(toInstant(today, time, deviceTimeZone), scheduleTimeZone);
   const convertedCourse = { ...course, reminderTime: convertedTime };
-  const isAway = course.method === 'pill' && course.reminderTimeZone !== deviceTimeZone;
+  const isAway = scheduleTimeZone !== deviceTimeZone;
   return isAway && getShiftMilliseconds(convertedCourse) < getShiftMilliseconds(localCourse)
     ? convertedCourse
     : localCourse;
@@ -42,10 +51,8 @@ export function getZoneChangeGapMilliseconds(
   now: Instant,
   deviceTimeZone: string,
 ): number | null {
-  if (course.method !== 'pill') {
-    return null;
-  }
+  const scheduleTimeZone = getScheduleTimeZone(course, deviceTimeZone);
   const delayMilliseconds =
-    getUtcOffsetMilliseconds(now, course.reminderTimeZone) - getUtcOffsetMilliseconds(now, deviceTimeZone);
+    getUtcOffsetMilliseconds(now, scheduleTimeZone) - getUtcOffsetMilliseconds(now, deviceTimeZone);
   return delayMilliseconds === 0 ? null : MILLISECONDS_PER_DAY + delayMilliseconds;
 }
