@@ -2,6 +2,7 @@ import type { AppLifecycle, LifecycleState } from '@/services/AppLifecycle';
 
 export class FakeAppLifecycle implements AppLifecycle {
   isSplashScreenVisible = true;
+  isBackNavigationPrevented = false;
   systemSettingsOpenCount = 0;
   private state: LifecycleState = 'active';
   private readonly listeners = new Set<(state: LifecycleState) => void>();
@@ -17,6 +18,13 @@ export class FakeAppLifecycle implements AppLifecycle {
 
   hideSplashScreen(): void {
     this.isSplashScreenVisible = false;
+  }
+
+  preventBackNavigation(): () => void {
+    this.isBackNavigationPrevented = true;
+    return () => {
+      this.isBackNavigationPrevented = false;
+    };
   }
 
   async openSystemSettings(): Promise<void> {

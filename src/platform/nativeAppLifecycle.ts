@@ -1,5 +1,5 @@
 import { hide } from 'expo-splash-screen';
-import { AppState, Linking } from 'react-native';
+import { AppState, BackHandler, Linking } from 'react-native';
 
 import type { AppLifecycle, LifecycleState } from '@/services/AppLifecycle';
 
@@ -14,5 +14,12 @@ export const nativeAppLifecycle: AppLifecycle = {
     return () => subscription.remove();
   },
   hideSplashScreen: hide,
+  preventBackNavigation() {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      BackHandler.exitApp();
+      return true;
+    });
+    return () => subscription.remove();
+  },
   openSystemSettings: () => Linking.openSettings(),
 };

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { WelcomeScreen } from '@/features/profile/WelcomeScreen';
 import { RecoveryScreen } from '@/features/recovery/RecoveryScreen';
+import { useIsLocked } from '@/services/IsLockedContext';
 import type { RouteName, RouteParams } from '@/services/routes/routeTypes';
 import { useProfile } from '@/storage/readHooks';
 import { useDatabaseState } from '@/storage/StoreProvider';
@@ -36,16 +37,30 @@ const ROUTE_ENTRIES = Object.entries({
 
 const ROOT_SCREENS = { Recovery: RecoveryScreen, Welcome: WelcomeScreen, Tabs: TabNavigator };
 
+const MODAL_AND_SHEET_ROUTE_NAMES = ROUTE_ENTRIES.flatMap(([name, { presentation = 'card' }]) =>
+  presentation === 'card' ? [] : name,
+);
+
+/** React Navigation presents a card as a modal when a modal or a sheet is below it. */
+function isAboveModalOrSheet(routeKey: string, routes: readonly { key: string; name: RouteName }[]): boolean {
+  const routeIndex = routes.findIndex(({ key }) => key === routeKey);
+  return routes.some(({ name }, index) => index < routeIndex && MODAL_AND_SHEET_ROUTE_NAMES.includes(name));
+}
+
 export function RootNavigator(): ReactElement {
+  const isLocked = useIsLocked();
   const { unreadableReason } = useDatabaseState();
   const readableRootName = useProfile().isOnboarded ? 'Tabs' : 'Welcome';
   const rootName = unreadableReason ? 'Recovery' : readableRootName;
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false }}
-      screenLayout={({ options, children }) => (
-        <RouteFrame isModal={options.presentation === 'modal'}>{children}</RouteFrame>
-      )}
+      screenOptions={{ headerShown: false, gestureEnabled: !isLocked }}
+      screenLayout={({ route, navigation, options: { presentation }, children }) => {
+        const isModal = presentation
+          ? presentation === 'modal'
+          : isAboveModalOrSheet(route.key, navigation.getState().routes);
+        return <RouteFrame isModal={isModal}>{children}</RouteFrame>;
+      }}
     >
       <Stack.Screen name={rootName} component={ROOT_SCREENS[rootName]} />
       {/* A change of root screen changes the key, which closes every route above it. */}

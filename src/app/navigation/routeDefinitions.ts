@@ -4,8 +4,8 @@ import type { ComponentType } from 'react';
 import type { RouteName, ScreenProps } from '@/services/routes/routeTypes';
 
 export const PRESENTATION_OPTIONS = {
-  /** A `Screen` that is pushed. */
-  card: {},
+  /** A `Screen` that is pushed. The back swipe of iOS 26 starts anywhere by default, which competes with `SwipeArea`. */
+  card: { fullScreenGestureEnabled: false },
   /** A `Screen` that holds a form. */
   modal: { presentation: 'modal' },
   /** A `Sheet`. */

@@ -94,6 +94,7 @@ export function LockProvider({ children }: PropsWithChildren): ReactElement {
       Keyboard.dismiss();
     }
   }, [isLocked]);
+  useEffect(() => (isLocked ? appLifecycle.preventBackNavigation() : undefined), [appLifecycle, isLocked]);
   useAutomaticPrompt(isLocked, isActive, () => void authenticateWithDevice());
 
   return (

@@ -1,5 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 
 type RenderDialog<Result> = (closeDialog: (result?: Result) => void) => ReactElement;
 
@@ -24,6 +25,8 @@ export function useDialog(): ShowDialog {
   const navigation = useNavigation();
   return (renderDialog) =>
     new Promise((resolveResult) => {
+      // A text field below a transparent route would keep the focus.
+      Keyboard.dismiss();
       const dialogId = registerDialog({ renderDialog, resolveResult } as DialogRequest);
       navigation.dispatch(StackActions.push('Dialog', { dialogId }));
     });
