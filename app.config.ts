@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidColors, withAndroidColorsNight, withAndroidStyles } from 'expo/config-plugins';
 
 import permissionPrompts from './config/permissionPrompts.json';
 import { version } from './package.json';
@@ -7,6 +8,8 @@ import appIdentity from './src/domain/appIdentity.json';
 const APPLICATION_ID = 'com.example.almanac';
 const LIGHT_BACKGROUND = '#FBF7F4';
 const DARK_BACKGROUND = '#161115';
+const LIGHT_ACCENT = '#6E3A5F';
+const DARK_ACCENT = '#E2B3D3';
 
 // The project template or a library's manifest adds each of these, and the app uses none of them.
 const BLOCKED_PERMISSIONS = [
@@ -67,4 +70,23 @@ const config: ExpoConfig = {
   experiments: { reactCompiler: true },
 };
 
-export default config;
+/** Android's date pickers and text selection handles use `colorAccent`, which is teal by default. */
+function withAndroidAccentColor(baseConfig: ExpoConfig): ExpoConfig {
+  const { Colors, Styles } = AndroidConfig;
+  const name = 'colorAccent';
+  const lightConfig = withAndroidColors(baseConfig, (mod) => ({
+    ...mod,
+    modResults: Colors.assignColorValue(mod.modResults, { name, value: LIGHT_ACCENT }),
+  }));
+  const darkConfig = withAndroidColorsNight(lightConfig, (mod) => ({
+    ...mod,
+    modResults: Colors.assignColorValue(mod.modResults, { name, value: DARK_ACCENT }),
+  }));
+  const themeItem = { add: true, parent: Styles.getAppThemeGroup(), name, value: `@color/${name}` };
+  return withAndroidStyles(darkConfig, (mod) => ({
+    ...mod,
+    modResults: Styles.assignStylesValue(mod.modResults, themeItem),
+  }));
+}
+
+export default withAndroidAccentColor(config);

@@ -1,18 +1,38 @@
 import {
+  AndroidHaptics,
   impactAsync,
   ImpactFeedbackStyle,
   notificationAsync,
   NotificationFeedbackType,
+  performAndroidHapticsAsync,
   selectionAsync,
 } from 'expo-haptics';
+import { Platform } from 'react-native';
 
 import type { HapticEffect, Haptics } from '@/services/Haptics';
 
-const EFFECT_PLAYERS: Record<HapticEffect, () => Promise<void>> = {
+// On Android these would run the vibration motor, even with the system's touch feedback turned off.
+const IOS_EFFECT_PLAYERS: Record<HapticEffect, () => Promise<void>> = {
   selection: () => selectionAsync(),
   impact: () => impactAsync(ImpactFeedbackStyle.Medium),
   success: () => notificationAsync(NotificationFeedbackType.Success),
   warning: () => notificationAsync(NotificationFeedbackType.Warning),
 };
 
-export const expoHaptics: Haptics = { playEffect: (effect) => void EFFECT_PLAYERS[effect]() };
+// `Confirm` and `Reject` throw below Android 11. These types exist in every version.
+const ANDROID_EFFECT_TYPES: Record<HapticEffect, AndroidHaptics> = {
+  selection: AndroidHaptics.Context_Click,
+  impact: AndroidHaptics.Virtual_Key,
+  success: AndroidHaptics.Virtual_Key,
+  warning: AndroidHaptics.Long_Press,
+};
+
+export const expoHaptics: Haptics = {
+  playEffect(effect) {
+    if (Platform.OS === 'ios') {
+      void IOS_EFFECT_PLAYERS[effect]();
+    } else {
+      void performAndroidHapticsAsync(ANDROID_EFFECT_TYPES[effect]);
+    }
+  },
+};
