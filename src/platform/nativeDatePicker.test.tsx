@@ -22,6 +22,14 @@ test('maximumDate allows the whole of that day', async () => {
   expect(maximumDate).toEqual(new Date(2027, 4, 12, 23, 59, 59));
 });
 
+test('a minimumDate after maximumDate is moved back to it', async () => {
+  const limits = { minimumDate: '2027-05-13', maximumDate: '2027-05-12' };
+
+  const { minimumDate } = await renderPicker({ mode: 'date', value: '2027-05-12', ...limits });
+
+  expect(minimumDate).toEqual(new Date(2027, 4, 12));
+});
+
 test.each([
   ['date', '2027-05-12', '2027-03-01'],
   ['time', '09:00', '23:45'],

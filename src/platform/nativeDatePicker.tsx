@@ -2,6 +2,7 @@ import DateTimePicker, { type AndroidNativeProps, DateTimePickerAndroid } from '
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 
+import { getEarlierDate } from '@/domain/dates/localDate';
 import type { DatePicker, DatePickerProps } from '@/services/NativeViews';
 
 type SharedPickerProps = Pick<AndroidNativeProps, 'mode' | 'value' | 'minimumDate' | 'maximumDate' | 'onValueChange'>;
@@ -23,11 +24,14 @@ function getSharedProps(props: DatePickerProps): SharedPickerProps {
       onValueChange: handleValueChange,
     };
   }
+  const { maximumDate } = props;
+  // The library throws when the limits cross, as a stored start date and today do after a flight west.
+  const minimumDate = props.minimumDate && getEarlierDate(props.minimumDate, maximumDate ?? props.minimumDate);
   return {
     mode: 'date',
     value: new Date(`${props.value}T12:00:00`),
-    minimumDate: props.minimumDate && new Date(`${props.minimumDate}T00:00:00`),
-    maximumDate: props.maximumDate && new Date(`${props.maximumDate}T23:59:59`),
+    minimumDate: minimumDate && new Date(`${minimumDate}T00:00:00`),
+    maximumDate: maximumDate && new Date(`${maximumDate}T23:59:59`),
     onValueChange: handleValueChange,
   };
 }
