@@ -1,10 +1,14 @@
-import { lazy, type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '@/app/App';
 import { toLocalDate } from '@/domain/dates/instant';
+import { expoDeviceLocale } from '@/platform/expoDeviceLocale';
+import { expoHaptics } from '@/platform/expoHaptics';
 import { nativeAppLifecycle } from '@/platform/nativeAppLifecycle';
 import { nativeDatePicker } from '@/platform/nativeDatePicker';
+import { nativeWindowAppearance } from '@/platform/nativeWindowAppearance';
+import SvgChartSurface from '@/platform/SvgChartSurface';
 import type { Services } from '@/services/Services';
 
 import { createFakeServices } from './fakes/createFakeServices';
@@ -22,12 +26,15 @@ async function startServices(): Promise<Services> {
   return {
     ...services,
     appLifecycle: nativeAppLifecycle,
+    deviceLocale: expoDeviceLocale,
+    haptics: expoHaptics,
+    windowAppearance: nativeWindowAppearance,
     datePicker: nativeDatePicker,
-    ChartSurface: lazy(() => import('@/platform/SvgChartSurface')),
+    ChartSurface: SvgChartSurface,
   };
 }
 
-/** In a development build on a phone: the native views, with in-memory sample data. */
+/** In a development build on a phone: the native views, locale and haptics, with in-memory sample data. */
 export function PhoneRoot(): ReactElement {
   const [services, setServices] = useState<Services | null>(null);
   useEffect(() => void startServices().then(setServices), []);
