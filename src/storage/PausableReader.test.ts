@@ -24,7 +24,7 @@ test('a resumed reader returns the current value', () => {
 test('resuming calls the listeners', () => {
   const reader = createPausedReader();
   const listener = jest.fn();
-  reader.addResumeListener(listener);
+  reader.addListener(listener);
   reader.setPaused(false);
   expect(listener).toHaveBeenCalledTimes(1);
 });
