@@ -13,7 +13,7 @@ import { Text } from './Text';
 import { useIsCompact } from './useIsCompact';
 
 // Keeps the buttons still while the number of digits changes.
-const MINIMUM_VALUE_WIDTH = 80;
+const MINIMUM_VALUE_WIDTH = 64;
 
 type StepperProps = {
   label: string;
