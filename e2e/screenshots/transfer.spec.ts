@@ -1,10 +1,12 @@
 import { readFileSync } from 'node:fs';
+import path from 'node:path';
 
 import { generateClueExport } from '../../dev/scenarios/generateClueExport';
 import { captureStates } from '../captureStates';
 
+const FIXTURE_DIRECTORY = path.join(__dirname, '../../test/fixtures/import');
 const CLUE_EXPORT = generateClueExport('2027-05-12', 6);
-const CLUE_ARCHIVE = readFileSync('test/fixtures/import/clue.zip');
+const CLUE_ARCHIVE = readFileSync(path.join(FIXTURE_DIRECTORY, 'clue.zip'));
 const IMPORT_BUTTON = /^Import \d|Tage importieren$/;
 const IMPORT = { launch: { scenario: 'empty' }, route: ['Import'] };
 
@@ -45,7 +47,7 @@ captureStates({
   },
   'transfer-preview': defineResultState(CLUE_EXPORT),
   'transfer-preview-conflicts': defineResultState(
-    readFileSync('test/fixtures/import/clue-measurements.json'),
+    readFileSync(path.join(FIXTURE_DIRECTORY, 'clue-measurements.json')),
     'regular-cycles',
   ),
   'transfer-nothing-new': defineResultState('Start,Cycle length\n2027-04-26,28', 'regular-cycles'),

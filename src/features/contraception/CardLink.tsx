@@ -36,6 +36,7 @@ const styles = StyleSheet.create({
     minHeight: MINIMUM_TOUCH_SIZE,
     // The touch targets of consecutive links fill the gap between them.
     marginVertical: -SECTION_GAP / 2,
+    paddingVertical: SECTION_GAP / 2,
     paddingLeft: 12,
   },
   label: { flex: 1, marginLeft: 24 },

@@ -18,8 +18,8 @@ export function InjectionCountdown({ log }: { log: CourseLog }): ReactElement {
   const { startDate, endDate } = getInjectionRange(log);
   const weekCount = Math.ceil(getInjectionIntervalDays(log.course) / DAYS_PER_WEEK);
   const weekNumber = Math.floor(getDaysBetween(startDate, today) / DAYS_PER_WEEK) + 1;
-  const lastDate = formatDate(startDate, 'short');
-  const dueDate = formatDate(endDate, 'short');
+  const lastDate = formatDate(startDate, 'long');
+  const dueDate = formatDate(endDate, 'long');
 
   function getCenterTexts(): { figure: string; caption: string } {
     if (today < endDate) return { figure: t`Week ${weekNumber}`, caption: t`of ${weekCount}` };

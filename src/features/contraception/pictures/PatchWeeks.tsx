@@ -14,6 +14,7 @@ import { Text } from '@/ui/Text';
 import { CONTROL_RADIUS } from '@/ui/theme/metrics';
 import { useTheme } from '@/ui/theme/ThemeContext';
 import { joinLabels } from '@/ui/Touchable';
+import { useHasLargeText } from '@/ui/useHasLargeText';
 import { useIsCompact } from '@/ui/useIsCompact';
 
 import { MethodArt } from './MethodArt';
@@ -91,10 +92,11 @@ function WeekTile({ log, packDay, weekNumber }: PatchWeeksProps & { weekNumber: 
 export function PatchWeeks(props: PatchWeeksProps): ReactElement {
   const { t } = useLingui();
   const isCompact = useIsCompact();
+  const hasLargeText = useHasLargeText();
   const { breakDate, restartDate } = usePackDateTexts(props.packDay);
   return (
     <Card tone="accent" style={{ paddingHorizontal: 12, paddingTop: 12 }}>
-      <Grid minimumItemWidth={isCompact ? 100 : 64} gap={6}>
+      <Grid minimumItemWidth={isCompact && !hasLargeText ? 100 : 64} gap={6}>
         {WEEK_NUMBERS.map((weekNumber) => (
           <WeekTile key={weekNumber} weekNumber={weekNumber} {...props} />
         ))}
