@@ -6,6 +6,7 @@ import { MILLISECONDS_PER_DAY } from '@/domain/dates/localDate';
 import { LANGUAGES } from '@/domain/profile/profile';
 
 import { PanelChoice, PanelList, type PanelProps, PanelSection } from './controls';
+import { PANEL_STYLE_SHEET } from './panelStyleSheet';
 import { PregnancyPanel } from './PregnancyPanel';
 import { PremiumPanel } from './PremiumPanel';
 import { PrivacyPanel } from './PrivacyPanel';
@@ -43,9 +44,8 @@ function QueryChoice({ name, options }: { name: string; options: readonly string
 export function ControlPanel({ services }: PanelProps): ReactElement {
   const { clock, appLifecycle, disk } = services;
   return (
-    <aside
-      style={{ width: 320, maxHeight: '100%', overflow: 'auto', display: 'grid', gap: 10, font: '13px system-ui' }}
-    >
+    <aside>
+      <style>{PANEL_STYLE_SHEET}</style>
       <PanelSection title="Launch options">
         <QueryChoice name="scenario" options={SCENARIO_NAMES} />
         <QueryChoice name="language" options={LANGUAGES} />

@@ -13,12 +13,10 @@ function subscribeToPolling(listener: () => void): () => void {
 
 export function PanelSection({ title, children }: PropsWithChildren<{ title: string }>): ReactElement {
   return (
-    <fieldset
-      style={{ display: 'flex', flexWrap: 'wrap', gap: 6, border: '1px solid #CDBFB8', borderRadius: 10, minWidth: 0 }}
-    >
-      <legend style={{ fontWeight: 600 }}>{title}</legend>
+    <section aria-label={title}>
+      <h2>{title}</h2>
       {children}
-    </fieldset>
+    </section>
   );
 }
 
@@ -38,11 +36,13 @@ export function PanelChoice<Value extends string>({
 }: PanelChoiceProps<Value>): ReactElement {
   const value = useSyncExternalStore(subscribeToPolling, getValue);
   return (
-    <label style={{ display: 'flex', justifyContent: 'space-between', width: '100%' }}>
+    <label>
       {label}
       <select value={value} onChange={(event) => onChange(event.target.value as Value)}>
         {options.map((option) => (
-          <option key={option}>{option}</option>
+          <option key={option} value={option}>
+            {option || '(default)'}
+          </option>
         ))}
       </select>
     </label>
@@ -51,7 +51,5 @@ export function PanelChoice<Value extends string>({
 
 export function PanelList({ getLines }: { getLines: () => string[] }): ReactElement {
   const text = useSyncExternalStore(subscribeToPolling, () => getLines().join('\n'));
-  return (
-    <pre style={{ width: '100%', maxHeight: 140, overflow: 'auto', margin: 0, fontSize: 11 }}>{text || '(none)'}</pre>
-  );
+  return <pre>{text || '(none)'}</pre>;
 }
