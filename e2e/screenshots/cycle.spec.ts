@@ -24,6 +24,7 @@ captureStates({
   'core-home-long-cycles': { launch: { scenario: 'long-cycles' } },
   'core-home-undo': { launch: { scenario: 'period-due' }, prepareState: (app) => app.pressButton('Period started') },
   'core-confidence': { launch: REGULAR, route: ['Confidence'] },
+  'core-confidence-rough-guess': { launch: { scenario: 'long-cycles' }, route: ['Confidence'] },
   'core-day-log': { launch: REGULAR, route: DAY_LOG },
   'core-day-log-error': {
     launch: REGULAR,
@@ -79,5 +80,12 @@ captureStates({
   },
   'core-settings-cycle': { launch: REGULAR, route: ['CycleSettings'] },
   'core-settings-units': { launch: REGULAR, route: ['RegionalSettings'] },
+  'core-disclaimer': { launch: REGULAR, route: ['Disclaimer'] },
   'core-recovery': { launch: { ...REGULAR, database: 'keyMissing' } },
+  'core-recovery-corrupt': { launch: { ...REGULAR, database: 'corrupt' } },
+  'core-recovery-newer-version': { launch: { ...REGULAR, database: 'newerVersion' } },
+  'core-recovery-erase': {
+    launch: { ...REGULAR, database: 'corrupt' },
+    prepareState: (app) => app.pressButton('Erase and start again'),
+  },
 });

@@ -8,6 +8,11 @@ const REVIEW = ['CycleReview', { startDate: '2027-01-30' }];
 
 captureStates({
   'insights-tab': { launch: PREMIUM, route: INSIGHTS },
+  'insights-tab-energy': {
+    launch: PREMIUM,
+    route: INSIGHTS,
+    prepareState: (app) => app.pressControl('radio', 'Energy'),
+  },
   'insights-tab-free': { launch: FREE, route: INSIGHTS },
   'insights-tab-irregular': { launch: { scenario: 'long-cycles', premium: true }, route: INSIGHTS },
   'insights-tab-first-cycle': { launch: { scenario: 'first-cycle', premium: true }, route: INSIGHTS },

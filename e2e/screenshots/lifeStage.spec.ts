@@ -36,6 +36,10 @@ captureStates({
       await app.pressButton('Yes, I’ve stopped');
     },
   },
+  'lifeStage-marker-removal': {
+    launch: { scenario: 'perimenopause-reached' },
+    prepareState: (app) => app.pressButton('Confirmed by mistake?'),
+  },
   'lifeStage-mode-onboarding': { route: ['Onboarding', { stepIndex: 1 }] },
   'lifeStage-mode-switch': { launch: CONCEIVE, route: ['ModeSwitch'] },
   'lifeStage-mode-contraception': {
