@@ -18,9 +18,19 @@ type ChipProps = {
   onPress: PressHandler;
   icon?: IconComponent;
   role?: 'checkbox' | 'radio';
+  /** Shares the free width of its row with the other stretched chips. */
+  isStretched?: boolean;
 };
 
-export function Chip({ label, spokenLabel, isSelected, onPress, icon, role = 'checkbox' }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  spokenLabel,
+  isSelected,
+  onPress,
+  icon,
+  role = 'checkbox',
+  isStretched,
+}: ChipProps): ReactElement {
   const { colors } = useTheme();
   const foreground = isSelected ? 'onAccent' : 'text';
   const visibleIcon = isSelected ? Check : icon;
@@ -34,6 +44,7 @@ export function Chip({ label, spokenLabel, isSelected, onPress, icon, role = 'ch
       role={role}
       isSelected={isSelected}
       onPress={onPress}
+      containerStyle={isStretched ? { flexGrow: 1 } : undefined}
       style={[styles.chip, colorStyle]}
     >
       {visibleIcon && <Icon icon={visibleIcon} size={17} color={foreground} />}

@@ -64,7 +64,9 @@ export function TileGroup<Value extends string | number>({
         containerStyle={styles.cell}
         style={[styles.tile, { backgroundColor: colors[isSelected ? strong : soft] }]}
       >
-        <Row style={styles.glyph}>{option.renderGlyph(isSelected ? 'onAccent' : strong)}</Row>
+        <Row aria-hidden style={styles.glyph}>
+          {option.renderGlyph(isSelected ? 'onAccent' : strong)}
+        </Row>
         <Text variant="captionStrong" color={isSelected ? 'onAccent' : 'text'} align="center" style={styles.label}>
           {option.label}
         </Text>

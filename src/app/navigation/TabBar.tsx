@@ -60,7 +60,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', borderTopWidth: 1 },
+  bar: { flexDirection: 'row', borderTopWidth: 1, paddingHorizontal: 4 },
   tab: { flex: 1, alignItems: 'center', gap: 3, paddingTop: 8, paddingBottom: 4 },
   indicator: { width: 58, height: 30, borderRadius: 15, alignItems: 'center', justifyContent: 'center' },
 });

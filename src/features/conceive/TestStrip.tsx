@@ -3,14 +3,15 @@ import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 
 import type { TestResult } from '@/domain/dayLog/dayLog';
-import { useTheme } from '@/ui/theme/ThemeContext';
+import { DEFAULT_PALETTES } from '@/ui/theme/palette';
 
 const WIDTH = 120;
 const HEIGHT = 32;
 
 /** An ovulation test strip. On a positive one, the test line is as dark as the control line. */
 export function TestStrip({ result, width }: { result: TestResult; width: number }): ReactElement {
-  const { colors } = useTheme();
+  // A dark palette would invert which of the two lines is darker.
+  const colors = DEFAULT_PALETTES.light;
   return (
     <View aria-hidden>
       <Svg width={width} height={(width * HEIGHT) / WIDTH} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>

@@ -51,7 +51,12 @@ export function CycleWheel({ wheel }: { wheel: Wheel }): ReactElement {
           >
             {figure}
           </Text>
-          <Text color="textMuted" align="center" variant="caption" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          <Text
+            color="textMuted"
+            align="center"
+            variant={isCompact ? 'footnote' : 'caption'}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
             {detail}
           </Text>
         </View>

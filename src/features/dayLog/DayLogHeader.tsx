@@ -11,21 +11,27 @@ import { useToday } from '@/services/TodayProvider';
 import { useCycleAnalysis, useCycleHistory } from '@/storage/cycleHooks';
 import { IconButton } from '@/ui/Button';
 import { Column, Row } from '@/ui/layout';
-import { PageTitle } from '@/ui/screen/PageTitle';
+import { Text } from '@/ui/Text';
+import { COMPACT_FONT_SCALE } from '@/ui/theme/metrics';
+import { useIsCompact } from '@/ui/useIsCompact';
 
+/** The header does not scroll, so its text scaling is limited to leave room for the form. */
 export function DayLogHeader({ date }: { date: LocalDate }): ReactElement {
   const { t } = useLingui();
   const navigation = useNavigation();
   const { formatDateTitle } = useFormats();
   const today = useToday();
+  const isCompact = useIsCompact();
   const { cycleDay } = describeDay(useCycleAnalysis(), useCycleHistory(), date);
   return (
     <Row>
-      <Column isFlexible>
-        <PageTitle
-          overline={cycleDay === null ? t`Day log` : t`Cycle day ${cycleDay}`}
-          title={formatDateTitle(date, getYear(date) === getYear(today) ? 'longWithWeekday' : 'longWithYear')}
-        />
+      <Column gap={0} isFlexible>
+        <Text variant="caption" color="textMuted" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          {cycleDay === null ? t`Day log` : t`Cycle day ${cycleDay}`}
+        </Text>
+        <Text variant={isCompact ? 'heading' : 'title'} role="heading" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          {formatDateTitle(date, getYear(date) === getYear(today) ? 'longWithWeekday' : 'longWithYear')}
+        </Text>
       </Column>
       <IconButton label={t`Close`} icon={X} variant="soft" onPress={() => navigation.goBack()} />
     </Row>

@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import Activity from 'lucide-react-native/icons/activity';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 
 import { getLeadingSymptoms, rankSymptoms } from '@/domain/dayLog/rankSymptoms';
 import { createCustomSymptom, type Symptom } from '@/domain/dayLog/symptoms';
@@ -61,6 +62,7 @@ export function SymptomsSection({ draft, onChange }: DraftFieldsProps): ReactEle
           return (
             <Chip
               key={symptom}
+              isStretched
               label={getSymptomLabel(i18n, symptom)}
               icon={getSymptomIcon(symptom)}
               isSelected={isSelected}
@@ -68,14 +70,16 @@ export function SymptomsSection({ draft, onChange }: DraftFieldsProps): ReactEle
             />
           );
         })}
-        <Button
-          label={t`Add own`}
-          spokenLabel={t`Add your own symptom`}
-          icon={Plus}
-          variant="outline"
-          size="small"
-          onPress={addCustomSymptom}
-        />
+        <View style={{ flexGrow: 1 }}>
+          <Button
+            label={t`Add own`}
+            spokenLabel={t`Add your own symptom`}
+            icon={Plus}
+            variant="outline"
+            size="small"
+            onPress={addCustomSymptom}
+          />
+        </View>
       </Row>
     </TopicCard>
   );
