@@ -3,10 +3,11 @@ import type { PlannedEvent } from '@/domain/calendarSync/planCalendarEvents';
 import type { LocalDate } from '@/domain/dates/localDate';
 import { addMonths } from '@/domain/dates/months';
 import { type CalendarTextOptions, getCalendarTitle, getEventNotes, getEventTitle } from '@/i18n/calendarTexts';
-import type { CalendarEventContent, DeviceCalendar } from '@/services/DeviceCalendar';
+import type { CalendarEventContent, DeviceCalendar, DeviceCalendarEvent } from '@/services/DeviceCalendar';
 
-// iOS lists the events of at most four years.
-const PAST_MONTH_COUNT = 33;
+// iOS lists the events of at most four years per query.
+const PAGE_MONTH_COUNT = 47;
+const MAXIMUM_PAGE_COUNT = 10;
 const FUTURE_MONTH_COUNT = 14;
 
 const UNLINKED_FIELDS = { isEnabled: false, deviceCalendarId: undefined, calendarTitle: undefined, eventIds: [] };
@@ -29,15 +30,30 @@ function getContentKey({ startDate, endDate, title, notes }: CalendarEventConten
   return JSON.stringify([startDate, endDate, title, notes]);
 }
 
+/** Pages backward until every event of `link` is found, because the app can stay closed for years. */
+async function listCalendarEvents(calendarId: string, input: SynchronizationInput): Promise<DeviceCalendarEvent[]> {
+  const eventById = new Map<string, DeviceCalendarEvent>();
+  for (let pageIndex = 0; pageIndex < MAXIMUM_PAGE_COUNT; pageIndex += 1) {
+    const endDate = addMonths(input.today, FUTURE_MONTH_COUNT - pageIndex * PAGE_MONTH_COUNT);
+    const range = { startDate: addMonths(endDate, -PAGE_MONTH_COUNT), endDate };
+    for (const event of await input.deviceCalendar.listEvents(calendarId, range)) {
+      eventById.set(event.id, event);
+    }
+    if (input.link.eventIds.every((eventId) => eventById.has(eventId))) {
+      break;
+    }
+  }
+  return [...eventById.values()];
+}
+
 /** Events are matched by content, so one whose id was never saved is adopted instead of duplicated. */
 async function synchronizeEvents(calendarId: string, input: SynchronizationInput): Promise<void> {
-  const { deviceCalendar, link, today } = input;
+  const { deviceCalendar, link } = input;
   const contents = input.plannedEvents.map((event) => createEventContent(event, input.textOptions));
   const missingContentByKey = new Map(contents.map((content) => [getContentKey(content), content]));
-  const range = { startDate: addMonths(today, -PAST_MONTH_COUNT), endDate: addMonths(today, FUTURE_MONTH_COUNT) };
   const eventIds = new Set(link.eventIds);
   try {
-    for (const event of await deviceCalendar.listEvents(calendarId, range)) {
+    for (const event of await listCalendarEvents(calendarId, input)) {
       if (missingContentByKey.delete(getContentKey(event))) {
         eventIds.add(event.id);
       } else if (eventIds.has(event.id)) {
