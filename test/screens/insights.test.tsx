@@ -173,3 +173,8 @@ describe('Home', () => {
     expect(screen.queryByText('90 days without a period')).toBeNull();
   });
 });
+
+test('the history gives both years of a gap of 2 years', async () => {
+  await openHistory(undefined, { dayLogs: buildCycles([760]) });
+  expect(screen.getByText('27 Mar 2025 – 25 Apr 2027')).toBeVisible();
+});

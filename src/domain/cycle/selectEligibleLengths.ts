@@ -3,7 +3,7 @@ import { getMedian, getStandardDeviation } from '@/domain/statistics/descriptive
 
 import { MARGIN_CYCLE_COUNT, MAXIMUM_REGULAR_DEVIATION_DAYS, RECENT_CYCLE_COUNT } from './lengthStatistics';
 
-const MAXIMUM_LONG_CYCLE_DAYS = 180;
+export const MAXIMUM_LONG_CYCLE_DAYS = 180;
 const MINIMUM_LONG_CYCLE_COUNT = 2;
 const REGULAR_COUNT_AGAINST_LONG_PATTERN = 4;
 const MISSED_PERIOD_LENGTH_RATIO = 1.6;

@@ -26,6 +26,13 @@ test('no review is pending on cycle day 61', () => {
   expect(findReview('2027-06-25')).toBeNull();
 });
 
+test.each([
+  [180, true, '2026-10-28'],
+  [181, false, '2026-10-27'],
+])('after a cycle of %i days, a review is pending: %s', (_lengthDays, expected, startDate) => {
+  expect(findReview('2027-05-01', { dayLogs: buildPeriods(startDate, '2027-04-26') }) !== null).toBe(expected);
+});
+
 test('seeing the latest review leaves none pending for older cycles', () => {
   const { seenAnnotation } = findReview('2027-05-01');
   expect(findReview('2027-05-01', { cycleAnnotations: [seenAnnotation] })).toBeNull();

@@ -1,6 +1,7 @@
 import type { Cycle, CycleAnalysis } from '@/domain/cycle/cycleAnalysis';
 import type { CycleAnnotation } from '@/domain/cycle/cycleAnnotation';
 import { isPregnancyCycle } from '@/domain/cycle/cycleKinds';
+import { MAXIMUM_LONG_CYCLE_DAYS } from '@/domain/cycle/selectEligibleLengths';
 
 const LAST_PENDING_CYCLE_DAY = 60;
 
@@ -19,5 +20,9 @@ export function findPendingReview({ cycles, cycleDay }: CycleAnalysis): PendingR
     return null;
   }
   const cycle = cycles.at(-2) ?? currentCycle;
-  return isPregnancyCycle(cycle) ? null : { cycle, seenAnnotation: { ...currentCycle.annotation, isReviewSeen: true } };
+  const isLoggingGap = (cycle.lengthDays ?? 0) > MAXIMUM_LONG_CYCLE_DAYS;
+  if (isPregnancyCycle(cycle) || isLoggingGap) {
+    return null;
+  }
+  return { cycle, seenAnnotation: { ...currentCycle.annotation, isReviewSeen: true } };
 }
