@@ -37,14 +37,14 @@ export function buildDayMarks({ history, cycles, predictions, range }: DayMarksI
     }
   }
 
+  for (const { startDate, endDate, marginDays } of predictions.filter((prediction) => !prediction.isRoughGuess)) {
+    markDates(addDays(startDate, -marginDays), addDays(endDate, marginDays), 'margin');
+  }
   for (const date of history.contraceptionCourses.length > 0 ? listDates(range) : []) {
     const course = findActiveCourse(history.contraceptionCourses, date);
     if (course && getPackDay(course, date)?.isBreak === false) {
       marks.set(date, 'hormoneDay');
     }
-  }
-  for (const { startDate, endDate, marginDays } of predictions.filter((prediction) => !prediction.isRoughGuess)) {
-    markDates(addDays(startDate, -marginDays), addDays(endDate, marginDays), 'margin');
   }
   for (const { fertileWindow, ovulation } of [...cycles, ...predictions]) {
     if (fertileWindow && ovulation) {
