@@ -135,7 +135,7 @@ describe('contraction timer', () => {
     await advanceTime(services, 55_000);
     await pressButton('Stop');
 
-    expect(screen.getByRole('button', { name: '09:41, 0:55' })).toBeVisible();
+    expect(screen.getByRole('button', { name: '09:41, Length, 0:55' })).toBeVisible();
   });
 
   test('a running contraction survives a restart in another time zone', async () => {

@@ -25,11 +25,15 @@ export function ContractionRow({ contraction }: { contraction: MeasuredContracti
   const { id, startedAt, durationMilliseconds, intervalMilliseconds } = contraction;
   const timeText = formatClockTime(startedAt);
   const durationText = durationMilliseconds === null ? t`Not timed` : formatTimer(durationMilliseconds);
+  const spokenDuration =
+    durationMilliseconds === null
+      ? durationText
+      : joinLabels(t({ message: 'Length', context: 'duration of a contraction' }), durationText);
   const interval = formatTimer(intervalMilliseconds ?? 0);
   const intervalText = intervalMilliseconds === null ? '' : t`${interval} apart`;
   return (
     <Touchable
-      label={joinLabels(timeText, durationText, intervalText)}
+      label={joinLabels(timeText, spokenDuration, intervalText)}
       onPress={() => navigation.navigate('Contraction', { contractionId: id })}
       style={[rowStyle, styles.row]}
     >

@@ -1,5 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
+import Bed from 'lucide-react-native/icons/bed';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Info from 'lucide-react-native/icons/info';
 import Phone from 'lucide-react-native/icons/phone';
 import { type ReactElement, useState } from 'react';
 
@@ -11,8 +14,9 @@ import { useToday } from '@/services/TodayProvider';
 import { useNow } from '@/services/useNow';
 import { useWakeLock } from '@/services/useWakeLock';
 import { useOngoingPregnancy, usePregnancyEntries } from '@/storage/pregnancyHooks';
+import { Card } from '@/ui/Card';
+import { IconList } from '@/ui/IconList';
 import { InlineAction } from '@/ui/InlineAction';
-import { Column } from '@/ui/layout';
 import { ListGroup } from '@/ui/ListGroup';
 import { Notice } from '@/ui/Notice';
 import { KickDurationCard } from '@/ui/pregnancy/KickDurationCard';
@@ -109,24 +113,20 @@ function KickCounter({ pregnancy }: { pregnancy: Pregnancy }): ReactElement {
 function KickInstructions({ pregnancy }: { pregnancy: Pregnancy }): ReactElement {
   const { t } = useLingui();
   const trimester = getTrimester(getGestationalAge(pregnancy, useToday()));
+  const instructions = [
+    { icon: Bed, text: t`Lie on your left side. Kicks, rolls and flutters all count. Hiccups don’t.` },
+    trimester < 3 && {
+      icon: CalendarDays,
+      text: t`Counting is meant for 28 weeks onward. Before then, call if you’re worried.`,
+    },
+    pregnancy.babyCount > 1 && {
+      icon: Info,
+      text: t`A count can’t tell which baby moved. Ask your care team what to watch for.`,
+    },
+  ];
   return (
-    <Column gap={4}>
-      <Text
-        color="textMuted"
-        align="center"
-      >{t`Lie on your left side. Kicks, rolls and flutters all count. Hiccups don’t.`}</Text>
-      {trimester < 3 && (
-        <Text
-          color="textMuted"
-          align="center"
-        >{t`Counting is meant for 28 weeks onward. Before then, call if you’re worried.`}</Text>
-      )}
-      {pregnancy.babyCount > 1 && (
-        <Text
-          color="textMuted"
-          align="center"
-        >{t`A count can’t tell which baby moved. Ask your care team what to watch for.`}</Text>
-      )}
-    </Column>
+    <Card>
+      <IconList tone="fertile" items={instructions.filter((instruction) => instruction !== false)} />
+    </Card>
   );
 }

@@ -13,6 +13,9 @@ export function CallButton({ phoneNumber = '' }: { phoneNumber: string | undefin
   const { phoneDialer } = useServices();
   const showToast = useShowToast();
   const dialString = toDialString(phoneNumber);
+  const spokenLabel = t`Call ${phoneNumber}`;
+  // No-break spaces keep the number on one line.
+  const label = spokenLabel.replace(phoneNumber, phoneNumber.replaceAll(' ', '\u00A0'));
 
   async function placeCall(digits: string): Promise<void> {
     if ((await phoneDialer.dialNumber(digits)) === 'unavailable') {
@@ -21,6 +24,6 @@ export function CallButton({ phoneNumber = '' }: { phoneNumber: string | undefin
   }
 
   return dialString === null ? null : (
-    <Button label={t`Call ${phoneNumber}`} icon={Phone} tone="period" onPress={() => placeCall(dialString)} />
+    <Button label={label} spokenLabel={spokenLabel} icon={Phone} tone="period" onPress={() => placeCall(dialString)} />
   );
 }

@@ -15,7 +15,41 @@ import { SECTION_GAP } from '@/ui/theme/metrics';
 import { joinLabels, Touchable } from '@/ui/Touchable';
 import { useIsCompact } from '@/ui/useIsCompact';
 
-import { describeReading } from './describeReading';
+import { describeReading, type GrowthReading } from './describeReading';
+
+function ReadingColumn({ reading }: { reading: GrowthReading }): ReactElement {
+  return (
+    <Column gap={0} style={{ flexGrow: 1, minWidth: '29%' }}>
+      <Text variant="caption" color="textMuted">
+        {reading.label}
+      </Text>
+      <Text variant="heading">{reading.valueText}</Text>
+      {reading.percentileText !== undefined && (
+        <Text variant="footnote" color="fertile">
+          {reading.percentileText}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+function ReadingRow({ reading }: { reading: GrowthReading }): ReactElement {
+  return (
+    <Row isWrapping gap={8} style={{ rowGap: 0 }}>
+      <Text variant="caption" color="textMuted" style={{ minWidth: '22%' }}>
+        {reading.label}
+      </Text>
+      <Text variant="label" style={{ flexGrow: 1 }}>
+        {reading.valueText}
+      </Text>
+      {reading.percentileText !== undefined && (
+        <Text variant="footnote" color="fertile">
+          {reading.percentileText}
+        </Text>
+      )}
+    </Row>
+  );
+}
 
 export function MeasurementCard({ baby, measurement }: { baby: Baby; measurement: GrowthMeasurement }): ReactElement {
   const { i18n } = useLingui();
@@ -39,21 +73,19 @@ export function MeasurementCard({ baby, measurement }: { baby: Baby; measurement
         <RowContent title={dateText} value={ageText} subtitle={measurement.note} />
         <Icon icon={ChevronRight} color="textMuted" />
       </Row>
-      <Row isWrapping align="flex-start" gap={6}>
-        {readings.map(({ label, valueText, percentileText }) => (
-          <Column key={label} gap={0} style={{ flexGrow: 1, minWidth: '29%' }}>
-            <Text variant="caption" color="textMuted">
-              {label}
-            </Text>
-            <Text variant={isCompact ? 'label' : 'heading'}>{valueText}</Text>
-            {percentileText !== undefined && (
-              <Text variant="footnote" color="fertile">
-                {percentileText}
-              </Text>
-            )}
-          </Column>
-        ))}
-      </Row>
+      {isCompact ? (
+        <Column gap={4}>
+          {readings.map((reading) => (
+            <ReadingRow key={reading.label} reading={reading} />
+          ))}
+        </Column>
+      ) : (
+        <Row isWrapping align="flex-start" gap={6}>
+          {readings.map((reading) => (
+            <ReadingColumn key={reading.label} reading={reading} />
+          ))}
+        </Row>
+      )}
     </Touchable>
   );
 }
