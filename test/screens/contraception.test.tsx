@@ -212,7 +212,9 @@ describe('onboarding', () => {
   }
 
   test('saves the chosen method', async () => {
-    expect(await readCourses(await saveRing())).toMatchObject([{ method: 'ring', startDate: '2027-05-03' }]);
+    expect(await readRecords(await saveRing(), 'contraceptionCourses')).toMatchObject([
+      { method: 'ring', startDate: '2027-05-03' },
+    ]);
   });
 
   test('removes the method when the user goes back and clears it', async () => {

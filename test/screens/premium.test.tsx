@@ -48,7 +48,7 @@ describe('a successful purchase', () => {
   });
 
   test('stores the reference', async () => {
-    expect(await readEntitlement(await buyPremium())).toEqual({
+    expect(await readSettings(await buyPremium(), 'entitlement')).toEqual({
       isPremium: true,
       purchaseReference: 'fake-transaction-1',
     });
@@ -104,7 +104,7 @@ describe.each([
   });
 
   test('leaves Premium locked', async () => {
-    expect(await readEntitlement(await buyPremium(storeFields))).toEqual({ isPremium: false });
+    expect(await readSettings(await buyPremium(storeFields), 'entitlement')).toEqual({ isPremium: false });
   });
 });
 
