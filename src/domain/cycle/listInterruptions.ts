@@ -1,7 +1,7 @@
 import { isHormonalMethod } from '@/domain/contraception/contraception';
 import { listWithdrawalRanges } from '@/domain/contraception/listWithdrawalRanges';
 import { addDays, type DateRange, getEarlierDate, type LocalDate } from '@/domain/dates/localDate';
-import { CONCEPTION_GESTATIONAL_DAY } from '@/domain/pregnancy/dating';
+import { getConceptionDate } from '@/domain/pregnancy/dating';
 
 import type { CycleHistory, InterruptionType } from './cycleAnalysis';
 
@@ -29,7 +29,7 @@ export function listInterruptions(history: CycleHistory, today: LocalDate): Inte
     .filter((pregnancy) => pregnancy.gestationalStartDate <= today)
     .map(({ gestationalStartDate, endDate = OPEN_END_DATE }): Interruption => {
       // A scan can place gestational day 0 before the last real period, so the span starts at conception.
-      const conceptionDate = addDays(gestationalStartDate, CONCEPTION_GESTATIONAL_DAY);
+      const conceptionDate = getConceptionDate(gestationalStartDate);
       return { type: 'pregnancy', startDate: getEarlierDate(conceptionDate, endDate), endDate };
     });
   const postpartumPauses = listBirthDates(history).map((startDate): Interruption => ({

@@ -10,7 +10,7 @@ export const SCAN_WEEK_LIMITS = { minimum: 5, maximum: 41 };
 /** 44+0. An older start date is taken to be an input error. */
 const MAXIMUM_GESTATIONAL_DAY = 308;
 
-export const CONCEPTION_GESTATIONAL_DAY = 14;
+const CONCEPTION_GESTATIONAL_DAY = 14;
 
 export type DatingMethod = (typeof DATING_METHODS)[number];
 
@@ -28,6 +28,10 @@ export type DatingInput = {
 export type DatingError = 'dateMissing' | 'startsInFuture' | 'tooLongAgo' | 'overlapsPastPregnancy';
 
 type DatingResult = { status: 'valid'; gestationalStartDate: LocalDate } | { status: DatingError };
+
+export function getConceptionDate(gestationalStartDate: LocalDate): LocalDate {
+  return addDays(gestationalStartDate, CONCEPTION_GESTATIONAL_DAY);
+}
 
 /** The gestational day on which `knownDate` falls. */
 function getKnownGestationalDay(input: DatingInput): number {
@@ -57,7 +61,7 @@ export function validateStartDate(
   if (getDaysBetween(gestationalStartDate, today) > MAXIMUM_GESTATIONAL_DAY) {
     return { status: 'tooLongAgo' };
   }
-  const conceptionDate = addDays(gestationalStartDate, CONCEPTION_GESTATIONAL_DAY);
+  const conceptionDate = getConceptionDate(gestationalStartDate);
   return otherPregnancies.some(({ endDate }) => endDate !== undefined && endDate >= conceptionDate)
     ? { status: 'overlapsPastPregnancy' }
     : { status: 'valid', gestationalStartDate };

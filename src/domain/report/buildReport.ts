@@ -6,7 +6,13 @@ import type { Cycle, CycleHistory } from '@/domain/cycle/cycleAnalysis';
 import { type Instant, type LocalTime, toLocalDate, toLocalTime } from '@/domain/dates/instant';
 import { isDateInRange, type LocalDate } from '@/domain/dates/localDate';
 import { getKickSessionState, type KickSessionState } from '@/domain/pregnancy/kickSession';
-import { findOngoingPregnancy, type KickSession, type Pregnancy } from '@/domain/pregnancy/pregnancy';
+import {
+  findOngoingPregnancy,
+  hasPregnancyEnded,
+  type EndedPregnancy,
+  type KickSession,
+  type Pregnancy,
+} from '@/domain/pregnancy/pregnancy';
 
 import { type CycleStatistics, getCycleStatistics, listReportCycles, type ReportCycle } from './listReportCycles';
 import type { ReportOptions } from './reportOptions';
@@ -50,7 +56,7 @@ export type Report = ReportOptions &
     nonMenstrualBleeding: NonMenstrualBleeding;
     kickCounts: KickCount[];
     growth: { baby: Baby; measurements: GrowthMeasurement[] }[];
-    pastPregnancies: (Pregnancy & { endDate: LocalDate })[];
+    pastPregnancies: EndedPregnancy[];
   };
 
 function listKickCounts({ kickSessions, now, timeZone }: ReportSource, pregnancies: Pregnancy[]): KickCount[] {
@@ -90,6 +96,6 @@ export function buildReport(source: ReportSource, options: ReportOptions): Repor
     growth: history.babies
       .map((baby) => ({ baby, measurements: measurements.filter(({ babyId }) => babyId === baby.id) }))
       .filter((entry) => entry.measurements.length > 0),
-    pastPregnancies: pregnancies.flatMap(({ endDate, ...pregnancy }) => (endDate ? { ...pregnancy, endDate } : [])),
+    pastPregnancies: pregnancies.filter(hasPregnancyEnded),
   };
 }

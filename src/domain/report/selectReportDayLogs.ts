@@ -3,7 +3,7 @@ import type { CycleHistory } from '@/domain/cycle/cycleAnalysis';
 import { type Interruption, listInterruptions } from '@/domain/cycle/listInterruptions';
 import { isDateInRange } from '@/domain/dates/localDate';
 import type { DayLog } from '@/domain/dayLog/dayLog';
-import type { Pregnancy } from '@/domain/pregnancy/pregnancy';
+import { hasPregnancyEnded, type Pregnancy } from '@/domain/pregnancy/pregnancy';
 
 import type { ReportOptions } from './reportOptions';
 
@@ -19,7 +19,7 @@ export function selectReportDayLogs(history: CycleHistory, { range, sections }: 
 
   const unselectedPregnancies = sections.includes('pastPregnancies')
     ? []
-    : history.pregnancies.filter(({ endDate }) => endDate !== undefined);
+    : history.pregnancies.filter(hasPregnancyEnded);
   const omittedSpans = [
     ...listSpans(history.pregnancies.filter(({ isHidden }) => isHidden)),
     ...listSpans(unselectedPregnancies).filter(({ type }) => type === 'pregnancy'),

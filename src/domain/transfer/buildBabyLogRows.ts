@@ -1,4 +1,5 @@
 import type { Baby, CareEntries, Feed, GrowthMeasurement, Sleep } from '@/domain/baby/baby';
+import { getBreastMilliseconds } from '@/domain/baby/feedTimer';
 import { type Instant, MILLISECONDS_PER_MINUTE, toLocalDate, toLocalTime } from '@/domain/dates/instant';
 import { MILLIMETERS_PER_CENTIMETER } from '@/domain/units/measures';
 
@@ -32,18 +33,12 @@ function toCentimeters(millimeters: number | undefined): number | undefined {
 }
 
 /** The duration excludes pauses, and is blank for an unfinished feed. */
-function getFeedCells({
-  type,
-  endedAt,
-  leftMilliseconds,
-  rightMilliseconds,
-  volumeMilliliters,
-  milkType,
-}: Feed): Cells {
+function getFeedCells(feed: Feed): Cells {
+  const { type, endedAt, leftMilliseconds, rightMilliseconds, volumeMilliliters, milkType } = feed;
   return {
     entry: 'feed',
     type,
-    duration_minutes: endedAt === undefined ? undefined : toMinutes((leftMilliseconds ?? 0) + (rightMilliseconds ?? 0)),
+    duration_minutes: endedAt === undefined ? undefined : toMinutes(getBreastMilliseconds(feed)),
     left_minutes: toMinutes(leftMilliseconds),
     right_minutes: toMinutes(rightMilliseconds),
     volume_ml: volumeMilliliters,

@@ -23,6 +23,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Wind from 'lucide-react-native/icons/wind';
 import Zap from 'lucide-react-native/icons/zap';
 
+import { FEVER_MILLICELSIUS } from '@/domain/ovulation/findTemperatureRise';
 import { isWithinYearAfter } from '@/domain/pregnancy/warningSigns';
 import { fromMillicelsius } from '@/domain/units/temperature';
 import { UNIT_SYMBOLS } from '@/i18n/createNumberFormats';
@@ -32,7 +33,6 @@ import { useRecords } from '@/storage/readHooks';
 import type { IconComponent } from '@/ui/Icon';
 import type { Tone } from '@/ui/theme/palette';
 
-const FEVER_MILLICELSIUS = 38_000;
 const INFANT_LOW_TEMPERATURE_MILLICELSIUS = 36_000;
 
 type WarningSignGroup = { title: string; tone: Tone; items: { icon: IconComponent; text: string }[] };

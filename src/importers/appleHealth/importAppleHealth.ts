@@ -1,4 +1,5 @@
 import { addDays, type DateRange, getEarlierDate, listDates, type LocalDate } from '@/domain/dates/localDate';
+import { getConceptionDate } from '@/domain/pregnancy/dating';
 import type { ImportedHistory } from '@/domain/transfer/importedHistory';
 import { type ByteSource, streamBytes } from '@/importers/bytes/ByteSource';
 import { addNamedSymptom, addTemperature, expandDateRange } from '@/importers/commonValues';
@@ -15,9 +16,6 @@ import { resolveRecordDates } from './resolveRecordDates';
 const TEMPERATURE_TYPE = 'BasalBodyTemperature';
 const PREGNANCY_TYPE = 'Pregnancy';
 const ABSENT_SYMPTOM_PATTERN = /(NotPresent|NoChange)$/;
-
-// A pregnancy is commonly dated from the last period, which must remain a period.
-const CONCEPTION_OFFSET_DAYS = 14;
 
 // A pregnancy that was never ended in Health must not hide every later period.
 const MAXIMUM_PREGNANCY_DAYS = 301;
@@ -51,7 +49,8 @@ function addCategoryRecord(builder: HistoryBuilder, { type, attributes }: Health
 function excludePregnancy(builder: HistoryBuilder, { startDate, endDate }: DateRange): void {
   builder.setCycleInclusion(startDate, 'excluded');
   listDates({
-    startDate: addDays(startDate, CONCEPTION_OFFSET_DAYS),
+    // A pregnancy is commonly dated from the last period, which must remain a period.
+    startDate: getConceptionDate(startDate),
     endDate: getEarlierDate(endDate, addDays(startDate, MAXIMUM_PREGNANCY_DAYS)),
   }).forEach((date) => builder.excludeBleeding(date));
 }
