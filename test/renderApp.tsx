@@ -4,6 +4,7 @@ import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { App } from '@/app/App';
 import { navigationRef } from '@/app/navigation/navigationRef';
 import { toInstant } from '@/domain/dates/instant';
+import { yieldToEventLoop } from '@/services/yieldToEventLoop';
 import { openStore } from '@/storage/openStore';
 import { RecordStore } from '@/storage/RecordStore';
 import { createFakeServices } from '@dev/fakes/createFakeServices';
@@ -55,7 +56,7 @@ export async function restartApp(services) {
 export async function flushPendingWork(action) {
   await act(async () => {
     await action?.();
-    await new Promise((resolve) => setTimeout(resolve));
+    await yieldToEventLoop();
   });
 }
 

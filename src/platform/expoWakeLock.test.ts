@@ -1,5 +1,7 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
+import { yieldToEventLoop } from '@/services/yieldToEventLoop';
+
 import { expoWakeLock } from './expoWakeLock';
 
 jest.mock('expo-keep-awake', () => ({
@@ -12,7 +14,7 @@ test('releasing one of two locks deactivates only its own tag', async () => {
   expoWakeLock.acquireLock();
 
   releaseFirstLock();
-  await new Promise((resolve) => setTimeout(resolve));
+  await yieldToEventLoop();
 
   expect(activateKeepAwakeAsync.mock.calls).toEqual([['wakeLock1'], ['wakeLock2']]);
   expect(deactivateKeepAwake.mock.calls).toEqual([['wakeLock1']]);

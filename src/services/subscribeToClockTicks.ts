@@ -1,6 +1,7 @@
 import type { Instant } from '@/domain/dates/instant';
 
 import type { Services } from './Services';
+import { subscribeToResume } from './subscribeToResume';
 
 /** Calls `onTick` at each multiple of `intervalMilliseconds` and on resume. Returns a function that unsubscribes. */
 export function subscribeToClockTicks(
@@ -18,11 +19,7 @@ export function subscribeToClockTicks(
   }
 
   let cancelTimeout = scheduleTick();
-  const removeListener = appLifecycle.addListener((state) => {
-    if (state === 'active') {
-      handleTick();
-    }
-  });
+  const removeListener = subscribeToResume(appLifecycle, handleTick);
   return () => {
     cancelTimeout();
     removeListener();

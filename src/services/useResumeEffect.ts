@@ -1,18 +1,11 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import { useServices } from './ServicesContext';
+import { subscribeToResume } from './subscribeToResume';
 
 /** Calls `onResume` each time the app becomes active, but not on mount. */
 export function useResumeEffect(onResume: () => void): void {
   const { appLifecycle } = useServices();
   const handleResume = useEffectEvent(onResume);
-  useEffect(
-    () =>
-      appLifecycle.addListener((state) => {
-        if (state === 'active') {
-          handleResume();
-        }
-      }),
-    [appLifecycle],
-  );
+  useEffect(() => subscribeToResume(appLifecycle, () => handleResume()), [appLifecycle]);
 }

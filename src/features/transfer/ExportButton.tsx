@@ -3,11 +3,11 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 
 import { type ExportContent, getExportFileName } from '@/domain/transfer/getExportFileName';
-import { yieldToEventLoop } from '@/importers/scheduling';
 import type { SharedFile } from '@/services/FileSharer';
 import { useServices } from '@/services/ServicesContext';
 import { useToday } from '@/services/TodayProvider';
 import { useFileExport } from '@/services/useFileExport';
+import { yieldToEventLoop } from '@/services/yieldToEventLoop';
 import { useProfile } from '@/storage/readHooks';
 import { Button } from '@/ui/Button';
 import { FieldError } from '@/ui/FieldError';

@@ -3,9 +3,9 @@ import { useState } from 'react';
 
 import type { ImportedHistory } from '@/domain/transfer/importedHistory';
 import { type ImportPlan, planImport, type RecordUpdate } from '@/domain/transfer/planImport';
-import { yieldToEventLoop } from '@/importers/scheduling';
 import { useServices } from '@/services/ServicesContext';
 import { useShowToast } from '@/services/ToastProvider';
+import { yieldToEventLoop } from '@/services/yieldToEventLoop';
 import { type Change, deleteRecord, putRecord } from '@/storage/changes';
 import { useRecords } from '@/storage/readHooks';
 import type { TableRecord } from '@/storage/tables';

@@ -1,7 +1,7 @@
 import type { ImportOptions } from '@/importers/importOptions';
 import { ImportRefusalError } from '@/importers/ImportRefusal';
-import { yieldToEventLoop } from '@/importers/scheduling';
 import { assertSizeWithinLimit, MAXIMUM_DOCUMENT_BYTES } from '@/importers/sizeLimits';
+import { yieldAndCheckAbort } from '@/importers/yieldAndCheckAbort';
 
 export const HEAD_SIZE_BYTES = 4096;
 export const CHUNK_SIZE_BYTES = 512 * 1024;
@@ -34,7 +34,7 @@ export async function streamBytes(
     if (byteCount - reportedByteCount >= CHUNK_SIZE_BYTES || byteCount === source.sizeBytes) {
       reportedByteCount = byteCount;
       onProgress?.(Math.min(1, byteCount / source.sizeBytes));
-      await yieldToEventLoop(signal);
+      await yieldAndCheckAbort(signal);
     }
   });
 }

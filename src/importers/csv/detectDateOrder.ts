@@ -1,6 +1,6 @@
 import type { DateOrder, ImportOptions } from '@/importers/importOptions';
 import { type AmbiguousDate, ImportRefusalError } from '@/importers/ImportRefusal';
-import { processInBatches } from '@/importers/scheduling';
+import { processInBatches } from '@/importers/processInBatches';
 
 import { parseDateCell } from './parseDateCell';
 

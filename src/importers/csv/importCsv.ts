@@ -3,7 +3,7 @@ import type { ImportedHistory } from '@/domain/transfer/importedHistory';
 import { HistoryBuilder } from '@/importers/HistoryBuilder';
 import type { ImportOptions } from '@/importers/importOptions';
 import { ImportRefusalError } from '@/importers/ImportRefusal';
-import { processInBatches } from '@/importers/scheduling';
+import { processInBatches } from '@/importers/processInBatches';
 
 import type { CsvLayout } from './CsvLayout';
 import { detectDateOrder } from './detectDateOrder';

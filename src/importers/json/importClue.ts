@@ -3,7 +3,7 @@ import { addNote, addTemperature } from '@/importers/commonValues';
 import { HistoryBuilder } from '@/importers/HistoryBuilder';
 import type { ImportOptions } from '@/importers/importOptions';
 import { toKeyword } from '@/importers/keywords';
-import { processInBatches } from '@/importers/scheduling';
+import { processInBatches } from '@/importers/processInBatches';
 
 import { addClueOption } from './addClueOption';
 import { isTrue, type JsonObject, toList, toObject, toText } from './jsonValues';

@@ -2,7 +2,7 @@ import type { ImportedHistory } from '@/domain/transfer/importedHistory';
 import { addNote, addTemperature } from '@/importers/commonValues';
 import { HistoryBuilder } from '@/importers/HistoryBuilder';
 import type { ImportOptions } from '@/importers/importOptions';
-import { processInBatches } from '@/importers/scheduling';
+import { processInBatches } from '@/importers/processInBatches';
 
 import { addClueOption } from './addClueOption';
 import { isTrue, type JsonObject, toList, toObject, toText } from './jsonValues';

@@ -4,8 +4,8 @@ import { addNamedSymptom, addNote, addTemperature, expandDateRange } from '@/imp
 import { HistoryBuilder } from '@/importers/HistoryBuilder';
 import type { ImportOptions } from '@/importers/importOptions';
 import { humanizeIdentifier, toKeyword } from '@/importers/keywords';
+import { processInBatches } from '@/importers/processInBatches';
 import { parseNumber } from '@/importers/scalarValues';
-import { processInBatches } from '@/importers/scheduling';
 
 import { findFloEventValues } from './floEventValues';
 import { isTrue, type JsonObject, toList, toObject, toText } from './jsonValues';

@@ -1,6 +1,7 @@
 import type { Instant } from '@/domain/dates/instant';
 import type { BackupArchive, BackupFile, BackupReader } from '@/services/BackupArchive';
 import type { StoredRow } from '@/services/RecordRepository';
+import { yieldToEventLoop } from '@/services/yieldToEventLoop';
 import { CURRENT_SCHEMA_VERSION, migrateRows } from '@/storage/migrations';
 import { validateRows } from '@/storage/validateRows';
 
@@ -22,7 +23,7 @@ type VerificationResult =
 async function validateInBatches(rows: readonly StoredRow[]): Promise<StoredRow[]> {
   const validRows = validateRows(rows.slice(0, ROWS_PER_VALIDATION_BATCH));
   while (validRows.length < rows.length) {
-    await new Promise((resolve) => setTimeout(resolve));
+    await yieldToEventLoop();
     validRows.push(...validateRows(rows.slice(validRows.length, validRows.length + ROWS_PER_VALIDATION_BATCH)));
   }
   return validRows;
