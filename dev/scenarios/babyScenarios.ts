@@ -4,14 +4,11 @@ import { MILLISECONDS_PER_MINUTE } from '@/domain/dates/instant';
 import { addDays, type LocalDate } from '@/domain/dates/localDate';
 import type { DayLog } from '@/domain/dayLog/dayLog';
 
+import { createBaby } from './createBaby';
 import { generateBabyEntries, generateBabyYear } from './generateBabyEntries';
 import type { SampleData, Scenario, ScenarioContext } from './scenario';
 
 const POSTPARTUM_PROFILE = { mode: 'postpartum' } as const;
-
-function createBaby(today: LocalDate, ageDays: number): Baby {
-  return { id: 'baby-a', name: 'Baby A', birthDate: addDays(today, -ageDays), sex: 'female' };
-}
 
 function createDayLogs(startDate: LocalDate, dayCount: number, fields: Partial<DayLog>): DayLog[] {
   return Array.from({ length: dayCount }, (_, index) => ({ ...fields, date: addDays(startDate, index) }));

@@ -1,37 +1,11 @@
-import type { ContraceptionCourse, ContraceptionMethod } from '@/domain/contraception/contraception';
-import { getDefaultRegimen, getReplacementDate } from '@/domain/contraception/courseDraft';
+import { getDefaultRegimen } from '@/domain/contraception/courseDraft';
 import { addDays } from '@/domain/dates/localDate';
 
-import { REGULAR_CYCLE_LENGTHS } from './cycleScenarios';
+import { createCourse, type CourseOptions } from './createCourse';
+import { addRegularCycles, REGULAR_CYCLE_LENGTHS } from './cycleScenarios';
 import { generateDoseEvents, generateWithdrawalBleeds } from './generateCourseLog';
 import { generateDayLogs } from './generateDayLogs';
-import type { Scenario, ScenarioContext } from './scenario';
-
-type CourseOptions = Partial<ContraceptionCourse> & {
-  method: ContraceptionMethod;
-  /** The number of days from the start of the course to today. */
-  ageDays: number;
-  durationDays?: number;
-  lifetimeYears?: number;
-};
-
-function createCourse({ today, timeZone }: ScenarioContext, options: CourseOptions): ContraceptionCourse {
-  const { ageDays, durationDays, lifetimeYears, ...fields } = options;
-  const startDate = addDays(today, -ageDays);
-  return {
-    id: `${fields.method}-${startDate}`,
-    startDate,
-    endDate: durationDays ? addDays(startDate, durationDays) : undefined,
-    pill: fields.method === 'pill' ? getDefaultRegimen('combined') : undefined,
-    checkDate: lifetimeYears ? addDays(today, 40) : undefined,
-    replacementDate: lifetimeYears ? getReplacementDate(startDate, lifetimeYears) : undefined,
-    isReminderEnabled: true,
-    isRepeatReminderEnabled: true,
-    reminderTime: '21:00',
-    reminderTimeZone: timeZone,
-    ...fields,
-  };
-}
+import type { Scenario } from './scenario';
 
 /** Regular cycles until the first course starts, then every dose logged but those of the last `unloggedDayCount` days. */
 export function createCourseScenario(
@@ -75,12 +49,11 @@ export const CONTRACEPTION_SCENARIOS: Record<string, Scenario> = {
   ]),
   'copper-iud': createCourseScenario([{ method: 'copperIud', ageDays: 140, lifetimeYears: 10 }]),
   implant: createCourseScenario([{ method: 'implant', ageDays: 1100, lifetimeYears: 3, checkDate: undefined }]),
-  'calendar-sync': ({ today }) => ({
-    dayLogs: generateDayLogs({ today, cycleLengths: REGULAR_CYCLE_LENGTHS, cycleDay: 17 }),
+  'calendar-sync': addRegularCycles(() => ({
     calendarLink: {
       isEnabled: true,
       includesFertileWindows: true,
       account: { id: 'local', name: 'On My iPhone', isOnDevice: true },
     },
-  }),
+  })),
 };

@@ -3,13 +3,15 @@ import type { Scenario } from './scenario';
 
 export const REGULAR_CYCLE_LENGTHS = [28, 27, 29, 28, 27, 30, 28, 28];
 
-function createCycleScenario(cycleLengths: readonly number[], cycleDay: number, detail?: 'flow'): Scenario {
+export function createCycleScenario(cycleLengths: readonly number[], cycleDay: number, detail?: 'flow'): Scenario {
   return ({ today }) => ({ dayLogs: generateDayLogs({ today, cycleLengths, cycleDay, detail }) });
 }
 
+const createRegularCycleData = createCycleScenario(REGULAR_CYCLE_LENGTHS, 17);
+
 export const CYCLE_SCENARIOS: Record<string, Scenario> = {
   empty: () => ({}),
-  'regular-cycles': createCycleScenario(REGULAR_CYCLE_LENGTHS, 17),
+  'regular-cycles': createRegularCycleData,
   'first-period': ({ today }) => ({ dayLogs: [{ date: today, flow: 'unspecified' }] }),
   'on-period': createCycleScenario(REGULAR_CYCLE_LENGTHS, 2),
   'period-due': createCycleScenario(REGULAR_CYCLE_LENGTHS, 30),
@@ -19,3 +21,7 @@ export const CYCLE_SCENARIOS: Record<string, Scenario> = {
   'long-cycles': createCycleScenario([35, 75, 34, 90, 36, 110, 35], 20, 'flow'),
   'missed-period': createCycleScenario([28, 28, 56, 28, 28, 28], 17, 'flow'),
 };
+
+export function addRegularCycles(scenario: Scenario): Scenario {
+  return (context) => ({ ...createRegularCycleData(context), ...scenario(context) });
+}

@@ -4,6 +4,7 @@ import { addDays, type LocalDate, MILLISECONDS_PER_DAY } from '@/domain/dates/lo
 import { getValueAtZScore } from '@/domain/growth/buildPercentileCurves';
 import { getLmsParameters } from '@/domain/growth/getLmsParameters';
 
+import { createBaby } from './createBaby';
 import { createSeededRandom } from './createSeededRandom';
 import type { SampleData } from './scenario';
 
@@ -83,7 +84,7 @@ export function generateBabyEntries({ baby, endsAt, timeZone, seed = 1 }: BabyEn
 /** One baby born 365 days before `today`, with about 7,000 entries. It leaves `profile.mode` unset. */
 export function generateBabyYear(options: { today: LocalDate; timeZone: string; seed?: number }): SampleData {
   const { today, timeZone, seed } = options;
-  const baby: Baby = { id: 'baby-a', name: 'Baby A', birthDate: addDays(today, -365), sex: 'female' };
+  const baby = createBaby(today, 365);
   const endsAt = toInstant(today, '09:00', timeZone);
   return { babies: [baby], ...generateBabyEntries({ baby, endsAt, timeZone, seed }) };
 }

@@ -1,11 +1,11 @@
-import type { ContraceptionCourse } from '@/domain/contraception/contraception';
 import { addDays, type LocalDate } from '@/domain/dates/localDate';
 import type { DayLog } from '@/domain/dayLog/dayLog';
 
-import { REGULAR_CYCLE_LENGTHS } from './cycleScenarios';
+import { createCourse } from './createCourse';
+import { createCycleScenario, REGULAR_CYCLE_LENGTHS } from './cycleScenarios';
 import { generateDayLogs } from './generateDayLogs';
 import { generatePerimenopauseDayLogs } from './generatePerimenopauseDayLogs';
-import type { SampleData, Scenario, ScenarioContext } from './scenario';
+import type { SampleData, Scenario } from './scenario';
 
 const PERIOD_LENGTH_DAYS = 5;
 const PERIMENOPAUSE_CYCLE_LENGTHS = [27, 24, 36, 26, 44, 68, 31, 94];
@@ -46,10 +46,8 @@ function createChartingScenario(cycleDay: number, extraFields: FieldsByCycleDay 
 }
 
 function createCalendarScenario(cycleLengths: readonly number[], cycleDay: number): Scenario {
-  return ({ today }) => ({
-    profile: { mode: 'conceive' },
-    dayLogs: generateDayLogs({ today, cycleLengths, cycleDay, detail: 'flow' }),
-  });
+  const createCycleData = createCycleScenario(cycleLengths, cycleDay, 'flow');
+  return (context) => ({ ...createCycleData(context), profile: { mode: 'conceive' } });
 }
 
 function buildPerimenopauseData(
@@ -76,17 +74,6 @@ function buildReachedMarkerData(today: LocalDate, laterDayLogs: readonly DayLog[
   };
 }
 
-function buildHormonalIud({ today, timeZone }: ScenarioContext): ContraceptionCourse {
-  return {
-    id: 'hormonal-iud',
-    method: 'hormonalIud',
-    startDate: addDays(today, -200),
-    isReminderEnabled: false,
-    reminderTime: '09:00',
-    reminderTimeZone: timeZone,
-  };
-}
-
 export const LIFE_STAGE_SCENARIOS: Record<string, Scenario> = {
   conceive: createChartingScenario(19),
   'conceive-empty': () => ({ profile: { mode: 'conceive' } }),
@@ -106,6 +93,6 @@ export const LIFE_STAGE_SCENARIOS: Record<string, Scenario> = {
   'perimenopause-bleeding': ({ today }) => buildReachedMarkerData(today, [{ date: today, flow: 'spotting' }]),
   'perimenopause-suspended': (context) => ({
     ...buildPerimenopauseData(context.today, 214),
-    contraceptionCourses: [buildHormonalIud(context)],
+    contraceptionCourses: [createCourse(context, { method: 'hormonalIud', ageDays: 200, isReminderEnabled: false })],
   }),
 };

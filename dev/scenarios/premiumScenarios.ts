@@ -1,15 +1,14 @@
 import { MILLISECONDS_PER_HOUR } from '@/domain/dates/instant';
 
-import { REGULAR_CYCLE_LENGTHS } from './cycleScenarios';
+import { addRegularCycles } from './cycleScenarios';
 import { generateDayLogs } from './generateDayLogs';
 import type { Scenario } from './scenario';
 
 export const PREMIUM_SCENARIOS: Record<string, Scenario> = {
-  'theme-trial': ({ today, now }) => ({
-    dayLogs: generateDayLogs({ today, cycleLengths: REGULAR_CYCLE_LENGTHS, cycleDay: 17 }),
+  'theme-trial': addRegularCycles(({ now }) => ({
     themeSettings: { themeId: 'sage' },
     themeTrials: { remainingMillisecondsByThemeId: { sage: 17.5 * MILLISECONDS_PER_HOUR, ocean: 0 }, checkedAt: now },
-  }),
+  })),
   'doctor-report': ({ today }) => ({
     entitlement: { isPremium: true },
     profile: { mode: 'conceive' },

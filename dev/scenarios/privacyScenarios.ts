@@ -1,20 +1,12 @@
 import { MILLISECONDS_PER_DAY } from '@/domain/dates/localDate';
 
-import { REGULAR_CYCLE_LENGTHS } from './cycleScenarios';
-import { generateDayLogs } from './generateDayLogs';
+import { addRegularCycles } from './cycleScenarios';
 import type { Scenario } from './scenario';
 import { computeFakePinHash } from '../fakes/FakeAuthenticator';
 
 export const SAMPLE_PIN = '246810';
 
 const SAMPLE_SALT = 'sample-salt';
-
-function addRegularCycles(scenario: Scenario): Scenario {
-  return (context) => ({
-    dayLogs: generateDayLogs({ today: context.today, cycleLengths: REGULAR_CYCLE_LENGTHS, cycleDay: 17 }),
-    ...scenario(context),
-  });
-}
 
 export const PRIVACY_SCENARIOS: Record<string, Scenario> = {
   'device-lock': addRegularCycles(() => ({ lockSettings: { isEnabled: true } })),
