@@ -18,7 +18,7 @@ test('a Clue archive imported from the welcome screen leads to the disclaimer', 
   await expect(app.getControl('button', 'I understand')).toBeVisible();
 });
 
-test('importing her own export adds nothing', async ({ app, page }) => {
+test('importing the app’s own export adds nothing', async ({ app, page }) => {
   await app.launchApp({ scenario: 'regular-cycles' });
   await app.pressControl('tab', 'Settings');
   await app.pressButton('Export as a spreadsheet');

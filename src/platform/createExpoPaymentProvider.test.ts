@@ -101,7 +101,7 @@ describe('purchase', () => {
     expect(await purchaseWithEvent('update', PURCHASE)).toEqual(SUCCESS);
   });
 
-  test('is pending while the payment is', async () => {
+  test('maps a pending payment to pending', async () => {
     expect(await purchaseWithEvent('update', { ...PURCHASE, purchaseState: 'pending' })).toEqual({ status: 'pending' });
   });
 

@@ -372,7 +372,7 @@ describe('profiles', () => {
     expect(await readRecords(services, 'babies')).toEqual([BABY]);
   });
 
-  test('a profile that is added later takes over the reported birth date', async () => {
+  test('a profile that is added later replaces the reported birth date', async () => {
     const services = await renderPostpartum({ babies: [], profile: { reportedBirthDate: '2027-05-03' } });
     await openRoute('BabyProfile');
     await pressButton('Save');

@@ -128,7 +128,7 @@ describe('the events', () => {
     expect(describeEvents(services)).toEqual(['2027-05-24 Reminder', '2027-06-21 Reminder']);
   });
 
-  test('catch up when a failed write is retried from Home', async () => {
+  test('are updated when a failed write is retried from Home', async () => {
     const services = await launchWithSync();
     services.deviceCalendar.isFailing = true;
     await pressButton('Period started');

@@ -87,7 +87,7 @@ describe('locking', () => {
     },
   );
 
-  test('turning the clock back to the time of leaving does not skip the lock', async () => {
+  test('setting the clock back to the time of backgrounding does not skip the lock', async () => {
     const services = await launchUnlocked();
     await setLifecycleState(services, 'background');
     await advanceTime(services, 600_000);
@@ -133,7 +133,7 @@ describe('locking', () => {
     expect(screen.getByText('Enter your PIN')).toBeVisible();
   });
 
-  test.each([true, false])('when isEnabled is %p, so is the app switcher cover', async (isEnabled) => {
+  test.each([true, false])('the app switcher cover follows isEnabled %p', async (isEnabled) => {
     const services = await launchWithLock({ isEnabled });
 
     expect(services.appSwitcherCover.isEnabled).toBe(isEnabled);
@@ -173,7 +173,7 @@ describe('behind the lock', () => {
     expect(dismissKeyboard).toHaveBeenCalledTimes(1);
   });
 
-  test('a half-filled form is still there after unlocking', async () => {
+  test('a half-filled form keeps its input after unlocking', async () => {
     await lockDuringDayLog();
 
     await pressButton('Unlock');
@@ -228,7 +228,7 @@ describe('behind the lock', () => {
 });
 
 describe('PIN', () => {
-  test('the right PIN unlocks', async () => {
+  test('the correct PIN unlocks', async () => {
     await launchWithLock(PIN_LOCK);
 
     await enterPin(PIN);
@@ -256,7 +256,7 @@ describe('PIN', () => {
     expect(screen.getByText('Enter your PIN')).toBeVisible();
   });
 
-  test('after the fifth wrong PIN and a restart, even the right PIN is refused', async () => {
+  test('after the fifth wrong PIN and a restart, even the correct PIN is refused', async () => {
     const services = await launchWithLock({ ...PIN_LOCK, failedPinAttemptCount: 4 });
     await enterPin(WRONG_PIN);
     await restartApp(services);
@@ -266,7 +266,7 @@ describe('PIN', () => {
     expect(screen.getByText(/try again in 0:30/)).toBeVisible();
   });
 
-  test('turning the clock forward does not shorten the delay', async () => {
+  test('setting the clock forward does not shorten the delay', async () => {
     const services = await launchWithLock({ ...PIN_LOCK, failedPinAttemptCount: 5 });
     services.clock.now += 86_400_000;
 
@@ -275,7 +275,7 @@ describe('PIN', () => {
     expect(screen.getByText(/try again in 0:29/)).toBeVisible();
   });
 
-  test('the right PIN after the delay resets the attempt count', async () => {
+  test('the correct PIN after the delay resets the attempt count', async () => {
     const services = await launchWithLock({ ...PIN_LOCK, failedPinAttemptCount: 5 });
     for (let secondIndex = 0; secondIndex < 30; secondIndex += 1) {
       await advanceTime(services, 1000);

@@ -156,7 +156,7 @@ describe('reading a file', () => {
     expect(services.fileSystem.bytesByUri.size).toBe(0);
   });
 
-  test('ambiguous dates follow her answer', async () => {
+  test('ambiguous dates follow the chosen date order', async () => {
     const services = await openFile('Start\n03/04/2026');
     await pressControl('radio', /^4 March 2026/);
     await pressButton('Continue');

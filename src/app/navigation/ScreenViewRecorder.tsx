@@ -25,7 +25,7 @@ function getScreenName(): AnalyticsScreenName | undefined {
   return route && SCREEN_NAME_BY_ROUTE[route.name];
 }
 
-/** A return from any other route records nothing, because the number of returns would reveal how often she logs. */
+/** A return from any other route records nothing, because the number of returns would reveal the logging frequency. */
 export function ScreenViewRecorder(): null {
   const recordEvent = useEffectEvent(useRecordEvent());
   const isLocked = useIsLocked();

@@ -82,7 +82,7 @@ export function findDoseEvent({ course, events }: CourseLog, dose: Dose): Contra
   const event = events
     .slice(findPartitionIndex(events, ({ date }) => date >= earliestDate))
     .filter(({ courseId, type }) => courseId === course.id && type === rule.eventType)
-    // The late event of one dose must not pass for the early event of the next, which would cancel its reminder.
+    // The late event of one dose must not match as the early event of the next, which would cancel its reminder.
     .find((candidate) => candidate.date >= dose.date || !isEventLate(course.method, candidate));
   return course.method === 'pill' && event?.date !== dose.date ? undefined : event;
 }

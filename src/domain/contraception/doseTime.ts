@@ -39,8 +39,8 @@ export function setDueTime(
   const localCourse = { ...course, reminderTime: time, reminderTimeZone: deviceTimeZone };
   const convertedTime = toLocalTime(toInstant(today, time, deviceTimeZone), scheduleTimeZone);
   const convertedCourse = { ...course, reminderTime: convertedTime };
-  const isAway = scheduleTimeZone !== deviceTimeZone;
-  return isAway && getShiftMilliseconds(convertedCourse) < getShiftMilliseconds(localCourse)
+  const isInOtherTimeZone = scheduleTimeZone !== deviceTimeZone;
+  return isInOtherTimeZone && getShiftMilliseconds(convertedCourse) < getShiftMilliseconds(localCourse)
     ? convertedCourse
     : localCourse;
 }

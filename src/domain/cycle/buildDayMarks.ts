@@ -25,7 +25,7 @@ type DayMarksInput = {
   range: DateRange;
 };
 
-/** One mark per marked date of `range`. Marks are applied from the weakest to the strongest. */
+/** One mark per marked date of `range`. Marks are applied in ascending order of precedence. */
 export function buildDayMarks({ history, cycles, predictions, range }: DayMarksInput): Map<LocalDate, DayMark> {
   const marks = new Map<LocalDate, DayMark>();
   function markDates(startDate: LocalDate, endDate: LocalDate, mark: DayMark): void {

@@ -34,7 +34,7 @@ type ForecastInput = {
 
 export type Forecast = { status: CycleAnalysis['status']; starts: PredictedStart[]; observedOvulation?: Ovulation };
 
-/** A date never rolls forward. With `canBeLate` false, a prediction whose margin has passed is withdrawn instead. */
+/** A predicted date never moves with `today`. With `canBeLate` false, a prediction whose margin has passed is withdrawn instead. */
 function resolveStatus(predictStart: StartPredictor, canBeLate: boolean, today: LocalDate): Forecast {
   const nextStart = predictStart(1);
   const overdueDays = getDaysBetween(nextStart.startDate, today);

@@ -21,7 +21,7 @@ export type Wheel = Ring & {
   dayNumber: number;
 };
 
-// Further overdue days would squeeze the phases until they are unreadable.
+// Further overdue days would make the phase segments too short to read.
 const MAXIMUM_OVERDUE_DAY_COUNT = 10;
 
 function groupSegments(dayTypes: readonly WheelDayType[]): WheelSegment[] {

@@ -113,7 +113,7 @@ export function findPatterns(cycles: readonly CycleDays[]): Pattern[] {
   const subjects = countOccurrences(indexedCycles.flatMap((cycle) => [...cycle.dayIndexesBySubject.keys()]))
     .filter(({ count }) => count >= MINIMUM_PATTERN_CYCLE_COUNT)
     .map(({ value }) => value);
-  // The Bonferroni correction: logging more kinds of things must not make a false pattern more likely.
+  // The Bonferroni correction: logging more subjects must not make a false pattern more likely.
   const maximumPValue = FAMILYWISE_ERROR_RATE / (subjects.length * WINDOWS.length);
   return subjects
     .flatMap((subject) => findBestCandidate(indexedCycles, subject) ?? [])

@@ -4,7 +4,7 @@ import type { Symptom } from '@/domain/dayLog/symptoms';
 const MINIMUM_NOTABLE_PAIN = 4;
 const MAXIMUM_LOW_ENERGY = 2;
 
-/** Something that a day either has or lacks, and that can therefore follow the cycle. */
+/** A binary attribute of a day, which can correlate with the cycle day. */
 export type Subject = Symptom | Mood | 'pain' | 'lowEnergy';
 
 export function isMood(subject: Subject): subject is Mood {

@@ -20,7 +20,7 @@ const REPEATED_CYCLE_COUNT = 2;
 
 export type HealthNoticeType = 'longBleeding' | 'absentPeriod' | 'intermenstrualBleeding' | 'severePain';
 
-/** `evidenceDate` is the earliest day that the notice rests on. */
+/** `evidenceDate` is the earliest date that contributes to the notice. */
 type HealthNotice = { id: string; type: HealthNoticeType; evidenceDate: LocalDate };
 
 type NoticeInput = {

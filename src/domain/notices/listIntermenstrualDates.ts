@@ -15,7 +15,7 @@ function dropAdjoiningDates(dates: readonly LocalDate[], anchorDate: LocalDate):
 }
 
 /**
- * The days of `cycle` with spotting or bleeding that neither trails its period nor leads into the next one, in
+ * The days of `cycle` with spotting or bleeding that adjoins neither its period nor the next one, in
  * ascending order. In the current cycle, the next period could start on the day after `today`.
  */
 export function listIntermenstrualDates(cycle: Cycle, dayLogs: readonly DayLog[], today: LocalDate): LocalDate[] {

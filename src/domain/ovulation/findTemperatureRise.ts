@@ -15,7 +15,7 @@ export type TemperatureRise = { firstHighDate: LocalDate; coverLineMillicelsius:
 
 type TemperatureReading = DayLog & { temperatureMillicelsius: number };
 
-/** The user's choice wins below `FEVER_MILLICELSIUS`; without one, a reading above 37.5 °C is disturbed. */
+/** `isMarkedDisturbed` decides below `FEVER_MILLICELSIUS`; without it, a reading above 37.5 °C is disturbed. */
 export function isReadingDisturbed(millicelsius: number, isMarkedDisturbed: boolean | undefined): boolean {
   return millicelsius >= FEVER_MILLICELSIUS || (isMarkedDisturbed ?? millicelsius > DISTURBED_PRESET_MILLICELSIUS);
 }

@@ -50,7 +50,7 @@ describe('a period in progress', () => {
   });
 });
 
-describe('without enough to go on', () => {
+describe('with insufficient data', () => {
   test.each([
     ['an empty log', 'noForecast', { dayLogs: [] }],
     ['a pregnancy', 'noForecast', { pregnancies: [buildPregnancy({ gestationalStartDate: '2027-04-26' })] }],

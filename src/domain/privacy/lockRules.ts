@@ -8,18 +8,18 @@ const MAXIMUM_PIN_DELAY_SECONDS = 300;
 // Network time synchronization can move the wall clock back by a small amount.
 const CLOCK_DRIFT_TOLERANCE_MILLISECONDS = 2000;
 
-export type ClockReading = { instant: Instant; uptimeMilliseconds: number };
+export type ClockSample = { instant: Instant; uptimeMilliseconds: number };
 
 /**
  * Uses both clocks, because the wall clock can be changed and the uptime pauses while the device sleeps. A wall clock
- * that advanced less than the uptime was turned back, which counts as an expired timeout.
+ * that advanced less than the uptime was set back, which counts as an expired timeout.
  */
-export function hasLockTimeoutExpired(start: ClockReading, end: ClockReading, timeoutSeconds: number): boolean {
+export function hasLockTimeoutExpired(start: ClockSample, end: ClockSample, timeoutSeconds: number): boolean {
   const wallClockMilliseconds = end.instant - start.instant;
   const uptimeMilliseconds = end.uptimeMilliseconds - start.uptimeMilliseconds;
-  const wasClockTurnedBack = wallClockMilliseconds < uptimeMilliseconds - CLOCK_DRIFT_TOLERANCE_MILLISECONDS;
+  const wasClockSetBack = wallClockMilliseconds < uptimeMilliseconds - CLOCK_DRIFT_TOLERANCE_MILLISECONDS;
   const elapsedMilliseconds = Math.max(wallClockMilliseconds, uptimeMilliseconds);
-  return wasClockTurnedBack || elapsedMilliseconds >= timeoutSeconds * MILLISECONDS_PER_SECOND;
+  return wasClockSetBack || elapsedMilliseconds >= timeoutSeconds * MILLISECONDS_PER_SECOND;
 }
 
 /** The delay before the next attempt. It starts at the fifth failure and doubles with each further one. */

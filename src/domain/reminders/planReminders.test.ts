@@ -42,7 +42,7 @@ test('nothing is planned by default', () => {
   expect(listPending({ dayLogs: PERIODS })).toEqual([]);
 });
 
-test('a reminder id gives back its type and key', () => {
+test('a reminder id parses to its type and key', () => {
   expect(parseReminderId(getReminderId({ type: 'appointment', key: 'a/b' }))).toEqual({
     type: 'appointment',
     key: 'a/b',

@@ -60,6 +60,6 @@ test('an imported exclusion keeps the other fields of a stored annotation', () =
   });
 });
 
-test.each(['2027-03-01', '2027-02-28'])('a cycle that she included on %s is not excluded', (storedDate) => {
+test.each(['2027-03-01', '2027-02-28'])('a cycle with a stored inclusion on %s is not excluded', (storedDate) => {
   expect(planExclusion({ date: storedDate, inclusion: 'included' }).annotationUpdates).toEqual([]);
 });

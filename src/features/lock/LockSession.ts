@@ -1,4 +1,4 @@
-import { type ClockReading, hasLockTimeoutExpired } from '@/domain/privacy/lockRules';
+import { type ClockSample, hasLockTimeoutExpired } from '@/domain/privacy/lockRules';
 import type { LifecycleState } from '@/services/AppLifecycle';
 import type { Clock } from '@/services/Clock';
 
@@ -11,7 +11,7 @@ type SessionState = { isAuthenticated: boolean; isActive: boolean };
 export class LockSession {
   private state: SessionState = { isAuthenticated: false, isActive: false };
   /** Set from entering the background until becoming active. */
-  private timeout: { start: ClockReading; seconds: number } | null = null;
+  private timeout: { start: ClockSample; seconds: number } | null = null;
   private readonly listeners = new Set<() => void>();
 
   constructor(
@@ -47,7 +47,7 @@ export class LockSession {
     this.setState({ isAuthenticated: this.state.isAuthenticated && !hasExpired, isActive });
   }
 
-  private readClock(): ClockReading {
+  private readClock(): ClockSample {
     return { instant: this.clock.getNow(), uptimeMilliseconds: this.clock.getUptimeMilliseconds() };
   }
 

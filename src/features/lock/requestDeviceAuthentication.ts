@@ -13,7 +13,7 @@ export async function requestDeviceAuthentication(
       ? authenticator.authenticateUser({ ...promptText, allowsPasscode: false })
       : 'unavailable';
   }
-  // Removing the device passcode requires that passcode, and it must not lock the user out of her data.
+  // Removing the device passcode requires that passcode, so the credential `none` must not cause a lockout.
   if (credential === 'none') {
     return 'authenticated';
   }

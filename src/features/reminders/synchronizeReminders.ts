@@ -20,7 +20,7 @@ async function cancelStaleReminders(
   }
 }
 
-/** Applies the difference between `plannedNotifications` and the device. Resolves to what the user must be told. */
+/** Applies the difference between `plannedNotifications` and the device. Resolves to the problem, if any. */
 export async function synchronizeReminders(
   { reminderScheduler, clock }: Pick<Services, 'reminderScheduler' | 'clock'>,
   plannedNotifications: readonly ReminderNotification[],

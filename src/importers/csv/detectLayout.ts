@@ -15,8 +15,8 @@ function parseSampleRows(text: string, delimiter: string): CsvRow[] {
 }
 
 /**
- * Selects the delimiter that splits the most rows. The comma loses a tie, as it is also a decimal separator.
- * Papa Parse's own detection expects rows of equal length, which a title row defeats.
+ * Selects the delimiter that splits the most rows. A tie excludes the comma, as it is also a decimal separator.
+ * Papa Parse's own detection expects rows of equal length, which a title row violates.
  */
 function detectDelimiter(text: string): string {
   function countSplitRows(delimiter: string): number {

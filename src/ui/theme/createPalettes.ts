@@ -5,7 +5,7 @@ type Oklch = [lightness: number, chroma: number, hueDegrees: number];
 
 type BaseColors = { background: Oklch; accent: Oklch };
 
-/** The colors that give a theme its character. The other roles are fixed steps of lightness from them. */
+/** The base colors of a theme. The other roles are fixed lightness offsets from them. */
 export type ThemeDefinition = { light: BaseColors; dark: BaseColors; periodHue: number; fertileHue: number };
 
 function createLightPalette({ light, periodHue, fertileHue }: ThemeDefinition): Palette {

@@ -5,14 +5,14 @@ import { getCycleDayCount } from '@/domain/review/cycleTimeline';
 
 const MINIMUM_SCALE_DAYS = 28;
 // One long gap in the log would otherwise shrink every other bar to a few points.
-const MAXIMUM_LEFT_OUT_SCALE_DAYS = 60;
+const MAXIMUM_EXCLUDED_SCALE_DAYS = 60;
 
 /** The number of days that the full width of a bar stands for, shared by the rows of `cycles`. */
 export function getScaleDays(cycles: readonly Cycle[], today: LocalDate): number {
   const dayCounts = cycles
     .filter((cycle) => !isPregnancyCycle(cycle))
     .map((cycle) =>
-      isEligibleCycle(cycle) ? cycle.lengthDays : Math.min(MAXIMUM_LEFT_OUT_SCALE_DAYS, getCycleDayCount(cycle, today)),
+      isEligibleCycle(cycle) ? cycle.lengthDays : Math.min(MAXIMUM_EXCLUDED_SCALE_DAYS, getCycleDayCount(cycle, today)),
     );
   return Math.max(MINIMUM_SCALE_DAYS, ...dayCounts);
 }
