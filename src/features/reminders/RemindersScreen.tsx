@@ -7,9 +7,10 @@ import { DoseReminderRow } from '@/ui/DoseReminderRow';
 import { Screen } from '@/ui/screen/Screen';
 import { Section } from '@/ui/Section';
 
+import { CycleReminderSection } from './CycleReminderSection';
+import { DailyReminderSection } from './DailyReminderSection';
 import { NextReminderPreview } from './NextReminderPreview';
 import { ReminderProblemNotice } from './ReminderProblemNotice';
-import { CycleReminderSection, DailyReminderSection } from './reminderSections';
 
 export function RemindersScreen(): ReactElement {
   const { t } = useLingui();

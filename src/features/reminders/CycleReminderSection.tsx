@@ -1,9 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Droplet from 'lucide-react-native/icons/droplet';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Sprout from 'lucide-react-native/icons/sprout';
-import Thermometer from 'lucide-react-native/icons/thermometer';
 import type { ReactElement } from 'react';
 
 import { FERTILE_WINDOW_CAVEAT, FERTILE_WINDOW_HIDDEN_MESSAGES } from '@/i18n/cycleLabels';
@@ -20,7 +18,7 @@ export function CycleReminderSection(): ReactElement {
   const { mode } = useProfile();
   const { predictions, fertileWindowHiddenReason: hiddenReason } = useCycleAnalysis();
   const settings = useSettings('reminderSettings');
-  const patchSettings = usePatchSettings('reminderSettings');
+  const patchReminderSettings = usePatchSettings('reminderSettings');
   const { isPeriodSoonReminderEnabled, isPeriodLateReminderEnabled, isFertileWindowReminderEnabled } = settings;
   return (
     <Section
@@ -34,7 +32,7 @@ export function CycleReminderSection(): ReactElement {
           title={t`Period soon`}
           subtitle={t`2 days before the predicted start`}
           isOn={isPeriodSoonReminderEnabled}
-          onChange={(isOn) => patchSettings({ isPeriodSoonReminderEnabled: isOn })}
+          onChange={(isOn) => patchReminderSettings({ isPeriodSoonReminderEnabled: isOn })}
         />
         {mode !== 'perimenopause' && (
           <SwitchRow
@@ -43,7 +41,7 @@ export function CycleReminderSection(): ReactElement {
             title={t`Period is late`}
             subtitle={t`Once the margin has passed`}
             isOn={isPeriodLateReminderEnabled}
-            onChange={(isOn) => patchSettings({ isPeriodLateReminderEnabled: isOn })}
+            onChange={(isOn) => patchReminderSettings({ isPeriodLateReminderEnabled: isOn })}
           />
         )}
         <SwitchRow
@@ -52,62 +50,16 @@ export function CycleReminderSection(): ReactElement {
           title={t`Fertile window`}
           subtitle={i18n._(hiddenReason ? FERTILE_WINDOW_HIDDEN_MESSAGES[hiddenReason] : FERTILE_WINDOW_CAVEAT)}
           isOn={isFertileWindowReminderEnabled}
-          onChange={(isOn) => patchSettings({ isFertileWindowReminderEnabled: isOn })}
+          onChange={(isOn) => patchReminderSettings({ isFertileWindowReminderEnabled: isOn })}
         />
         {(isPeriodSoonReminderEnabled || isPeriodLateReminderEnabled || isFertileWindowReminderEnabled) && (
           <TimeRow
             title={t({ message: 'Time', context: 'time of day' })}
             value={settings.cycleReminderTime}
-            onChange={(cycleReminderTime) => patchSettings({ cycleReminderTime })}
+            onChange={(cycleReminderTime) => patchReminderSettings({ cycleReminderTime })}
           />
         )}
       </ListGroup>
-    </Section>
-  );
-}
-
-export function DailyReminderSection(): ReactElement {
-  const { t } = useLingui();
-  const { mode } = useProfile();
-  const settings = useSettings('reminderSettings');
-  const patchSettings = usePatchSettings('reminderSettings');
-  const timeTitle = t({ message: 'Time', context: 'time of day' });
-  return (
-    <Section title={t`Every day`}>
-      <ListGroup>
-        <SwitchRow
-          icon={NotebookPen}
-          title={t`Day log`}
-          subtitle={t`Only if it isn’t logged yet`}
-          isOn={settings.isDailyLogReminderEnabled}
-          onChange={(isOn) => patchSettings({ isDailyLogReminderEnabled: isOn })}
-        />
-        {settings.isDailyLogReminderEnabled && (
-          <TimeRow
-            title={timeTitle}
-            value={settings.dailyLogReminderTime}
-            onChange={(dailyLogReminderTime) => patchSettings({ dailyLogReminderTime })}
-          />
-        )}
-      </ListGroup>
-      {mode === 'conceive' && (
-        <ListGroup>
-          <SwitchRow
-            icon={Thermometer}
-            title={t`Waking temperature`}
-            subtitle={t`Only if it isn’t logged yet`}
-            isOn={settings.isTemperatureReminderEnabled}
-            onChange={(isOn) => patchSettings({ isTemperatureReminderEnabled: isOn })}
-          />
-          {settings.isTemperatureReminderEnabled && (
-            <TimeRow
-              title={timeTitle}
-              value={settings.temperatureReminderTime}
-              onChange={(temperatureReminderTime) => patchSettings({ temperatureReminderTime })}
-            />
-          )}
-        </ListGroup>
-      )}
     </Section>
   );
 }
