@@ -2,6 +2,9 @@ import { z } from 'zod';
 
 import { instantSchema, localTimeSchema } from '@/domain/dates/instant';
 import { localDateSchema } from '@/domain/dates/localDate';
+import { createIntegerSchema } from '@/domain/units/limits';
+
+import { ACTIVE_DAY_LIMITS, BREAK_DAY_LIMITS } from './courseLimits';
 
 export const CONTRACEPTION_METHODS = [
   'pill',
@@ -25,9 +28,9 @@ export const contraceptionCourseSchema = z.strictObject({
   pill: z
     .strictObject({
       type: z.enum(['combined', 'progestinOnly']),
-      activeDayCount: z.int().min(1).max(365),
+      activeDayCount: z.int().min(1).max(ACTIVE_DAY_LIMITS.maximum),
       /** 0 for a continuous regimen. */
-      breakDayCount: z.int().min(0).max(7),
+      breakDayCount: createIntegerSchema(BREAK_DAY_LIMITS),
     })
     .optional(),
   /** Ascending dates on which a new pack was started off schedule. */

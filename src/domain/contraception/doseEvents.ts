@@ -3,8 +3,8 @@ import { type Instant, toLocalDate } from '@/domain/dates/instant';
 import type { LocalDate } from '@/domain/dates/localDate';
 
 import type { ContraceptionCourse, ContraceptionEvent } from './contraception';
-import { EVENT_TYPES_BY_METHOD } from './dose';
-import type { CourseLog } from './doseSchedule';
+import { EVENT_TYPES_BY_METHOD, LOGGING_RULES } from './dose';
+import { findDose, findDoseEvent, type CourseLog } from './doseSchedule';
 import { getDueInstant } from './doseTime';
 import { getPackDay } from './packSchedule';
 
@@ -21,6 +21,20 @@ export function createEvent(log: CourseLog, fields: EventFields, timeZone: strin
   }
   const dueAt = listEventsOnDate(log, doseDate)[0]?.dueAt ?? getDueInstant(course, doseDate, timeZone);
   return { ...sharedFields, courseId: course.id, date: doseDate, dueAt };
+}
+
+/** The event that logs the scheduled dose of `fields.doseDate`. Null when that date has no unlogged dose. */
+export function createDoseEvent(
+  log: CourseLog,
+  fields: Omit<EventFields, 'type'>,
+  timeZone: string,
+): ContraceptionEvent | null {
+  const dose = findDose(log, fields.doseDate);
+  const type = dose && LOGGING_RULES[dose.action]?.eventType;
+  if (!dose || !type || findDoseEvent(log, dose)) {
+    return null;
+  }
+  return { ...createEvent(log, { ...fields, type }, timeZone), dueAt: getDueInstant(log.course, dose.date, timeZone) };
 }
 
 /** `now` for today, and the scheduled time for an earlier `date`. */

@@ -1,9 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 
-import { LOGGING_RULES } from '@/domain/contraception/dose';
-import { createEvent } from '@/domain/contraception/doseEvents';
-import { findDose, findDoseEvent } from '@/domain/contraception/doseSchedule';
-import { getDueInstant } from '@/domain/contraception/doseTime';
+import { createDoseEvent } from '@/domain/contraception/doseEvents';
 import { findCurrentCourse } from '@/domain/contraception/findActiveCourse';
 import type { LocalDate } from '@/domain/dates/localDate';
 import { getEventLabel } from '@/i18n/contraceptionLabels';
@@ -22,17 +19,17 @@ export function useLogDose(): (doseDate: LocalDate) => Promise<void> {
   const saveChanges = useSaveChanges();
   return async (doseDate) => {
     const course = findCurrentCourse(store.getRecords('contraceptionCourses'), today);
-    const log = course && { course, events: store.getRecords('contraceptionEvents') };
-    const dose = log && findDose(log, doseDate);
-    const type = dose && LOGGING_RULES[dose.action]?.eventType;
-    if (!log || !dose || !type || findDoseEvent(log, dose)) {
+    if (!course) {
       return;
     }
-    const fields = { id: randomSource.createId(), type, doseDate, occurredAt: clock.getNow() };
-    const timeZone = clock.getTimeZone();
-    const event = { ...createEvent(log, fields, timeZone), dueAt: getDueInstant(log.course, doseDate, timeZone) };
+    const log = { course, events: store.getRecords('contraceptionEvents') };
+    const fields = { id: randomSource.createId(), doseDate, occurredAt: clock.getNow() };
+    const event = createDoseEvent(log, fields, clock.getTimeZone());
+    if (!event) {
+      return;
+    }
     await saveChanges([putRecord('contraceptionEvents', event)], {
-      undoMessage: i18n._(getEventLabel(log.course.method, type)),
+      undoMessage: i18n._(getEventLabel(course.method, event.type)),
     });
   };
 }

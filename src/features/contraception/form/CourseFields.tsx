@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { isDeviceMethod, isHormonalMethod } from '@/domain/contraception/contraception';
 import { SUGGESTED_LIFETIME_YEARS } from '@/domain/contraception/courseDraft';
+import { INJECTION_INTERVAL_DAY_LIMITS } from '@/domain/contraception/courseLimits';
 import { getInjectionIntervalDays } from '@/domain/contraception/doseSchedule';
 import { DAYS_PER_WEEK } from '@/domain/dates/localDate';
 import { METHOD_LABELS } from '@/i18n/contraceptionLabels';
@@ -12,18 +13,16 @@ import { Section } from '@/ui/Section';
 import { Stepper } from '@/ui/Stepper';
 import { Text } from '@/ui/Text';
 
+import type { CourseFieldsProps } from './CourseFieldsProps';
 import { DateFields } from './DateFields';
 import { DeviceFields } from './DeviceFields';
-import type { DraftFieldsProps } from './DraftFieldsProps';
 import { PillFields } from './PillFields';
 import { ReminderFields } from './ReminderFields';
 import { getInjectionIntervalMessage } from '../courseLabels';
 import { MethodArt } from '../pictures/MethodArt';
 
-const INJECTION_INTERVAL_LIMITS = { minimum: 4 * DAYS_PER_WEEK, maximum: 14 * DAYS_PER_WEEK, step: DAYS_PER_WEEK };
-
 /** The schedule editor of every method, for its own screen and for onboarding. */
-export function CourseFields({ draft, onChange }: DraftFieldsProps): ReactElement {
+export function CourseFields({ draft, onChange }: CourseFieldsProps): ReactElement {
   const { t, i18n } = useLingui();
   const { method } = draft;
   const isOngoing = draft.endDate === undefined;
@@ -48,7 +47,8 @@ export function CourseFields({ draft, onChange }: DraftFieldsProps): ReactElemen
       <DateFields draft={draft} onChange={onChange} />
       {isOngoing && method === 'injection' && (
         <Stepper
-          {...INJECTION_INTERVAL_LIMITS}
+          {...INJECTION_INTERVAL_DAY_LIMITS}
+          step={DAYS_PER_WEEK}
           label={t`Schedule`}
           description={t`Counted from the last injection. Use the interval your clinic gave you.`}
           value={getInjectionIntervalDays(draft)}

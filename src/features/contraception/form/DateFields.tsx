@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 
 import { type ContraceptionMethod, isDeviceMethod } from '@/domain/contraception/contraception';
 import { setPackStartDate, setStartDate } from '@/domain/contraception/courseDraft';
+import { MAXIMUM_FUTURE_START_DAYS } from '@/domain/contraception/courseLimits';
 import { findActiveCourse } from '@/domain/contraception/findActiveCourse';
 import { addDays } from '@/domain/dates/localDate';
 import { useToday } from '@/services/TodayProvider';
@@ -12,9 +13,7 @@ import { useRecords } from '@/storage/readHooks';
 import { DateField } from '@/ui/PickerFields';
 import { Section } from '@/ui/Section';
 
-import type { DraftFieldsProps } from './DraftFieldsProps';
-
-const MAXIMUM_FUTURE_START_DAYS = 60;
+import type { CourseFieldsProps } from './CourseFieldsProps';
 
 const PACK_START_LABELS: Partial<Record<ContraceptionMethod, MessageDescriptor>> = {
   pill: msg`First day of this pack`,
@@ -22,7 +21,7 @@ const PACK_START_LABELS: Partial<Record<ContraceptionMethod, MessageDescriptor>>
   ring: msg`Latest ring put in on`,
 };
 
-export function DateFields({ draft, onChange }: DraftFieldsProps): ReactElement {
+export function DateFields({ draft, onChange }: CourseFieldsProps): ReactElement {
   const { t, i18n } = useLingui();
   const today = useToday();
   const isMethodInUse = findActiveCourse(useRecords('contraceptionCourses'), today) !== undefined;

@@ -7,10 +7,10 @@ import { InlineAction } from '@/ui/InlineAction';
 import { DateField } from '@/ui/PickerFields';
 import { Section } from '@/ui/Section';
 
-import type { DraftFieldsProps } from './DraftFieldsProps';
+import type { CourseFieldsProps } from './CourseFieldsProps';
 import { getYearCountMessage } from '../courseLabels';
 
-type DeviceFieldsProps = DraftFieldsProps & { suggestedYearCounts: readonly number[] };
+type DeviceFieldsProps = CourseFieldsProps & { suggestedYearCounts: readonly number[] };
 
 export function DeviceFields({ draft, onChange, suggestedYearCounts }: DeviceFieldsProps): ReactElement {
   const { t, i18n } = useLingui();

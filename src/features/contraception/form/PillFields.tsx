@@ -8,15 +8,13 @@ import {
   REGIMEN_PRESETS,
   type RegimenPreset,
 } from '@/domain/contraception/courseDraft';
+import { ACTIVE_DAY_LIMITS, BREAK_DAY_LIMITS } from '@/domain/contraception/courseLimits';
 import { getDayCountMessage } from '@/i18n/cycleLabels';
 import { ChipGroup } from '@/ui/Chip';
 import type { Option } from '@/ui/option';
 import { Section } from '@/ui/Section';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { Stepper } from '@/ui/Stepper';
-
-const ACTIVE_DAY_LIMITS = { minimum: 21, maximum: 365 };
-const BREAK_DAY_LIMITS = { minimum: 0, maximum: 7 };
 
 type PillFieldsProps = { pill: PillRegimen; onChange: (pill: PillRegimen) => void };
 

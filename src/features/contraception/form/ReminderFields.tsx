@@ -12,9 +12,9 @@ import { ListGroup } from '@/ui/ListGroup';
 import { SwitchRow } from '@/ui/SwitchRow';
 import { TimeRow } from '@/ui/TimeRow';
 
-import type { DraftFieldsProps } from './DraftFieldsProps';
+import type { CourseFieldsProps } from './CourseFieldsProps';
 
-export function ReminderFields({ draft, onChange }: DraftFieldsProps): ReactElement {
+export function ReminderFields({ draft, onChange }: CourseFieldsProps): ReactElement {
   const { t } = useLingui();
   const today = useToday();
   const timeZone = useTimeZone();

@@ -3,9 +3,10 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type CourseLog, findDose, findDoseEvent } from '@/domain/contraception/doseSchedule';
+import type { CourseLog } from '@/domain/contraception/doseSchedule';
+import { isPatchWeekLogged } from '@/domain/contraception/isPatchWeekLogged';
 import type { PackDay } from '@/domain/contraception/packSchedule';
-import { addDays, DAYS_PER_WEEK, type LocalDate } from '@/domain/dates/localDate';
+import { addDays, DAYS_PER_WEEK } from '@/domain/dates/localDate';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
@@ -22,13 +23,6 @@ import { PictureCaption, usePackDateTexts } from './PictureCaption';
 
 const WEEK_NUMBERS = [1, 2, 3, 4];
 
-/** An event on the last day of the week logs the next week's dose early. */
-function isWeekLogged(log: CourseLog, startDate: LocalDate): boolean {
-  const dose = findDose(log, startDate);
-  const event = dose && findDoseEvent(log, dose);
-  return event !== undefined && event.date < addDays(startDate, DAYS_PER_WEEK - 1);
-}
-
 type PatchWeeksProps = { log: CourseLog; packDay: PackDay };
 
 function WeekTile({ log, packDay, weekNumber }: PatchWeeksProps & { weekNumber: number }): ReactElement {
@@ -40,7 +34,7 @@ function WeekTile({ log, packDay, weekNumber }: PatchWeeksProps & { weekNumber: 
   const elapsedDayCount = packDay.dayNumber - firstDayIndex;
   const isCurrent = elapsedDayCount >= 1 && elapsedDayCount <= DAYS_PER_WEEK;
   const isBreak = firstDayIndex >= packDay.activeDayCount;
-  const isLogged = isWeekLogged(log, startDate);
+  const isLogged = isPatchWeekLogged(log, startDate);
   const title = isBreak ? t`Break` : t`Week ${weekNumber}`;
   return (
     <Column

@@ -1,0 +1,3 @@
+import type { CourseDraft } from '@/domain/contraception/courseDraft';
+
+export type CourseFieldsProps = { draft: CourseDraft; onChange: (draft: CourseDraft) => unknown };
