@@ -2,6 +2,9 @@ import memoizeOne from 'memoize-one';
 
 import { analyzeCycles } from '@/domain/cycle/analyzeCycles';
 import type { CycleAnalysis, CycleHistory, Prediction } from '@/domain/cycle/cycleAnalysis';
+import { getBleedingContext, type BleedingContext } from '@/domain/cycle/getBleedingContext';
+import { listInterruptions } from '@/domain/cycle/listInterruptions';
+import type { LocalDate } from '@/domain/dates/localDate';
 import { getVisiblePredictions } from '@/domain/premium/getVisiblePredictions';
 import { useToday } from '@/services/TodayProvider';
 
@@ -33,4 +36,9 @@ export function useCycleAnalysis(): CycleAnalysis {
 /** The predictions that the user's entitlement allows the app to show. */
 export function useVisiblePredictions(): readonly Prediction[] {
   return getSharedVisiblePredictions(useCycleAnalysis().predictions, useIsPremium());
+}
+
+export function useBleedingContext(date: LocalDate): BleedingContext | null {
+  const history = useCycleHistory();
+  return getBleedingContext(date, history.profile, listInterruptions(history, date));
 }

@@ -16,6 +16,7 @@ export const MAXIMUM_NOTE_LENGTH = 2000;
 export const MAXIMUM_MEDICATION_LENGTH = 100;
 export const MAXIMUM_ENERGY = 5;
 export const MAXIMUM_PAIN = 10;
+export const MAXIMUM_SLEEP_QUALITY = 5;
 export const MAXIMUM_HOT_FLASH_COUNT = 99;
 
 /** An absent field means "not recorded", which differs from 0, `none` and false. */
@@ -36,7 +37,7 @@ export const dayLogSchema = z.strictObject({
   pregnancyTest: z.enum(TEST_RESULTS).optional(),
   hadIntercourse: z.boolean().optional(),
   hotFlashCount: z.int().min(0).max(MAXIMUM_HOT_FLASH_COUNT).optional(),
-  sleepQuality: z.int().min(1).max(5).optional(),
+  sleepQuality: z.int().min(1).max(MAXIMUM_SLEEP_QUALITY).optional(),
   tookHormoneTherapy: z.boolean().optional(),
   note: z.string().min(1).max(MAXIMUM_NOTE_LENGTH).optional(),
 });

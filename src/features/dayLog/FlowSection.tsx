@@ -2,10 +2,8 @@ import { useLingui } from '@lingui/react/macro';
 import Droplet from 'lucide-react-native/icons/droplet';
 import type { ReactElement } from 'react';
 
-import { getBleedingContext } from '@/domain/cycle/getBleedingContext';
-import { listInterruptions } from '@/domain/cycle/listInterruptions';
-import { isBleedingFlow } from '@/domain/dayLog/dayLog';
-import { useCycleHistory } from '@/storage/cycleHooks';
+import { hasBleedingOrSpotting, isBleedingFlow } from '@/domain/dayLog/dayLog';
+import { useBleedingContext } from '@/storage/cycleHooks';
 import { ChipGroup } from '@/ui/Chip';
 import { BleedingAdvice } from '@/ui/dayLog/BleedingAdvice';
 import { FlowTiles } from '@/ui/dayLog/FlowTiles';
@@ -15,8 +13,7 @@ import { TopicCard } from '@/ui/TopicCard';
 
 export function FlowSection({ draft, onChange }: DraftFieldsProps): ReactElement {
   const { t } = useLingui();
-  const history = useCycleHistory();
-  const bleedingContext = getBleedingContext(draft.date, history.profile, listInterruptions(history, draft.date));
+  const bleedingContext = useBleedingContext(draft.date);
   return (
     <TopicCard
       icon={Droplet}
@@ -27,7 +24,7 @@ export function FlowSection({ draft, onChange }: DraftFieldsProps): ReactElement
       }
     >
       <FlowTiles label={t`Flow`} value={draft.flow} onChange={(flow) => onChange({ flow })} />
-      {bleedingContext && draft.flow && draft.flow !== 'none' && <BleedingAdvice context={bleedingContext} />}
+      {bleedingContext && hasBleedingOrSpotting(draft) && <BleedingAdvice context={bleedingContext} />}
       {!bleedingContext && isBleedingFlow(draft.flow) && (
         <>
           <Text

@@ -6,6 +6,7 @@ import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
 
 import { MAXIMUM_MEDICATION_LENGTH, MAXIMUM_PAIN } from '@/domain/dayLog/dayLog';
+import { SEVERE_PAIN } from '@/domain/insights/typicalRanges';
 import type { DraftFieldsProps } from '@/ui/dayLog/TemperatureFields';
 import { InlineAction } from '@/ui/InlineAction';
 import { Grid } from '@/ui/layout';
@@ -15,13 +16,12 @@ import { useTheme } from '@/ui/theme/ThemeContext';
 import { TopicCard } from '@/ui/TopicCard';
 
 const MAXIMUM_MILD_PAIN = 3;
-const MAXIMUM_MODERATE_PAIN = 6;
 
 function getPainMessage(pain: number | undefined): MessageDescriptor {
   if (pain === undefined) return msg`Not logged`;
   if (pain === 0) return msg`No pain`;
   if (pain <= MAXIMUM_MILD_PAIN) return msg({ message: `${pain} · Mild`, comment: 'A pain level.' });
-  if (pain <= MAXIMUM_MODERATE_PAIN) return msg({ message: `${pain} · Moderate`, comment: 'A pain level.' });
+  if (pain < SEVERE_PAIN) return msg({ message: `${pain} · Moderate`, comment: 'A pain level.' });
   return msg({ message: `${pain} · Severe`, comment: 'A pain level.' });
 }
 

@@ -5,7 +5,7 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactElement } from 'react';
 
-import { MAXIMUM_HOT_FLASH_COUNT, MAXIMUM_NOTE_LENGTH } from '@/domain/dayLog/dayLog';
+import { MAXIMUM_ENERGY, MAXIMUM_HOT_FLASH_COUNT, MAXIMUM_NOTE_LENGTH } from '@/domain/dayLog/dayLog';
 import { MoodTiles } from '@/ui/dayLog/MoodTiles';
 import { SleepQualityControl } from '@/ui/dayLog/SleepQualityControl';
 import type { DraftFieldsProps } from '@/ui/dayLog/TemperatureFields';
@@ -18,7 +18,7 @@ import { TopicCard } from '@/ui/TopicCard';
 
 import { EnergyGlyph } from './glyphs';
 
-const ENERGY_LEVELS = [1, 2, 3, 4, 5];
+const ENERGY_LEVELS = Array.from({ length: MAXIMUM_ENERGY }, (_, index) => index + 1);
 
 // The stepper's position below 0 stands for "not logged".
 const UNLOGGED_COUNT = -1;

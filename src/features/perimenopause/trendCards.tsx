@@ -2,8 +2,9 @@ import { useLingui } from '@lingui/react/macro';
 import Pill from 'lucide-react-native/icons/pill';
 import type { PropsWithChildren, ReactElement } from 'react';
 
+import { MAXIMUM_SLEEP_QUALITY } from '@/domain/dayLog/dayLog';
 import type { SymptomTrends } from '@/domain/perimenopause/buildSymptomTrends';
-import { getSymptomLabel, MOOD_LABELS, SLEEP_QUALITY_LABELS } from '@/i18n/dayLogLabels';
+import { getSymptomLabel, MOOD_LABELS } from '@/i18n/dayLogLabels';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { Card } from '@/ui/Card';
 import type { DayBar } from '@/ui/charts/DayBars';
@@ -17,7 +18,6 @@ import { HotFlashChart } from './HotFlashChart';
 import { TrendChart } from './TrendChart';
 
 const LISTED_SYMPTOM_COUNT = 5;
-const MAXIMUM_SLEEP_QUALITY = SLEEP_QUALITY_LABELS.length;
 const PLEASANT_DAY_BAR: DayBar = { fraction: 1, color: 'fertile' };
 const UNPLEASANT_DAY_BAR: DayBar = { fraction: 0.35, color: 'warning' };
 

@@ -4,11 +4,9 @@ import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import type { ReactElement } from 'react';
 
 import { hasPersistentLowMood } from '@/domain/baby/hasPersistentLowMood';
-import { getBleedingContext } from '@/domain/cycle/getBleedingContext';
-import { listInterruptions } from '@/domain/cycle/listInterruptions';
 import { type DayLog, isBleedingFlow } from '@/domain/dayLog/dayLog';
 import { useToday } from '@/services/TodayProvider';
-import { useCycleHistory } from '@/storage/cycleHooks';
+import { useBleedingContext, useCycleHistory } from '@/storage/cycleHooks';
 import { useRecord } from '@/storage/readHooks';
 import { useUpdateDayLogs } from '@/storage/useUpdateDayLogs';
 import { Card } from '@/ui/Card';
@@ -28,7 +26,7 @@ export function RecoveryLog(): ReactElement {
   const history = useCycleHistory();
   const updateDayLogs = useUpdateDayLogs();
   const { flow, mood, periodOverride } = useRecord('dayLogs', today) ?? {};
-  const bleedingContext = getBleedingContext(today, history.profile, listInterruptions(history, today));
+  const bleedingContext = useBleedingContext(today);
 
   function saveFields(fields: Partial<DayLog>): Promise<boolean> {
     return updateDayLogs([today], (dayLog) => ({ ...dayLog, ...fields }));
