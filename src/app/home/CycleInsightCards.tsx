@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { RecentMissedPeriodQuestion } from '@/features/insights/MissedPeriodQuestion';
+import { RecentMissedPeriodQuestion } from '@/features/insights/RecentMissedPeriodQuestion';
 import { PendingReviewCard } from '@/features/insights/review/PendingReviewCard';
 import { NearPatternCard } from '@/features/insights/trends/NearPatternCard';
 import { useIsPremium } from '@/storage/readHooks';

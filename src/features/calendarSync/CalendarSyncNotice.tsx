@@ -3,21 +3,12 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import type { ReactElement } from 'react';
 
 import { APP_NAME } from '@/domain/appName';
-import { useServices } from '@/services/ServicesContext';
 import { useSettings } from '@/storage/readHooks';
 import { usePatchSettings } from '@/storage/usePatchSettings';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 
-export function CalendarAccessNotice({ message }: { message: string }): ReactElement {
-  const { t } = useLingui();
-  const { appLifecycle } = useServices();
-  return (
-    <Notice tone="warning" icon={CalendarX} title={t`No access to your calendar`} message={message}>
-      <Button label={t`Open settings`} tone="warning" size="small" onPress={() => appLifecycle.openSystemSettings()} />
-    </Notice>
-  );
-}
+import { CalendarAccessNotice } from './CalendarAccessNotice';
 
 /** Why the device calendar does not match the forecast, with the way to fix it. */
 export function CalendarSyncNotice(): ReactElement | null {

@@ -20,7 +20,8 @@ import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/screen/Screen';
 import { SwitchRow } from '@/ui/SwitchRow';
 
-import { CalendarAccessNotice, CalendarSyncNotice } from './CalendarSyncNotice';
+import { CalendarAccessNotice } from './CalendarAccessNotice';
+import { CalendarSyncNotice } from './CalendarSyncNotice';
 import { SyncedEventList } from './SyncedEventList';
 import { type EnableSyncResult, useEnableSync } from './useEnableSync';
 

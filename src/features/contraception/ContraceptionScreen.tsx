@@ -12,8 +12,9 @@ import { Tag } from '@/ui/Tag';
 
 import { CourseActions } from './CourseActions';
 import { formatCourseSummary } from './courseLabels';
-import { CourseRows, HistoryRow } from './CourseRows';
+import { CourseRows } from './CourseRows';
 import { DoseButton } from './DoseButton';
+import { HistoryRow } from './HistoryRow';
 import { MethodGrid } from './MethodGrid';
 import { CoursePicture } from './pictures/CoursePicture';
 import { useDoseSummary } from './useDoseSummary';

@@ -23,7 +23,7 @@ import { ListRow } from '@/ui/ListRow';
 import { Sheet } from '@/ui/screen/Sheet';
 
 import { getRevisionChanges } from './courseChanges';
-import { HistoryRow } from './CourseRows';
+import { HistoryRow } from './HistoryRow';
 import { MethodGrid } from './MethodGrid';
 import { StopCourseSheet } from './StopCourseSheet';
 

@@ -1,7 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
 import CalendarCog from 'lucide-react-native/icons/calendar-cog';
-import History from 'lucide-react-native/icons/history';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactElement } from 'react';
@@ -14,19 +13,6 @@ import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 
 import { getMissedDoseAdvice } from './missedDoseAdvice';
-
-export function HistoryRow(): ReactElement {
-  const { t } = useLingui();
-  const navigation = useNavigation();
-  return (
-    <ListRow
-      icon={History}
-      tone="neutral"
-      title={t`Method history`}
-      onPress={() => navigation.navigate('ContraceptionHistory')}
-    />
-  );
-}
 
 export function CourseRows({ course }: { course: ContraceptionCourse }): ReactElement {
   const { t, i18n } = useLingui();

@@ -9,7 +9,8 @@ import { EmptyState } from '@/ui/EmptyState';
 import { Section } from '@/ui/Section';
 
 import { ForecastLinks } from './ForecastLinks';
-import { CycleHistoryLink, RecentCycles } from './history/RecentCycles';
+import { CycleHistoryLink } from './history/CycleHistoryLink';
+import { RecentCycles } from './history/RecentCycles';
 import { CycleDaySection } from './trends/CycleDaySection';
 import { CycleLengthCard } from './trends/CycleLengthCard';
 import { LockedTrends } from './trends/LockedTrends';

@@ -4,12 +4,10 @@ import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import type { ReactElement } from 'react';
 
 import type { CompletedCycle } from '@/domain/cycle/cycleKinds';
-import { estimateMissedStartDate, findRecentMissedPeriod, getMissedPeriodNoticeId } from '@/domain/review/missedPeriod';
+import { estimateMissedStartDate } from '@/domain/review/missedPeriod';
 import { getDayCountMessage } from '@/i18n/cycleLabels';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useCycleAnalysis } from '@/storage/cycleHooks';
-import { useRecords } from '@/storage/readHooks';
-import { useDismissNotice } from '@/storage/useDismissNotice';
 import { Button, ButtonRow } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import type { PressHandler } from '@/ui/Touchable';
@@ -42,20 +40,5 @@ export function MissedPeriodQuestion({ cycle, onDismiss }: MissedPeriodQuestionP
         <Button label={t`No, count it`} variant="outline" size="small" onPress={() => setInclusion(true)} />
       </ButtonRow>
     </Notice>
-  );
-}
-
-export function RecentMissedPeriodQuestion(): ReactElement | null {
-  const { t } = useLingui();
-  const dismissNotice = useDismissNotice();
-  const cycle = findRecentMissedPeriod(useCycleAnalysis(), useRecords('noticeDismissals'));
-  if (!cycle) {
-    return null;
-  }
-  return (
-    <MissedPeriodQuestion
-      cycle={cycle}
-      onDismiss={() => dismissNotice(getMissedPeriodNoticeId(cycle), { undoMessage: t`Message dismissed` })}
-    />
   );
 }

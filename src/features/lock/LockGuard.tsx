@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { IsLockedContext, useIsLocked } from '@/services/IsLockedContext';
 
+import { AppEmblem } from './AppEmblem';
 import { useLock } from './LockContext';
-import { AppEmblem, LockLayout } from './LockLayout';
+import { LockLayout } from './LockLayout';
 import { LockScreen } from './LockScreen';
 
 function LockOverlay(): ReactElement {

@@ -2,11 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { APP_NAME } from '@/domain/appName';
-import { MoonOverHills } from '@/ui/illustrations/MoonOverHills';
-import { Column } from '@/ui/layout';
 import { ScreenGlow } from '@/ui/screen/ScreenGlow';
-import { Text } from '@/ui/Text';
 import { SCREEN_GUTTER, SECTION_GAP } from '@/ui/theme/metrics';
 import { useTheme } from '@/ui/theme/ThemeContext';
 
@@ -24,19 +20,6 @@ export function LockLayout({ children }: PropsWithChildren): ReactElement {
         {children}
       </ScrollView>
     </View>
-  );
-}
-
-/** The app's picture and name, centered in the available height, above `children`. */
-export function AppEmblem({ children }: PropsWithChildren): ReactElement {
-  return (
-    <Column align="center" justify="center" gap={8} style={{ flexGrow: 1 }}>
-      <MoonOverHills maximumWidth={250} />
-      <Text variant="title" role="heading" style={{ marginTop: 16 }}>
-        {APP_NAME}
-      </Text>
-      {children}
-    </Column>
   );
 }
 

@@ -13,9 +13,10 @@ import { Column } from '@/ui/layout';
 import { Tag } from '@/ui/Tag';
 import { Text } from '@/ui/Text';
 
+import { AppEmblem } from './AppEmblem';
 import { ForgottenPinView } from './ForgottenPinView';
 import { useLock } from './LockContext';
-import { AppEmblem, LockLayout } from './LockLayout';
+import { LockLayout } from './LockLayout';
 import { PinChallenge } from './PinChallenge';
 import { useIsShortScreen } from './useIsShortScreen';
 

@@ -19,7 +19,8 @@ import { useHasLargeText } from '@/ui/useHasLargeText';
 import { useIsCompact } from '@/ui/useIsCompact';
 
 import { MethodArt } from './MethodArt';
-import { PictureCaption, usePackDateTexts } from './PictureCaption';
+import { PictureCaption } from './PictureCaption';
+import { usePackDateTexts } from './usePackDateTexts';
 
 const WEEK_NUMBERS = [1, 2, 3, 4];
 

@@ -14,8 +14,9 @@ import { Text } from '@/ui/Text';
 import { COMPACT_FONT_SCALE } from '@/ui/theme/metrics';
 import { useIsCompact } from '@/ui/useIsCompact';
 
-import { PictureCaption, usePackDateTexts } from './PictureCaption';
+import { PictureCaption } from './PictureCaption';
 import { PillCell } from './PillCell';
+import { usePackDateTexts } from './usePackDateTexts';
 
 export function PillPack({ log, packDay }: { log: CourseLog; packDay: PackDay }): ReactElement {
   const { t } = useLingui();

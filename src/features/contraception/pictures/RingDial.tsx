@@ -4,8 +4,9 @@ import type { ReactElement } from 'react';
 import type { PackDay } from '@/domain/contraception/packSchedule';
 import { Card } from '@/ui/Card';
 
-import { PictureCaption, usePackDateTexts } from './PictureCaption';
+import { PictureCaption } from './PictureCaption';
 import { SegmentDial } from './SegmentDial';
+import { usePackDateTexts } from './usePackDateTexts';
 
 export function RingDial({ packDay }: { packDay: PackDay }): ReactElement {
   const { t } = useLingui();
