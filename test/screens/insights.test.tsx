@@ -134,7 +134,7 @@ describe('Home', () => {
     expect(screen.getByText('The cycle length comes with your next period.')).toBeVisible();
   });
 
-  test('shows the dates of a near pattern with Premium', async () => {
+  test('shows the dates of an upcoming pattern with Premium', async () => {
     await renderApp({ scenario: 'near-pattern', data: PREMIUM });
     expect(screen.getByText('Possible 13–15 May')).toBeVisible();
   });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { RecentMissedPeriodQuestion } from '@/features/insights/RecentMissedPeriodQuestion';
 import { PendingReviewCard } from '@/features/insights/review/PendingReviewCard';
-import { NearPatternCard } from '@/features/insights/trends/NearPatternCard';
+import { UpcomingPatternCard } from '@/features/insights/trends/UpcomingPatternCard';
 import { useIsPremium } from '@/storage/readHooks';
 
 /** Each card decides for itself whether it applies. */
@@ -12,7 +12,7 @@ export function CycleInsightCards(): ReactElement {
     <>
       <RecentMissedPeriodQuestion />
       <PendingReviewCard />
-      {isPremium && <NearPatternCard />}
+      {isPremium && <UpcomingPatternCard />}
     </>
   );
 }

@@ -5,19 +5,19 @@ import type { Pattern } from './findPatterns';
 
 const LEAD_DAYS = 2;
 
-type NearPattern = { pattern: Pattern; range: DateRange };
+type UpcomingPattern = { pattern: Pattern; range: DateRange };
 
 /** The first of `patterns` whose days include today or begin within 2 days. A late period or a rough guess dates none. */
-export function findNearPattern(
+export function findUpcomingPattern(
   patterns: readonly Pattern[],
   { status, cycles, predictions }: CycleAnalysis,
   today: LocalDate,
-): NearPattern | undefined {
+): UpcomingPattern | undefined {
   if (status !== 'current' && status !== 'due') {
     return undefined;
   }
   const periods = [...cycles.slice(-1), ...predictions.slice(0, 1).filter(({ isRoughGuess }) => !isRoughGuess)];
-  const nearRange = { startDate: today, endDate: addDays(today, LEAD_DAYS) };
+  const leadRange = { startDate: today, endDate: addDays(today, LEAD_DAYS) };
   return patterns
     .flatMap((pattern) =>
       periods.map(({ startDate }) => ({
@@ -28,5 +28,5 @@ export function findNearPattern(
         },
       })),
     )
-    .find(({ range }) => areRangesOverlapping(range, nearRange));
+    .find(({ range }) => areRangesOverlapping(range, leadRange));
 }

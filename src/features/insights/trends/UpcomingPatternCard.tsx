@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { findNearPattern } from '@/domain/insights/findNearPattern';
+import { findUpcomingPattern } from '@/domain/insights/findUpcomingPattern';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/TodayProvider';
 import { useCycleAnalysis } from '@/storage/cycleHooks';
@@ -10,18 +10,18 @@ import { useCycleAnalysis } from '@/storage/cycleHooks';
 import { usePatterns } from './insightHooks';
 import { PatternRow } from './PatternRow';
 
-export function NearPatternCard(): ReactElement | null {
+export function UpcomingPatternCard(): ReactElement | null {
   const { t } = useLingui();
   const { formatDateRange } = useFormats();
   const navigation = useNavigation();
-  const nearPattern = findNearPattern(usePatterns(), useCycleAnalysis(), useToday());
-  if (!nearPattern) {
+  const upcomingPattern = findUpcomingPattern(usePatterns(), useCycleAnalysis(), useToday());
+  if (!upcomingPattern) {
     return null;
   }
-  const dates = formatDateRange(nearPattern.range);
+  const dates = formatDateRange(upcomingPattern.range);
   return (
     <PatternRow
-      pattern={nearPattern.pattern}
+      pattern={upcomingPattern.pattern}
       value={t`Possible ${dates}`}
       onPress={() => navigation.navigate('Tabs', { screen: 'Insights' })}
     />
