@@ -4,8 +4,8 @@ import path from 'node:path';
 import { writeBackup } from '@/storage/backup/writeBackup';
 import { CURRENT_SCHEMA_VERSION } from '@/storage/migrations';
 import { COMPLETE_SAMPLE_DATA } from '@test/completeSampleData';
-import { readDeviceContent, writeDeviceContent } from '@test/deviceContent';
-import { openNodeDevice } from '@test/openNodeDevice';
+import { readDeviceContent, writeDeviceContent } from '@test/storage/deviceContent';
+import { openNodeDevice } from '@test/storage/openNodeDevice';
 
 /** Usage: npm run fixtures:write. Writes a database, its key, a backup and their content as JSON. */
 async function writeFormatFixtures(): Promise<void> {

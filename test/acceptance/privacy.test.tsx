@@ -6,11 +6,11 @@ import { screen } from '@testing-library/react-native';
 import { AnalyticsQueue } from '@/platform/analytics/AnalyticsQueue';
 import { buildPeriods } from '@test/builders';
 import { createMemoryQueueFile } from '@test/createMemoryQueueFile';
-import { createTestDirectory } from '@test/createTestDirectory';
-import { writeDeviceContent } from '@test/deviceContent';
-import { DATABASE_FILE_NAME, openNodeDevice } from '@test/openNodeDevice';
 import { openBackupFile, submitBackupForm } from '@test/privacyActions';
 import { createTestServices, flushPendingWork, launchApp, renderApp, resumeAfterBackground } from '@test/renderApp';
+import { createTestDirectory } from '@test/storage/createTestDirectory';
+import { writeDeviceContent } from '@test/storage/deviceContent';
+import { DATABASE_FILE_NAME, openNodeDevice } from '@test/storage/openNodeDevice';
 import { pressButton, pressControl } from '@test/userActions';
 
 test('acceptance check 9: after 2 minutes in the background, biometrics are requested before any data shows', async () => {

@@ -4,9 +4,10 @@ import { verifyBackup } from '@/storage/backup/verifyBackup';
 import { writeBackup } from '@/storage/backup/writeBackup';
 import { CURRENT_SCHEMA_VERSION } from '@/storage/migrations';
 import { COMPLETE_SAMPLE_DATA } from '@test/completeSampleData';
-import { createTestDirectory } from '@test/createTestDirectory';
-import { writeDeviceContent } from '@test/deviceContent';
-import { openNodeDevice } from '@test/openNodeDevice';
+
+import { createTestDirectory } from './createTestDirectory';
+import { writeDeviceContent } from './deviceContent';
+import { openNodeDevice } from './openNodeDevice';
 
 const PASSPHRASE = 'otter lamp violet';
 export const CREATED_AT = Date.UTC(2027, 4, 12);

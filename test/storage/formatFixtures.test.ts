@@ -7,9 +7,10 @@ import { verifyBackup } from '@/storage/backup/verifyBackup';
 import { CURRENT_SCHEMA_VERSION } from '@/storage/migrations';
 import { getTableSchema } from '@/storage/tables';
 import { validateRows } from '@/storage/validateRows';
-import { createTestDirectory } from '@test/createTestDirectory';
-import { readDeviceContent, TABLE_IDS } from '@test/deviceContent';
-import { openNodeDevice } from '@test/openNodeDevice';
+
+import { createTestDirectory } from './createTestDirectory';
+import { readDeviceContent, TABLE_IDS } from './deviceContent';
+import { openNodeDevice } from './openNodeDevice';
 
 const SCHEMA_VERSIONS = Array.from({ length: CURRENT_SCHEMA_VERSION }, (_, index) => index + 1);
 

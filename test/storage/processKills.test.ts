@@ -4,10 +4,10 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 import { writeBackup } from '@/storage/backup/writeBackup';
-import { createTestDirectory } from '@test/createTestDirectory';
-import { readDeviceContent, writeDeviceContent } from '@test/deviceContent';
-import { DATABASE_FILE_NAME, openNodeDevice } from '@test/openNodeDevice';
 
+import { createTestDirectory } from './createTestDirectory';
+import { readDeviceContent, writeDeviceContent } from './deviceContent';
+import { DATABASE_FILE_NAME, openNodeDevice } from './openNodeDevice';
 import { buildLabeledDayLogs, getBackupFile, getLastBackupIndex, isRestoreOperation } from './writeOperations';
 
 const KILL_COUNT = 100;

@@ -7,9 +7,6 @@ import { patchSettings, putDayLog } from '@/storage/changes';
 import { eraseStore } from '@/storage/eraseStore';
 import { buildPeriod } from '@test/builders';
 import { COMPLETE_SAMPLE_DATA } from '@test/completeSampleData';
-import { createTestDirectory } from '@test/createTestDirectory';
-import { readDeviceContent, TABLE_IDS } from '@test/deviceContent';
-import { DATABASE_FILE_NAME } from '@test/openNodeDevice';
 
 import {
   createBackup,
@@ -21,6 +18,9 @@ import {
   OTHER_DATA,
   verifyFile,
 } from './backupFixtures';
+import { createTestDirectory } from './createTestDirectory';
+import { readDeviceContent, TABLE_IDS } from './deviceContent';
+import { DATABASE_FILE_NAME } from './openNodeDevice';
 
 async function restoreFile(device, file) {
   return restoreBackup(device, (await verifyFile(file)).backup);

@@ -4,9 +4,9 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { verifyBackup } from '@/storage/backup/verifyBackup';
 import { CURRENT_SCHEMA_VERSION } from '@/storage/migrations';
 import { COMPLETE_SAMPLE_DATA } from '@test/completeSampleData';
-import { createTestDirectory } from '@test/createTestDirectory';
 
 import { createBackup, createBackupFile, createRawBackup, launchDevice, verifyFile } from './backupFixtures';
+import { createTestDirectory } from './createTestDirectory';
 
 const PAGE_SIZE_BYTES = 4096;
 

@@ -1,8 +1,7 @@
 import { readFileSync } from 'node:fs';
 
-import { TABLE_IDS } from '@test/deviceContent';
-
 import { createBackup, createDevice, EXPECTED_DEVICE_TABLE_IDS, OTHER_DATA, verifyFile } from './backupFixtures';
+import { TABLE_IDS } from './deviceContent';
 
 describe('backup file', () => {
   test('it holds no plaintext', async () => {

@@ -3,8 +3,8 @@ import { writeSync } from 'node:fs';
 import { restoreBackup } from '@/storage/backup/restoreBackup';
 import { verifyBackup } from '@/storage/backup/verifyBackup';
 import { putDayLog } from '@/storage/changes';
-import { openNodeDevice } from '@test/openNodeDevice';
 
+import { openNodeDevice } from './openNodeDevice';
 import { buildLabeledDayLogs, getBackupFile, getLastBackupIndex, isRestoreOperation } from './writeOperations';
 
 /** The child process of the kill test. It prints the index of each operation after the operation has resolved. */

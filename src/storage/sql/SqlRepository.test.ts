@@ -8,7 +8,7 @@ import { openStore } from '@/storage/openStore';
 import { RecordStore } from '@/storage/RecordStore';
 import { FakeDisk } from '@dev/fakes/FakeDisk';
 import { FakeSecureStorage } from '@dev/fakes/FakeSecureStorage';
-import { createNodeSqlFile } from '@test/createNodeSqlFile';
+import { createNodeSqlFile } from '@test/storage/createNodeSqlFile';
 
 import { DATABASE_KEY_NAME, SqlRepository } from './SqlRepository';
 
