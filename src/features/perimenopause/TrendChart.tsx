@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import type { SymptomTrends, TrendMeasure } from '@/domain/perimenopause/buildSymptomTrends';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { AxisLabels } from '@/ui/charts/AxisLabels';
+import { ColumnLabels } from '@/ui/charts/ColumnLabels';
 import { type DayBar, DayBars } from '@/ui/charts/DayBars';
-import { Column, Row } from '@/ui/layout';
+import { Column } from '@/ui/layout';
 import { Text } from '@/ui/Text';
-import { COMPACT_FONT_SCALE } from '@/ui/theme/metrics';
 import { useTheme } from '@/ui/theme/ThemeContext';
 
 const PLOT_HEIGHT = 72;
@@ -21,22 +21,7 @@ function DateAxis({ trends }: { trends: SymptomTrends }): ReactElement {
   if (trends.span === 'fourWeeks') {
     return <AxisLabels labels={[formatDate(trends.startDate, 'short'), '', t`Today`]} />;
   }
-  return (
-    <Row aria-hidden gap={0}>
-      {trends.buckets.map(({ startDate }) => (
-        <Text
-          key={startDate}
-          variant="footnote"
-          color="textMuted"
-          align="center"
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          style={{ flex: 1 }}
-        >
-          {formatDateTitle(startDate, 'monthNarrow')}
-        </Text>
-      ))}
-    </Row>
-  );
+  return <ColumnLabels labels={trends.buckets.map(({ startDate }) => formatDateTitle(startDate, 'monthNarrow'))} />;
 }
 
 type TrendChartProps = {

@@ -7,6 +7,7 @@ import { areRangesOverlapping, type DateRange, getDaysBetween } from '@/domain/d
 import { fromMonthIndex, getYear, getYearRange, MONTHS_PER_YEAR } from '@/domain/dates/months';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { Card } from '@/ui/Card';
+import { ColumnLabels } from '@/ui/charts/ColumnLabels';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { COMPACT_FONT_SCALE } from '@/ui/theme/metrics';
@@ -17,7 +18,6 @@ const YEAR_LABEL_WIDTH = 40;
 const MONTH_DATES = Array.from({ length: MONTHS_PER_YEAR }, (_, index) =>
   fromMonthIndex(2000 * MONTHS_PER_YEAR + index),
 );
-const AXIS_TEXT_PROPS = { variant: 'footnote', color: 'textMuted', maxFontSizeMultiplier: COMPACT_FONT_SCALE } as const;
 
 function toYearPercentage(dayCount: number): `${number}%` {
   return `${(dayCount / DAYS_PER_LEAP_YEAR) * 100}%`;
@@ -36,7 +36,7 @@ function YearRow({ year, periods }: { year: number; periods: readonly DateRange[
       gap={0}
       aria-label={t`${year}: ${plural(periodCount, { one: '# period', other: '# periods' })}`}
     >
-      <Text {...AXIS_TEXT_PROPS} style={styles.yearLabel}>
+      <Text variant="footnote" color="textMuted" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.yearLabel}>
         {year}
       </Text>
       <View style={[styles.track, { backgroundColor: colors.surfaceMuted }]}>
@@ -64,13 +64,9 @@ export function PeriodTimeline({ periods }: { periods: readonly DateRange[] }): 
         {years.map((year) => (
           <YearRow key={year} year={year} periods={periods} />
         ))}
-        <Row aria-hidden gap={0} style={styles.monthAxis}>
-          {MONTH_DATES.map((date) => (
-            <Text key={date} {...AXIS_TEXT_PROPS} align="center" style={styles.monthLabel}>
-              {formatDateTitle(date, 'monthNarrow')}
-            </Text>
-          ))}
-        </Row>
+        <View style={styles.monthAxis}>
+          <ColumnLabels labels={MONTH_DATES.map((date) => formatDateTitle(date, 'monthNarrow'))} />
+        </View>
       </Column>
     </Card>
   );
@@ -81,5 +77,4 @@ const styles = StyleSheet.create({
   track: { flex: 1, height: 20, borderRadius: 6, overflow: 'hidden' },
   period: { position: 'absolute', top: 3, bottom: 3, minWidth: 4, borderRadius: 2 },
   monthAxis: { marginLeft: YEAR_LABEL_WIDTH },
-  monthLabel: { flex: 1 },
 });

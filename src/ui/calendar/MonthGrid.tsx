@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { LocalDate } from '@/domain/dates/localDate';
 import { listMonthWeeks } from '@/domain/dates/months';
 import { useFormats } from '@/i18n/LocaleProvider';
-import { Text } from '@/ui/Text';
-import { COMPACT_FONT_SCALE } from '@/ui/theme/metrics';
+import { ColumnLabels } from '@/ui/charts/ColumnLabels';
 
 type MonthGridProps = {
   /** Any date in the month. */
@@ -17,22 +16,10 @@ type MonthGridProps = {
 export function MonthGrid({ month, renderDay }: MonthGridProps): ReactElement {
   const { firstWeekdayIndex, formatDateTitle } = useFormats();
   const weeks = listMonthWeeks(month, firstWeekdayIndex);
+  const [firstWeek = []] = weeks;
   return (
     <View style={styles.grid}>
-      <View aria-hidden style={styles.week}>
-        {weeks[0]?.map((date) => (
-          <Text
-            key={date}
-            variant="caption"
-            color="textMuted"
-            align="center"
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-            style={styles.cell}
-          >
-            {formatDateTitle(date, 'weekdayNarrow')}
-          </Text>
-        ))}
-      </View>
+      <ColumnLabels variant="caption" labels={firstWeek.map((date) => formatDateTitle(date, 'weekdayNarrow'))} />
       {weeks.map((week) => (
         <View key={week[0]} style={styles.week}>
           {week.map((date, columnIndex) => (

@@ -9,9 +9,8 @@ import type { PackDay } from '@/domain/contraception/packSchedule';
 import { addDays, DAYS_PER_WEEK, listDates } from '@/domain/dates/localDate';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { Card } from '@/ui/Card';
+import { ColumnLabels } from '@/ui/charts/ColumnLabels';
 import { Row } from '@/ui/layout';
-import { Text } from '@/ui/Text';
-import { COMPACT_FONT_SCALE } from '@/ui/theme/metrics';
 import { useIsCompact } from '@/ui/useIsCompact';
 
 import { PictureCaption } from './PictureCaption';
@@ -33,20 +32,7 @@ export function PillPack({ log, packDay }: { log: CourseLog; packDay: PackDay })
 
   return (
     <Card tone="accent" gap={8} style={{ paddingHorizontal: isCompact ? 4 : 12 }}>
-      <Row gap={0} aria-hidden>
-        {firstWeekDates.map((date) => (
-          <Text
-            key={date}
-            variant="caption"
-            color="textMuted"
-            align="center"
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-            style={{ flex: 1 }}
-          >
-            {formatDate(date, 'weekdayNarrow')}
-          </Text>
-        ))}
-      </Row>
+      <ColumnLabels variant="caption" labels={firstWeekDates.map((date) => formatDate(date, 'weekdayNarrow'))} />
       <Row isWrapping gap={0}>
         {listPackCells(log, packDay).map((cell) => (
           <View key={cell.date} style={{ width: '14.28%', paddingVertical: 1 }}>
