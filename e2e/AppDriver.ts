@@ -69,6 +69,12 @@ export class AppDriver {
     await this.pressButton('Done');
   }
 
+  /** `file` is a path, or a Playwright file payload. */
+  async chooseFile(file, buttonName = 'Choose a file') {
+    const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.pressButton(buttonName)]);
+    await chooser.setFiles(file);
+  }
+
   advanceTime(durationMilliseconds) {
     return this.page.evaluate((duration) => globalThis.fakeServices.clock.advanceTime(duration), durationMilliseconds);
   }

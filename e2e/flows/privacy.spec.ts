@@ -12,8 +12,7 @@ test('a downloaded backup restores the history after everything was deleted', as
 
   await app.pressButton('Restore or import my data');
   await page.getByText('Restore a backup').click();
-  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), app.pressButton('Choose a file')]);
-  await fileChooser.setFiles(await download.path());
+  await app.chooseFile(await download.path());
   await app.enterText('Passphrase', PASSPHRASE);
   await app.pressButton('Open the backup');
   await app.pressButton('Restore this backup');

@@ -1,15 +1,10 @@
 import { expect, test } from '../fixtures';
 
-async function chooseFile(app, filePath) {
-  const [chooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.pressButton('Choose a file')]);
-  await chooser.setFiles(filePath);
-}
-
 test('a Clue archive imported from the welcome screen leads to the disclaimer', async ({ app }) => {
   await app.launchApp();
   await app.pressButton('Restore or import my data');
   await app.page.getByText('Import from another app').click();
-  await chooseFile(app, 'test/fixtures/import/clue.zip');
+  await app.chooseFile('test/fixtures/import/clue.zip');
   await app.enterText('File password', 'moon-2027');
   await app.pressButton('Open the file');
   await app.pressButton('Import 5 days');
@@ -25,7 +20,7 @@ test('importing the app’s own export adds nothing', async ({ app, page }) => {
   const [download] = await Promise.all([page.waitForEvent('download'), app.pressButton('Export day logs')]);
   await app.pressButton('Back');
   await app.pressButton('Import from another app');
-  await chooseFile(app, await download.path());
+  await app.chooseFile(await download.path());
 
   await expect(page.getByText('Nothing new to import')).toBeVisible();
 });

@@ -10,9 +10,11 @@ const CLUE_ARCHIVE = readFileSync(path.join(FIXTURE_DIRECTORY, 'clue.zip'));
 const IMPORT_BUTTON = /^Import \d|Tage importieren$/;
 const IMPORT = { launch: { scenario: 'empty' }, route: ['Import'] };
 
-async function chooseFile(app, content, buttonName = 'Choose a file') {
-  const [chooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.pressButton(buttonName)]);
-  await chooser.setFiles({ name: 'export', mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+function chooseContent(app, content, buttonName) {
+  return app.chooseFile(
+    { name: 'export', mimeType: 'application/octet-stream', buffer: Buffer.from(content) },
+    buttonName,
+  );
 }
 
 function defineResultState(content, scenario = 'empty') {
@@ -20,7 +22,7 @@ function defineResultState(content, scenario = 'empty') {
     launch: { scenario },
     route: ['Import'],
     async prepareState(app) {
-      await chooseFile(app, content);
+      await chooseContent(app, content);
       await app.getControl('button', 'Choose another file').waitFor();
     },
   };
@@ -54,7 +56,7 @@ captureStates({
   'transfer-complete': {
     ...IMPORT,
     async prepareState(app) {
-      await chooseFile(app, CLUE_EXPORT);
+      await chooseContent(app, CLUE_EXPORT);
       await app.pressButton(IMPORT_BUTTON);
       await app.getControl('button', 'Continue').waitFor();
     },
@@ -62,12 +64,12 @@ captureStates({
   'transfer-wrong-password': {
     ...IMPORT,
     async prepareState(app) {
-      await chooseFile(app, CLUE_ARCHIVE);
+      await chooseContent(app, CLUE_ARCHIVE);
       await app.enterText('File password', 'moon-2026');
       await app.pressButton('Open the file');
     },
   },
-  'transfer-date-order': { ...IMPORT, prepareState: (app) => chooseFile(app, 'Start\n03/04/2026\n01/05/2026') },
+  'transfer-date-order': { ...IMPORT, prepareState: (app) => chooseContent(app, 'Start\n03/04/2026\n01/05/2026') },
   'transfer-unrecognized': defineResultState('A shopping list'),
   'transfer-damaged': defineResultState('[{"date":'),
   'transfer-mixed-dates': defineResultState('Start\n25/03/2026\n04/22/2026'),
