@@ -23,7 +23,7 @@ const REMINDERS = [
   ...['periodSoon', 'periodLate'].flatMap((type) =>
     [true, false].map((isWithdrawalBleed) => ({ type, isWithdrawalBleed, ...BLEED })),
   ),
-  ...['fertileWindow', 'dailyLog', 'temperature', 'kickAdvice', 'refill'].map((type) => ({ type })),
+  ...['fertileWindow', 'dailyLog', 'temperature', 'kickAdvice', 'scheduleEnd'].map((type) => ({ type })),
   { type: 'appointment', title: 'Scan', startsAt: Date.UTC(2027, 5, 15, 8) },
 ];
 const EVENTS = ['period', 'withdrawalBleed', 'fertileWindow'].map((type) => ({ type, ...BLEED }));

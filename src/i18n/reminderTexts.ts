@@ -14,7 +14,7 @@ export type ReminderTextOptions = { i18n: I18n; formats: DateFormats; timeZone: 
 
 type ReminderText = { title: string; body: string };
 
-function getRefillText(i18n: I18n): ReminderText {
+function getScheduleEndText(i18n: I18n): ReminderText {
   return { title: i18n._(msg`Reminder`), body: i18n._(msg`Open the app to keep reminders coming.`) };
 }
 
@@ -22,8 +22,8 @@ function getDiscreetText({ type }: ReminderContent, i18n: I18n): ReminderText {
   switch (type) {
     case 'kickAdvice':
       return { title: i18n._(msg`Urgent: open ${APP_NAME} now`), body: i18n._(msg`Don’t wait until tomorrow.`) };
-    case 'refill':
-      return getRefillText(i18n);
+    case 'scheduleEnd':
+      return getScheduleEndText(i18n);
     case 'dose':
     case 'doseRepeat':
     case 'doseSnooze':
@@ -68,8 +68,8 @@ function getExplicitText(content: ReminderContent, { i18n, formats, timeZone }: 
     }
     case 'kickAdvice':
       return { title: i18n._(msg`Call your maternity unit now`), body: i18n._(msg`Don’t wait until tomorrow.`) };
-    case 'refill':
-      return getRefillText(i18n);
+    case 'scheduleEnd':
+      return getScheduleEndText(i18n);
   }
 }
 

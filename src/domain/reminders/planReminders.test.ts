@@ -156,11 +156,11 @@ describe('with more reminders than the device holds', () => {
     expect(listTimes('dose', fields).at(-1)).toBe('2027-07-06 09:00');
   });
 
-  test('a refill reminder replaces the first daily log and the first pill that are left out', () => {
-    expect(listTimes('refill', fields)).toEqual(['2027-06-10 20:00', '2027-07-07 09:00']);
+  test('a scheduleEnd reminder replaces the first daily log and the first pill that are left out', () => {
+    expect(listTimes('scheduleEnd', fields)).toEqual(['2027-06-10 20:00', '2027-07-07 09:00']);
   });
 
-  test('every pack method has at most 50 distinct reminders that end with a refill', () => {
+  test('every pack method has at most 50 distinct reminders that end with a scheduleEnd', () => {
     const property = fc.property(
       fc.constantFrom('pill', 'patch', 'ring'),
       fc.nat(400),
@@ -176,7 +176,7 @@ describe('with more reminders than the device holds', () => {
           idCount: new Set(reminders.map(getReminderId)).size,
           count: reminders.length,
           lastType: reminders.at(-1).type,
-        }).toEqual({ idCount: 50, count: 50, lastType: 'refill' });
+        }).toEqual({ idCount: 50, count: 50, lastType: 'scheduleEnd' });
       },
     );
     fc.assert(property, { seed: 5 });

@@ -8,8 +8,8 @@ export type ReminderContent =
   | DoseReminderContent
   | { type: 'periodSoon' | 'periodLate'; startDate: LocalDate; marginDays: number; isWithdrawalBleed: boolean }
   | { type: 'appointment'; title: string; startsAt: Instant }
-  // `refill` asks the user to open the app, so that further reminders can be scheduled.
-  | { type: 'fertileWindow' | 'dailyLog' | 'temperature' | 'kickAdvice' | 'refill' };
+  // `scheduleEnd` asks the user to open the app, so that further reminders can be scheduled.
+  | { type: 'fertileWindow' | 'dailyLog' | 'temperature' | 'kickAdvice' | 'scheduleEnd' };
 
 /** `key` is unique among the reminders of one type. For a dose it is the date of the dose. */
 export type Reminder = ReminderContent & { key: string; firesAt: Instant };
@@ -29,7 +29,7 @@ const TYPE_CODES: Record<ReminderType, string> = {
   temperature: 'i',
   appointment: 'j',
   kickAdvice: 'k',
-  refill: 'l',
+  scheduleEnd: 'l',
 };
 
 export function getReminderId({ type, key }: Reminder): string {
