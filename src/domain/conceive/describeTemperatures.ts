@@ -1,5 +1,5 @@
 import type { Cycle } from '@/domain/cycle/cycleAnalysis';
-import { isInterruptedCycle } from '@/domain/cycle/cycleKinds';
+import { isInterruptedCycle } from '@/domain/cycle/cyclePredicates';
 import { sliceCycleDayLogs } from '@/domain/cycle/sliceCycleDayLogs';
 import { addDays, type LocalDate } from '@/domain/dates/localDate';
 import type { DayLog } from '@/domain/dayLog/dayLog';

@@ -5,7 +5,7 @@ import type { Ovulation } from '@/domain/ovulation/ovulation';
 import { buildCycles } from './buildCycles';
 import { buildForecast, type Forecast } from './buildForecast';
 import type { Cycle, CycleAnalysis, CycleHistory, Prediction } from './cycleAnalysis';
-import { isEligibleCycle, isPregnancyCycle } from './cycleKinds';
+import { isEligibleCycle, isPregnancyCycle } from './cyclePredicates';
 import { describeFertility, type FertilityRules, findFertileWindowHiddenReason } from './describeFertility';
 import { detectPeriods } from './detectPeriods';
 import { findPauseReason } from './findPauseReason';

@@ -7,7 +7,7 @@ import { isDateInRange, type LocalDate } from '@/domain/dates/localDate';
 import { CYCLE_LENGTH_LIMITS } from '@/domain/profile/profile';
 
 import type { Cycle, CycleAnalysis, CycleHistory } from './cycleAnalysis';
-import { isPregnancyCycle } from './cycleKinds';
+import { isPregnancyCycle } from './cyclePredicates';
 import { getCycleDay } from './getCycleDay';
 
 export type Phase = 'period' | 'follicular' | 'fertile' | 'luteal' | 'withdrawalBleed' | 'hormoneDays' | 'breakDays';

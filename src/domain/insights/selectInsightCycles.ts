@@ -1,5 +1,5 @@
 import type { CycleAnalysis } from '@/domain/cycle/cycleAnalysis';
-import { type CompletedCycle, isCompletedCycle, isEligibleCycle } from '@/domain/cycle/cycleKinds';
+import { type CompletedCycle, isCompletedCycle, isEligibleCycle } from '@/domain/cycle/cyclePredicates';
 import type { DayLog } from '@/domain/dayLog/dayLog';
 import { CYCLE_LENGTH_LIMITS } from '@/domain/profile/profile';
 import { isWithinLimits } from '@/domain/units/limits';

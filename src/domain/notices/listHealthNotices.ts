@@ -1,7 +1,7 @@
 import { sliceByDateRange } from '@/domain/collections/binarySearch';
 import { isHormonalMethod } from '@/domain/contraception/contraception';
 import type { Cycle, CycleAnalysis, CycleHistory } from '@/domain/cycle/cycleAnalysis';
-import { isInterruptedCycle, isPregnancyCycle } from '@/domain/cycle/cycleKinds';
+import { isInterruptedCycle, isPregnancyCycle } from '@/domain/cycle/cyclePredicates';
 import { findCycle } from '@/domain/cycle/describeDay';
 import { sliceCycleDayLogs } from '@/domain/cycle/sliceCycleDayLogs';
 import { addDays, getDaysBetween, getLaterDate, type LocalDate } from '@/domain/dates/localDate';

@@ -1,5 +1,5 @@
 import type { Cycle } from '@/domain/cycle/cycleAnalysis';
-import { isInterruptedCycle } from '@/domain/cycle/cycleKinds';
+import { isInterruptedCycle } from '@/domain/cycle/cyclePredicates';
 import { getDaysBetween, type LocalDate } from '@/domain/dates/localDate';
 
 const LISTED_GAP_COUNT = 8;

@@ -1,6 +1,6 @@
 import { sliceByDateRange } from '@/domain/collections/binarySearch';
 import type { Cycle } from '@/domain/cycle/cycleAnalysis';
-import { isPregnancyCycle } from '@/domain/cycle/cycleKinds';
+import { isPregnancyCycle } from '@/domain/cycle/cyclePredicates';
 import { type DateRange, isDateInRange, type LocalDate } from '@/domain/dates/localDate';
 import type { DayLog } from '@/domain/dayLog/dayLog';
 import { getMedian } from '@/domain/statistics/descriptiveStatistics';

@@ -1,5 +1,5 @@
 import type { Cycle, CycleHistory } from '@/domain/cycle/cycleAnalysis';
-import { isPregnancyCycle } from '@/domain/cycle/cycleKinds';
+import { isPregnancyCycle } from '@/domain/cycle/cyclePredicates';
 import { type BleedingContext, getBleedingContext } from '@/domain/cycle/getBleedingContext';
 import { listInterruptions } from '@/domain/cycle/listInterruptions';
 import { addDays, DAYS_PER_WEEK, type LocalDate } from '@/domain/dates/localDate';

@@ -1,5 +1,5 @@
 import type { Cycle, CycleAnalysis } from '@/domain/cycle/cycleAnalysis';
-import { isInterruptedCycle } from '@/domain/cycle/cycleKinds';
+import { isInterruptedCycle } from '@/domain/cycle/cyclePredicates';
 import { describeFertility } from '@/domain/cycle/describeFertility';
 import { getCycleDay } from '@/domain/cycle/getCycleDay';
 import { addDays, type DateRange, getDaysBetween, type LocalDate } from '@/domain/dates/localDate';

@@ -1,6 +1,6 @@
 import type { Cycle, CycleAnalysis } from '@/domain/cycle/cycleAnalysis';
 import type { CycleAnnotation } from '@/domain/cycle/cycleAnnotation';
-import { isPregnancyCycle } from '@/domain/cycle/cycleKinds';
+import { isPregnancyCycle } from '@/domain/cycle/cyclePredicates';
 import { MAXIMUM_LONG_CYCLE_DAYS } from '@/domain/cycle/selectEligibleLengths';
 
 const LAST_PENDING_CYCLE_DAY = 60;

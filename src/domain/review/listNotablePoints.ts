@@ -1,5 +1,5 @@
 import type { Cycle } from '@/domain/cycle/cycleAnalysis';
-import { isCompletedCycle, isEligibleCycle, isInterruptedCycle } from '@/domain/cycle/cycleKinds';
+import { isCompletedCycle, isEligibleCycle, isInterruptedCycle } from '@/domain/cycle/cyclePredicates';
 import { getCycleDay } from '@/domain/cycle/getCycleDay';
 import { RECENT_CYCLE_COUNT } from '@/domain/cycle/lengthStatistics';
 import type { LocalDate } from '@/domain/dates/localDate';

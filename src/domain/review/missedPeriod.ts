@@ -1,5 +1,5 @@
 import type { Cycle, CycleAnalysis } from '@/domain/cycle/cycleAnalysis';
-import { type CompletedCycle, isCompletedCycle } from '@/domain/cycle/cycleKinds';
+import { type CompletedCycle, isCompletedCycle } from '@/domain/cycle/cyclePredicates';
 import { RECENT_CYCLE_COUNT } from '@/domain/cycle/lengthStatistics';
 import { addDays, type LocalDate } from '@/domain/dates/localDate';
 import type { NoticeDismissal } from '@/domain/notices/noticeDismissal';

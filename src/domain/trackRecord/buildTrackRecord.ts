@@ -1,5 +1,5 @@
 import type { Cycle } from '@/domain/cycle/cycleAnalysis';
-import { isCompletedCycle, isInterruptedCycle } from '@/domain/cycle/cycleKinds';
+import { isCompletedCycle, isInterruptedCycle } from '@/domain/cycle/cyclePredicates';
 import { addDays, type LocalDate } from '@/domain/dates/localDate';
 
 import { type ForecastOutcome, replayForecast } from './replayForecast';

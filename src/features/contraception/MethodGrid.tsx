@@ -10,7 +10,7 @@ import { Grid } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { joinLabels, Touchable } from '@/ui/Touchable';
 
-import { MethodArt } from './pictures/MethodArt';
+import { MethodIllustration } from './pictures/MethodIllustration';
 
 const FREQUENCY_LABELS: Record<ContraceptionMethod, MessageDescriptor> = {
   pill: msg`Every day`,
@@ -37,7 +37,7 @@ export function MethodGrid({ onSelect }: { onSelect: (method: ContraceptionMetho
             onPress={() => onSelect(method)}
             style={[cardStyle, { flexGrow: 1, alignItems: 'center', paddingHorizontal: 8, paddingVertical: 12 }]}
           >
-            <MethodArt method={method} size={54} />
+            <MethodIllustration method={method} size={54} />
             <Text variant="label" align="center" style={{ marginTop: 4 }}>
               {label}
             </Text>

@@ -8,7 +8,7 @@ import { RowContent } from '@/ui/ListRow';
 import { useTheme } from '@/ui/theme/ThemeContext';
 import { joinLabels, type PressHandler, Touchable } from '@/ui/Touchable';
 
-import { MethodArt } from './pictures/MethodArt';
+import { MethodIllustration } from './pictures/MethodIllustration';
 
 type MethodRowProps = {
   method: ContraceptionMethod;
@@ -25,7 +25,7 @@ export function MethodRow({ method, title, subtitle, onPress, trailing }: Method
   return (
     <Touchable label={joinLabels(title, subtitle)} onPress={() => onPress()} style={styles.row}>
       <View style={[styles.tile, { backgroundColor: colors.accentSoft }]}>
-        <MethodArt method={method} size={34} />
+        <MethodIllustration method={method} size={34} />
       </View>
       <RowContent title={title} subtitle={subtitle} />
       {trailing ?? <Icon icon={ChevronRight} color="textMuted" />}

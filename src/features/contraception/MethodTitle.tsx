@@ -5,7 +5,7 @@ import { Column, Row } from '@/ui/layout';
 import { PageTitle } from '@/ui/screen/PageTitle';
 import { useHasLargeText } from '@/ui/useHasLargeText';
 
-import { MethodArt } from './pictures/MethodArt';
+import { MethodIllustration } from './pictures/MethodIllustration';
 
 type MethodTitleProps = ComponentProps<typeof PageTitle> & { method: ContraceptionMethod };
 
@@ -17,7 +17,7 @@ export function MethodTitle({ method, ...titleProps }: MethodTitleProps): ReactE
       <Column isFlexible>
         <PageTitle {...titleProps} />
       </Column>
-      {!hasLargeText && <MethodArt method={method} size={56} />}
+      {!hasLargeText && <MethodIllustration method={method} size={56} />}
     </Row>
   );
 }

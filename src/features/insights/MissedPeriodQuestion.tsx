@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import type { ReactElement } from 'react';
 
-import type { CompletedCycle } from '@/domain/cycle/cycleKinds';
+import type { CompletedCycle } from '@/domain/cycle/cyclePredicates';
 import { estimateMissedStartDate } from '@/domain/review/missedPeriod';
 import { getDayCountMessage } from '@/i18n/cycleLabels';
 import { useFormats } from '@/i18n/LocaleProvider';

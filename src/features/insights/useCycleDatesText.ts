@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 
 import type { Cycle } from '@/domain/cycle/cycleAnalysis';
-import { isCompletedCycle } from '@/domain/cycle/cycleKinds';
+import { isCompletedCycle } from '@/domain/cycle/cyclePredicates';
 import { MAXIMUM_LONG_CYCLE_DAYS } from '@/domain/cycle/selectEligibleLengths';
 import { getYear } from '@/domain/dates/months';
 import { useFormats } from '@/i18n/LocaleProvider';

@@ -19,7 +19,7 @@ import { DeviceFields } from './DeviceFields';
 import { PillFields } from './PillFields';
 import { ReminderFields } from './ReminderFields';
 import { getInjectionIntervalMessage } from '../courseLabels';
-import { MethodArt } from '../pictures/MethodArt';
+import { MethodIllustration } from '../pictures/MethodIllustration';
 
 /** The schedule editor of every method, for its own screen and for onboarding. */
 export function CourseFields({ draft, onChange }: CourseFieldsProps): ReactElement {
@@ -30,7 +30,7 @@ export function CourseFields({ draft, onChange }: CourseFieldsProps): ReactEleme
     <>
       <Card tone="accent">
         <Row>
-          <MethodArt method={method} size={64} />
+          <MethodIllustration method={method} size={64} />
           <Column gap={2} isFlexible>
             <Text variant="heading" role="heading">
               {i18n._(METHOD_LABELS[method])}

@@ -18,7 +18,7 @@ import { CONTROL_RADIUS, PILL_RADIUS } from '@/ui/theme/metrics';
 import { useTheme } from '@/ui/theme/ThemeContext';
 import { joinLabels, Touchable } from '@/ui/Touchable';
 
-import { MethodArt } from './MethodArt';
+import { MethodIllustration } from './MethodIllustration';
 import { getYearCountMessage } from '../courseLabels';
 
 function DateTile({ label, date, courseId }: { label: string; date?: LocalDate; courseId: string }): ReactElement {
@@ -65,7 +65,7 @@ export function DeviceTimeline({ course }: { course: ContraceptionCourse }): Rea
   return (
     <Card tone="accent" gap={14}>
       <View style={[styles.medallion, { backgroundColor: colors.surface }]}>
-        <MethodArt method={method} size={84} />
+        <MethodIllustration method={method} size={84} />
       </View>
       <Column gap={0}>
         <Text variant="title" align="center">

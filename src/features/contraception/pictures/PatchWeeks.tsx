@@ -18,7 +18,7 @@ import { joinLabels } from '@/ui/Touchable';
 import { useHasLargeText } from '@/ui/useHasLargeText';
 import { useIsCompact } from '@/ui/useIsCompact';
 
-import { MethodArt } from './MethodArt';
+import { MethodIllustration } from './MethodIllustration';
 import { PictureCaption } from './PictureCaption';
 import { usePackDateTexts } from './usePackDateTexts';
 
@@ -64,7 +64,7 @@ function WeekTile({ log, packDay, weekNumber }: PatchWeeksProps & { weekNumber: 
         {isBreak ? (
           <View style={[styles.emptyPatch, { borderColor: colors.textMuted }]} />
         ) : (
-          <MethodArt method="patch" size={56} />
+          <MethodIllustration method="patch" size={56} />
         )}
         {isLogged && (
           <View style={[styles.badge, { backgroundColor: colors.accent, borderColor: colors.surface }]}>

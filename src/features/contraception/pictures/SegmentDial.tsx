@@ -10,7 +10,7 @@ import { COMPACT_FONT_SCALE } from '@/ui/theme/metrics';
 import { useTheme } from '@/ui/theme/ThemeContext';
 import { joinLabels } from '@/ui/Touchable';
 
-import { MethodArt } from './MethodArt';
+import { MethodIllustration } from './MethodIllustration';
 
 const SIZE = 244;
 const CENTER = SIZE / 2;
@@ -62,7 +62,7 @@ export function SegmentDial(props: SegmentDialProps): ReactElement {
         )}
       </Svg>
       <Column gap={0} align="center" justify="center" style={styles.center}>
-        <MethodArt method={method} size={68} />
+        <MethodIllustration method={method} size={68} />
         <Text variant="title" align="center" maxFontSizeMultiplier={1}>
           {figure}
         </Text>

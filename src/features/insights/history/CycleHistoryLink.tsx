@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import type { ReactElement } from 'react';
 
-import { isCompletedCycle, isPregnancyCycle } from '@/domain/cycle/cycleKinds';
+import { isCompletedCycle, isPregnancyCycle } from '@/domain/cycle/cyclePredicates';
 import { useCycleAnalysis } from '@/storage/cycleHooks';
 import { ListRow } from '@/ui/ListRow';
 

@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 
 import type { Cycle } from '@/domain/cycle/cycleAnalysis';
-import { isPregnancyCycle } from '@/domain/cycle/cycleKinds';
+import { isPregnancyCycle } from '@/domain/cycle/cyclePredicates';
 import { getCycleTimeline } from '@/domain/review/cycleTimeline';
 import { EXCLUSION_MESSAGES, getCycleDayMessage } from '@/features/insights/cycleMessages';
 import { TimelineBar } from '@/features/insights/TimelineBar';

@@ -1,5 +1,5 @@
 import type { Cycle } from '@/domain/cycle/cycleAnalysis';
-import { isEligibleCycle, isPregnancyCycle } from '@/domain/cycle/cycleKinds';
+import { isEligibleCycle, isPregnancyCycle } from '@/domain/cycle/cyclePredicates';
 import type { LocalDate } from '@/domain/dates/localDate';
 import { getCycleDayCount } from '@/domain/review/cycleTimeline';
 

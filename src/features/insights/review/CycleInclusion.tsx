@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 
-import { type CompletedCycle, isInterruptedCycle } from '@/domain/cycle/cycleKinds';
+import { type CompletedCycle, isInterruptedCycle } from '@/domain/cycle/cyclePredicates';
 import { EXCLUSION_MESSAGES } from '@/features/insights/cycleMessages';
 import { useSetCycleInclusion } from '@/features/insights/useSetCycleInclusion';
 import { Notice } from '@/ui/Notice';

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import type { ReactElement } from 'react';
 
-import { isCompletedCycle, isPregnancyCycle } from '@/domain/cycle/cycleKinds';
+import { isCompletedCycle, isPregnancyCycle } from '@/domain/cycle/cyclePredicates';
 import { hasProbableMissedPeriod } from '@/domain/review/missedPeriod';
 import { MissedPeriodQuestion } from '@/features/insights/MissedPeriodQuestion';
 import type { ScreenProps } from '@/services/routes/routeTypes';

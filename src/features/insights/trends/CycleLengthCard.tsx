@@ -4,7 +4,7 @@ import type { EChartsOption } from 'echarts';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import type { ReactElement } from 'react';
 
-import { isEligibleCycle } from '@/domain/cycle/cycleKinds';
+import { isEligibleCycle } from '@/domain/cycle/cyclePredicates';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useCycleAnalysis } from '@/storage/cycleHooks';
 import { Card } from '@/ui/Card';

@@ -79,7 +79,7 @@ const DRAWINGS: Record<ContraceptionMethod, (colors: Palette) => ReactElement> =
   ),
 };
 
-export function MethodArt({ method, size }: { method: ContraceptionMethod; size: number }): ReactElement {
+export function MethodIllustration({ method, size }: { method: ContraceptionMethod; size: number }): ReactElement {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
