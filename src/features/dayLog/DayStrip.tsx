@@ -23,9 +23,9 @@ import { COMPACT_FONT_SCALE, CONTROL_RADIUS } from '@/ui/theme/metrics';
 import { useTheme } from '@/ui/theme/ThemeContext';
 import { joinLabels, Touchable } from '@/ui/Touchable';
 
-type StripDayProps = { date: LocalDate; draft: DayLogDraft | undefined; isSelected: boolean; onPress: () => void };
+type StripDayProps = { date: LocalDate; draft: DayLogDraft | undefined; isSelected: boolean; onSelect: (date: LocalDate) => void };
 
-function StripDay({ date, draft, isSelected, onPress }: StripDayProps): ReactElement {
+function StripDay({ date, draft, isSelected, onSelect }: StripDayProps): ReactElement {
   const { t } = useLingui();
   const { colors } = useTheme();
   const { formatDate, formatDateTitle } = useFormats();
@@ -37,7 +37,7 @@ function StripDay({ date, draft, isSelected, onPress }: StripDayProps): ReactEle
       role="tab"
       aria-selected={isSelected}
       label={joinLabels(formatDate(date, 'longWithWeekday'), dayLog && t`Has a log`)}
-      onPress={onPress}
+      onPress={() => onSelect(date)}
       style={[styles.day, isSelected && { backgroundColor: colors.text }]}
     >
       <Text
@@ -75,7 +75,7 @@ export function DayStrip({ selectedDate, drafts, onSelect }: DayStripProps): Rea
             date={date}
             draft={drafts[date]}
             isSelected={date === selectedDate}
-            onPress={() => onSelect(date)}
+            onSelect={onSelect}
           />
         ))}
       </Row>

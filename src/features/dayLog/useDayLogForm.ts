@@ -32,7 +32,9 @@ export function useDayLogForm(initialDate: LocalDate): DayLogForm {
   const storedDayLog = useRecord('dayLogs', date) ?? { date };
 
   function updateDraft(fields: Partial<DayLogDraft>): void {
-    setDrafts((current) => ({ ...current, [date]: { ...(current[date] ?? storedDayLog), ...fields, date } }));
+    // With `storedDayLog` as a dependency, a save would change this function and render every section again.
+    const initialDraft = store.getRecord('dayLogs', date);
+    setDrafts((current) => ({ ...current, [date]: { ...(current[date] ?? initialDraft), ...fields, date } }));
   }
 
   function validateDrafts(): DayLog[] | null {

@@ -1,5 +1,5 @@
 import type { EChartsOption } from 'echarts';
-import { type ReactElement, Suspense } from 'react';
+import { type ReactElement, Suspense, useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { useServices } from '@/services/ServicesContext';
@@ -37,10 +37,13 @@ export function Chart({ label, option, height }: ChartProps): ReactElement {
   const { ChartSurface } = useServices();
   const { colors } = useTheme();
   const [width, handleLayout] = useMeasuredWidth();
+  // Loading ECharts takes longer than rendering the rest of a screen, which is therefore shown first.
+  const surfaceWidth = useDeferredValue(width, 0);
+  const theme = createChartTheme(colors);
   return (
     <View accessible role="img" aria-label={label} onLayout={handleLayout} style={{ height, pointerEvents: 'none' }}>
       <Suspense>
-        <ChartSurface option={option} theme={createChartTheme(colors)} width={width} height={height} />
+        {surfaceWidth > 0 && <ChartSurface option={option} theme={theme} width={surfaceWidth} height={height} />}
       </Suspense>
     </View>
   );
