@@ -259,3 +259,14 @@ describe('the introduction', () => {
     expect(await isIntroductionShown(services)).toBe(true);
   });
 });
+
+test('a save that changes no reminder does not query the scheduler', async () => {
+  const { reminderScheduler } = await renderApp({ scenario: 'pill' });
+  const listPendingReminders = jest.spyOn(reminderScheduler, 'listPendingReminders');
+
+  await openRoute('DayLog', { date: '2027-05-12' });
+  await pressControl('checkbox', 'Cramps');
+  await pressButton('Save');
+
+  expect(listPendingReminders).not.toHaveBeenCalled();
+});
