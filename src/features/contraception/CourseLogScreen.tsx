@@ -16,6 +16,7 @@ import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { Column } from '@/ui/layout';
 import { Screen } from '@/ui/screen/Screen';
+import { UnavailableScreen } from '@/ui/screen/UnavailableScreen';
 import { SCREEN_GUTTER } from '@/ui/theme/metrics';
 
 import { formatCourseSummary } from './courseLabels';
@@ -37,13 +38,13 @@ function LogHeader({ course, entryCount }: { course: ContraceptionCourse; entryC
   );
 }
 
-export function CourseLogScreen({ route, navigation }: ScreenProps<'ContraceptionLog'>): ReactElement | null {
+export function CourseLogScreen({ route, navigation }: ScreenProps<'ContraceptionLog'>): ReactElement {
   const { t } = useLingui();
   const today = useToday();
   const { courseId } = route.params;
   const log = useCourseLog(courseId);
   if (!log) {
-    return null;
+    return <UnavailableScreen />;
   }
   const events = log.events.filter((event) => event.courseId === courseId);
   const monthStarts = [...new Set(events.map(({ date }) => getMonthStart(date)))].reverse();

@@ -9,6 +9,7 @@ import { useCurrentCourseLog } from '@/storage/contraceptionHooks';
 import { Card } from '@/ui/Card';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/screen/Screen';
+import { UnavailableScreen } from '@/ui/screen/UnavailableScreen';
 import { StepList } from '@/ui/StepList';
 import { Text } from '@/ui/Text';
 
@@ -27,11 +28,11 @@ function AdviceCard({ situation, steps, needsCondoms }: AdviceCase): ReactElemen
   );
 }
 
-export function MissedDoseHelpScreen(): ReactElement | null {
+export function MissedDoseHelpScreen(): ReactElement {
   const { t, i18n } = useLingui();
   const course = useCurrentCourseLog()?.course;
   if (!course) {
-    return null;
+    return <UnavailableScreen />;
   }
   const { title, cases, leafletNote, urgentSigns } = getMissedDoseAdvice(course);
   return (
