@@ -55,8 +55,8 @@ describe('going back in onboarding to choose another mode', () => {
 
   test.each([
     ['pregnancy', /^Follow my pregnancy/, /^First day of your last period/, 'Continue'],
-    ['baby', /^Care for my baby/, /^Date of the birth/, 'Continue'],
-    ['birth without a profile', /^Care for my baby/, /^Date of the birth/, 'Continue without a baby profile'],
+    ['baby', /^Care for my baby/, /^Date of birth/, 'Continue'],
+    ['birth without a profile', /^Care for my baby/, /^Date of birth/, 'Continue without a baby profile'],
   ])('leaves no %s that pauses predictions', async (_record, modeName, dateName, submitName) => {
     await startOnboarding(modeName);
     await pickValue(dateName, '2027-04-05');
