@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { MILLISECONDS_PER_HOUR, MILLISECONDS_PER_MINUTE } from '@/domain/dates/instant';
+
 import { buildPeriod } from '../builders';
+import { readRecords } from '../committedData';
 import {
   advanceTime,
   flushPendingWork,
@@ -12,8 +15,6 @@ import {
 } from '../renderApp';
 import { enterText, pickValue, pressButton, pressControl } from '../userActions';
 
-const MINUTE = 60_000;
-const HOUR = 60 * MINUTE;
 const BABY = { id: 'baby-a', name: 'Baby A', birthDate: '2027-05-01', sex: 'female' };
 const TWIN = { ...BABY, id: 'baby-b', name: 'Baby B' };
 const BOTTLE = {
@@ -40,19 +41,15 @@ async function renderRoute(name, params, data) {
   return services;
 }
 
-async function readRecords(services, tableId) {
-  return (await readCommittedStore(services)).getRecords(tableId);
-}
-
 describe('the breastfeeding timer', () => {
   test('excludes a pause from the time of the feed', async () => {
     const services = await renderPostpartum();
     await pressButton('Feed on the left');
-    await advanceTime(services, 10 * MINUTE);
+    await advanceTime(services, 10 * MILLISECONDS_PER_MINUTE);
     await pressButton(/^Pause the left side/);
-    await advanceTime(services, 2 * MINUTE);
+    await advanceTime(services, 2 * MILLISECONDS_PER_MINUTE);
     await pressButton(/^Feed on the right/);
-    await advanceTime(services, 10 * MINUTE);
+    await advanceTime(services, 10 * MILLISECONDS_PER_MINUTE);
     await pressButton('Finish the feed');
     expect(screen.getByText('1 feed · 20 min')).toBeVisible();
   });
@@ -67,7 +64,7 @@ describe('the breastfeeding timer', () => {
   test('survives a restart', async () => {
     const services = await renderPostpartum();
     await pressButton('Feed on the left');
-    services.clock.now += 7 * MINUTE;
+    services.clock.now += 7 * MILLISECONDS_PER_MINUTE;
     await restartApp(services);
     expect(screen.getByRole('timer', { name: '7:00' })).toBeVisible();
   });
@@ -75,7 +72,7 @@ describe('the breastfeeding timer', () => {
   test('survives the lock', async () => {
     const services = await renderPostpartum({ lockSettings: { isEnabled: true } });
     await pressButton('Feed on the left');
-    await resumeAfterBackground(services, 7 * MINUTE);
+    await resumeAfterBackground(services, 7 * MILLISECONDS_PER_MINUTE);
     expect(await screen.findByRole('timer', { name: '7:00' })).toBeVisible();
   });
 
@@ -85,7 +82,7 @@ describe('the breastfeeding timer', () => {
   ])('runs across %s', async (_description, today, time) => {
     const services = await renderPostpartum({}, { today, time });
     await pressButton('Feed on the left');
-    await advanceTime(services, 10 * MINUTE);
+    await advanceTime(services, 10 * MILLISECONDS_PER_MINUTE);
     expect(screen.getByRole('timer', { name: '10:00' })).toBeVisible();
   });
 
@@ -99,7 +96,7 @@ describe('the breastfeeding timer', () => {
   test('a forgotten timer is queried and can be corrected', async () => {
     const services = await renderPostpartum();
     await pressButton('Feed on the left');
-    await advanceTime(services, 5 * HOUR);
+    await advanceTime(services, 5 * MILLISECONDS_PER_HOUR);
     await pressButton('Finish the feed');
     await pressButton('Correct it');
     await enterText('Left', '15');
@@ -110,10 +107,10 @@ describe('the breastfeeding timer', () => {
   test('two babies run two timers', async () => {
     const services = await renderPostpartum({ babies: [BABY, TWIN] });
     await pressButton('Feed on the left');
-    await advanceTime(services, 3 * MINUTE);
+    await advanceTime(services, 3 * MILLISECONDS_PER_MINUTE);
     await pressControl('radio', /^Baby B/);
     await pressButton('Feed on the right');
-    await advanceTime(services, 2 * MINUTE);
+    await advanceTime(services, 2 * MILLISECONDS_PER_MINUTE);
     expect(screen.getByRole('radio', { name: 'Baby A, Feeding now, 5:00' })).toBeVisible();
     expect(screen.getByRole('radio', { name: 'Baby B, Feeding now, 2:00' })).toBeVisible();
   });
@@ -140,14 +137,14 @@ describe('the Home tiles', () => {
     const services = await renderPostpartum();
     await pressButton(/^Log a diaper/);
     await pressButton('Wet');
-    await advanceTime(services, 40 * MINUTE);
+    await advanceTime(services, 40 * MILLISECONDS_PER_MINUTE);
     expect(screen.getByText('Wet, 40 min ago')).toBeVisible();
   });
 
   test('the sleep timer survives a restart after midnight', async () => {
     const services = await renderPostpartum({}, { time: '22:30' });
     await pressButton(/^Start sleep/);
-    services.clock.now += 3 * HOUR;
+    services.clock.now += 3 * MILLISECONDS_PER_HOUR;
     await restartApp(services);
     expect(screen.getByRole('button', { name: 'End sleep, For 3 h' })).toBeVisible();
   });
@@ -155,7 +152,7 @@ describe('the Home tiles', () => {
   test('ending an implausibly long sleep is queried', async () => {
     const services = await renderPostpartum();
     await pressButton(/^Start sleep/);
-    await advanceTime(services, 20 * HOUR);
+    await advanceTime(services, 20 * MILLISECONDS_PER_HOUR);
     await pressButton(/^End sleep/);
     expect(await screen.findByText('Did it last 20 h?')).toBeVisible();
   });
@@ -325,7 +322,7 @@ describe('the other tabs', () => {
     const yesterdayBottle = {
       ...BOTTLE,
       id: 'yesterday',
-      startedAt: BOTTLE.startedAt - 24 * HOUR,
+      startedAt: BOTTLE.startedAt - 24 * MILLISECONDS_PER_HOUR,
       volumeMilliliters: 80,
     };
     await renderPostpartum({ feeds: [yesterdayBottle, BOTTLE] });

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { MILLISECONDS_PER_MINUTE } from '@/domain/dates/instant';
 import { buildCycles } from '@test/builders';
-import { advanceTime, readCommittedStore, renderApp, resumeAfterBackground } from '@test/renderApp';
+import { readRecords } from '@test/committedData';
+import { advanceTime, renderApp, resumeAfterBackground } from '@test/renderApp';
 import { pickValue, pressButton } from '@test/userActions';
 
 const data = { dayLogs: buildCycles([28, 28]) };
@@ -76,9 +77,7 @@ test('"Period started" stores one day of unspecified flow and no estimate', asyn
 
   await pressButton('Period started');
 
-  expect((await readCommittedStore(services)).getRecords('dayLogs').slice(15)).toEqual([
-    { date: '2027-05-24', flow: 'unspecified' },
-  ]);
+  expect((await readRecords(services, 'dayLogs')).slice(15)).toEqual([{ date: '2027-05-24', flow: 'unspecified' }]);
 });
 
 test('Undo removes a started period', async () => {
@@ -87,7 +86,7 @@ test('Undo removes a started period', async () => {
   await pressButton('Period started');
   await pressButton('Undo');
 
-  expect((await readCommittedStore(services)).getRecords('dayLogs')).toEqual(data.dayLogs);
+  expect(await readRecords(services, 'dayLogs')).toEqual(data.dayLogs);
 });
 
 test('a start date chosen on the empty Home gives a prediction', async () => {

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { navigationRef } from '@/app/navigation/navigationRef';
 import { buildContraceptionCourse, buildCycles, buildDayLog, buildPregnancy } from '@test/builders';
-import { readCommittedStore, renderApp, restartApp } from '@test/renderApp';
+import { readRecords, readSettings } from '@test/committedData';
+import { renderApp, restartApp } from '@test/renderApp';
 import { pickValue, pressButton, pressControl } from '@test/userActions';
 
 const ON_THE_PILL = {
@@ -16,11 +17,11 @@ async function chooseMode(name) {
 }
 
 async function readMode(services) {
-  return (await readCommittedStore(services)).getSettings('profile').mode;
+  return (await readSettings(services, 'profile')).mode;
 }
 
 async function readCourseEndDate(services) {
-  return (await readCommittedStore(services)).getRecords('contraceptionCourses')[0].endDate;
+  return (await readRecords(services, 'contraceptionCourses'))[0].endDate;
 }
 
 test('the mode chosen in onboarding is the mode of Home', async () => {
@@ -97,7 +98,7 @@ test('switching keeps every day log', async () => {
   await chooseMode(/^Track perimenopause/);
   await chooseMode(/^Track my cycle/);
 
-  expect((await readCommittedStore(services)).getRecords('dayLogs')).toEqual(dayLogs);
+  expect(await readRecords(services, 'dayLogs')).toEqual(dayLogs);
 });
 
 describe('entering conceive mode on the pill', () => {

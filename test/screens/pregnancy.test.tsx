@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { navigationRef } from '@/app/navigation/navigationRef';
 import { analyzeCycles } from '@/domain/cycle/analyzeCycles';
 import { buildCycleHistory, buildCycles, buildPeriod, buildPregnancy } from '@test/builders';
+import { readRecords, readSettings } from '@test/committedData';
 import { flushPendingWork, openRoute, readCommittedStore, renderApp } from '@test/renderApp';
 import { enterText, pickValue, pressButton, pressControl } from '@test/userActions';
 
@@ -63,7 +64,7 @@ describe('setup', () => {
     await pickValue(/^The due date you were given/, '2027-12-06');
     await pressButton('Save');
 
-    expect((await readCommittedStore(services)).getRecords('pregnancies')).toMatchObject([
+    expect(await readRecords(services, 'pregnancies')).toMatchObject([
       { id: 'pregnancy', gestationalStartDate: '2027-03-01' },
     ]);
   });
@@ -172,7 +173,7 @@ describe('ending', () => {
     await openRoute('EndPregnancy', { nextMode: 'conceive' });
     await pressButton('Save');
 
-    expect((await readCommittedStore(services)).getSettings('profile').mode).toBe('conceive');
+    expect((await readSettings(services, 'profile')).mode).toBe('conceive');
   });
 
   test('a reported birth can lead to a baby profile', async () => {
@@ -196,7 +197,7 @@ describe('ending', () => {
     await pressButton('Save without a profile');
 
     expect(navigationRef.getCurrentRoute().name).toBe('Today');
-    expect((await readCommittedStore(services)).getSettings('profile').mode).toBe('postpartum');
+    expect((await readSettings(services, 'profile')).mode).toBe('postpartum');
   });
 
   test('deleting removes the pregnancy, its entries and its photo bytes', async () => {
@@ -221,7 +222,7 @@ describe('ending', () => {
     await pressButton('Save without a profile');
     await pressButton('Delete for good');
 
-    expect((await readCommittedStore(services)).getSettings('profile').reportedBirthDate).toBe('2027-05-12');
+    expect((await readSettings(services, 'profile')).reportedBirthDate).toBe('2027-05-12');
   });
 
   test('deleting a past pregnancy keeps no date of the birth', async () => {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { MILLISECONDS_PER_MINUTE } from '@/domain/dates/instant';
 import { buildPeriods, buildPregnancy } from '@test/builders';
 import { confirmDeletion, openBackupFile, submitBackupForm } from '@test/privacyActions';
 import { formatWallClock } from '@test/reminderBuilders';
@@ -14,7 +15,6 @@ import {
 } from '@test/renderApp';
 import { pickValue, pressButton, pressControl } from '@test/userActions';
 
-const MINUTE = 60_000;
 const INTRODUCTION_TITLE = 'How reminders will look';
 
 function getNextTime({ reminderScheduler, clock }) {
@@ -28,7 +28,7 @@ function listAllReminders({ reminderScheduler }) {
 /** Launches the pill scenario and lets its 21:00 reminder fire. */
 async function displayPillReminder(data) {
   const services = await renderApp({ scenario: 'pill', time: '20:59', data });
-  await advanceTime(services, 2 * MINUTE);
+  await advanceTime(services, 2 * MILLISECONDS_PER_MINUTE);
   return services;
 }
 
@@ -70,7 +70,7 @@ describe('a notification', () => {
     const prompt = Promise.withResolvers();
     jest.spyOn(services.authenticator, 'authenticateUser').mockReturnValue(prompt.promise);
     await flushPendingWork(() => services.appLifecycle.setState('background'));
-    await advanceTime(services, 2 * MINUTE);
+    await advanceTime(services, 2 * MILLISECONDS_PER_MINUTE);
 
     await flushPendingWork(() => services.reminderScheduler.pressLatestReminder('logDose'));
     await flushPendingWork(() => services.appLifecycle.setState('active'));
@@ -183,7 +183,7 @@ describe('after a flight from Berlin to New York', () => {
   beforeEach(async () => {
     services = await renderApp({ scenario: 'pill' });
     services.clock.timeZone = 'America/New_York';
-    await resumeAfterBackground(services, 480 * MINUTE);
+    await resumeAfterBackground(services, 480 * MILLISECONDS_PER_MINUTE);
   });
 
   test('Home shows the gap that a move to local time causes', () => {
