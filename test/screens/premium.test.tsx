@@ -1,41 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { MILLISECONDS_PER_HOUR } from '@/domain/dates/instant';
 import { readSettings } from '@test/committedData';
-import {
-  advanceTime,
-  flushPendingWork,
-  launchApp,
-  openRoute,
-  renderApp,
-  restartApp,
-  resumeAfterBackground,
-} from '@test/renderApp';
-import { pressButton, pressControl } from '@test/userActions';
+import { advanceTime, flushPendingWork, launchApp, openRoute, renderApp, restartApp } from '@test/renderApp';
+import { pressButton } from '@test/userActions';
 
-const BUY_BUTTON_NAME = 'Buy once for €14.99';
-const AD_NAME = /^Ad,/;
-const LINEN_BACKGROUND = '#FBF7F4';
-const INK_BACKGROUND = '#F3F3F3';
-
-/** Applies `storeFields` after the price has loaded. */
-async function openPremium(storeFields = {}) {
-  const services = await renderApp({ data: { analyticsSettings: { isEnabled: true, installId: 'analytics-id' } } });
-  await openRoute('Premium');
-  Object.assign(services.paymentProvider, storeFields);
-  return services;
-}
-
-async function pressAndAwaitStore(services, buttonName) {
-  await pressButton(buttonName);
-  await advanceTime(services, 800);
-}
-
-async function buyPremium(storeFields) {
-  const services = await openPremium(storeFields);
-  await pressAndAwaitStore(services, BUY_BUTTON_NAME);
-  return services;
-}
+import { BUY_BUTTON_NAME, buyPremium, openPremium, pressAndAwaitStore } from './premiumActions';
 
 function countPurchaseEvents({ analytics }) {
   return [...analytics.queuedEvents, ...analytics.sentEvents].filter(({ name }) => name === 'premium_purchased').length;
@@ -190,125 +159,6 @@ test('a price that failed to load can be loaded again', async () => {
   paymentProvider.connection = 'online';
   await pressButton('Try again');
   expect(screen.getByRole('button', { name: BUY_BUTTON_NAME })).toBeVisible();
-});
-
-describe('themes', () => {
-  async function selectInk(data = {}) {
-    const services = await renderApp({ data });
-    await openRoute('Themes');
-    await pressControl('radio', /^Ink/);
-    return services;
-  }
-
-  async function startInkTrial() {
-    const services = await selectInk();
-    await pressButton('Try Ink free for 24 hours');
-    return services;
-  }
-
-  test('with Premium, selecting a theme applies it', async () => {
-    const { windowAppearance } = await selectInk({ entitlement: { isPremium: true } });
-    expect(windowAppearance.backgroundColor).toBe(INK_BACKGROUND);
-  });
-
-  test('without Premium, selecting a theme does not apply it', async () => {
-    expect((await selectInk()).windowAppearance.backgroundColor).toBe(LINEN_BACKGROUND);
-  });
-
-  test('the screen previews the selected theme in dark', async () => {
-    await selectInk();
-    await pressButton('Preview in dark');
-    expect(screen.getByRole('button', { name: /^Try Ink/ })).toHaveStyle({ backgroundColor: '#EBEBEB' });
-  });
-
-  test('a trial applies the theme across a restart', async () => {
-    const services = await startInkTrial();
-    await restartApp(services);
-    expect(services.windowAppearance.backgroundColor).toBe(INK_BACKGROUND);
-  });
-
-  test('a trial shows its time left', async () => {
-    await advanceTime(await startInkTrial(), 1.5 * MILLISECONDS_PER_HOUR);
-    expect(screen.getByText('Free trial: 22 h 30 min left')).toBeVisible();
-  });
-
-  test.each([
-    ['open', advanceTime],
-    ['in the background', resumeAfterBackground],
-  ])('a trial reverts while the app is %s', async (_state, elapseTime) => {
-    const services = await startInkTrial();
-    await elapseTime(services, 24 * MILLISECONDS_PER_HOUR);
-    expect(services.windowAppearance.backgroundColor).toBe(LINEN_BACKGROUND);
-  });
-
-  test('a trial reverts while the app is closed', async () => {
-    const services = await startInkTrial();
-    await screen.unmount();
-    services.clock.now += 24 * MILLISECONDS_PER_HOUR;
-    await launchApp(services);
-    expect(services.windowAppearance.backgroundColor).toBe(LINEN_BACKGROUND);
-  });
-
-  test('an expired trial stays expired after the clock is set back', async () => {
-    const services = await startInkTrial();
-    await advanceTime(services, 24 * MILLISECONDS_PER_HOUR);
-    services.clock.now -= 12 * MILLISECONDS_PER_HOUR;
-    await restartApp(services);
-    expect(services.windowAppearance.backgroundColor).toBe(LINEN_BACKGROUND);
-  });
-
-  test('after its trial a theme is offered with Premium only', async () => {
-    await advanceTime(await startInkTrial(), 24 * MILLISECONDS_PER_HOUR);
-    expect(screen.getByRole('button', { name: 'Get Ink with Premium' })).toBeVisible();
-  });
-
-  test('a stored paid theme without Premium falls back to the default', async () => {
-    const { windowAppearance } = await renderApp({ data: { themeSettings: { themeId: 'ink' } } });
-    expect(windowAppearance.backgroundColor).toBe(LINEN_BACKGROUND);
-  });
-
-  test('the chosen appearance reaches the native window', async () => {
-    const { windowAppearance } = await renderApp({ data: { profile: { appearance: 'dark' } } });
-    expect(windowAppearance).toMatchObject({ colorScheme: 'dark', backgroundColor: '#161115' });
-  });
-});
-
-describe('the ad banner', () => {
-  test('appears once on Home in the free version', async () => {
-    await renderApp({ scenario: 'regular-cycles' });
-    expect(screen.getAllByRole('button', { name: AD_NAME })).toHaveLength(1);
-  });
-
-  test('disappears with Premium', async () => {
-    await buyPremium();
-    await pressButton('Continue');
-    expect(screen.queryByRole('button', { name: AD_NAME })).toBeNull();
-  });
-
-  test.each(['health-notices', 'baby-newborn', 'perimenopause-bleeding'])(
-    'is absent in the scenario %s',
-    async (scenario) => {
-      await renderApp({ scenario });
-      expect(screen.queryByRole('button', { name: AD_NAME })).toBeNull();
-    },
-  );
-
-  test('for themes opens the themes', async () => {
-    await renderApp({ data: {}, today: '2027-05-13' });
-    await pressButton(AD_NAME);
-    expect(screen.getByRole('heading', { name: 'Themes' })).toBeVisible();
-  });
-
-  test('of a sponsor opens its link', async () => {
-    const ad = {
-      destination: { type: 'link', url: 'https://example.com' },
-      textByLanguage: { en: { title: 'Sponsor', message: 'Message' } },
-    };
-    const adProvider = { selectAd: () => ad, openLink: jest.fn() };
-    await renderApp({ data: {}, overrides: { adProvider } });
-    await pressButton('Ad, Sponsor, Message');
-    expect(adProvider.openLink).toHaveBeenCalledWith('https://example.com');
-  });
 });
 
 test.each([
