@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Wheel } from '@/domain/cycle/buildWheel';
 import { useToday } from '@/services/TodayProvider';
@@ -22,6 +22,7 @@ export function CycleWheel({ wheel }: { wheel: Wheel }): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
   const isCompact = useIsCompact();
+  const isNarrow = useWindowDimensions().width < RING_VIEW_BOX_SIZE;
   const { lead, figure, detail } = useWheelText(wheel);
   const { dayNumber } = wheel;
   return (
@@ -47,14 +48,14 @@ export function CycleWheel({ wheel }: { wheel: Wheel }): ReactElement {
             variant="display"
             align="center"
             allowFontScaling={false}
-            style={(isCompact || figure.length > MAXIMUM_LARGE_FIGURE_LENGTH) && styles.smallFigure}
+            style={(isNarrow || figure.length > MAXIMUM_LARGE_FIGURE_LENGTH) && styles.smallFigure}
           >
             {figure}
           </Text>
           <Text
             color="textMuted"
             align="center"
-            variant={isCompact ? 'footnote' : 'caption'}
+            variant={isNarrow ? 'footnote' : 'caption'}
             maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           >
             {detail}
@@ -71,7 +72,7 @@ export function CycleWheel({ wheel }: { wheel: Wheel }): ReactElement {
 const styles = StyleSheet.create({
   frame: { width: '100%', maxWidth: RING_VIEW_BOX_SIZE, alignSelf: 'center', marginVertical: -4 },
   target: { aspectRatio: 1 },
-  center: { position: 'absolute', left: '16%', right: '16%', bottom: '39%' },
+  center: { position: 'absolute', left: '16%', right: '16%', bottom: '38.5%', gap: 2 },
   lead: { paddingHorizontal: 24 },
   smallFigure: { fontSize: 40, lineHeight: 48 },
   badge: { position: 'absolute', top: '61%', alignSelf: 'center' },

@@ -10,6 +10,7 @@ import { Text } from '@/ui/Text';
 import { COMPACT_FONT_SCALE } from '@/ui/theme/metrics';
 import { useTheme } from '@/ui/theme/ThemeContext';
 import { joinLabels } from '@/ui/Touchable';
+import { useHasLargeText } from '@/ui/useHasLargeText';
 
 const WIDTH = 280;
 const HEIGHT = 238;
@@ -30,37 +31,41 @@ type MarkerGaugeProps = { fraction: number; figure: string; caption: string; tag
 
 export function MarkerGauge({ fraction, figure, caption, tag }: MarkerGaugeProps): ReactElement {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const elapsedPointCount = Math.floor(fraction * MONTHS_PER_YEAR) + 1;
   const arcs = [
     { arcFraction: 1, color: colors.border },
     { arcFraction: Math.max(MINIMUM_FRACTION, fraction), color: colors.accent },
   ];
   return (
-    <View accessible role="img" aria-label={joinLabels(`${figure} ${caption}`, tag.label)} style={styles.frame}>
-      <Svg width={WIDTH} height={HEIGHT} style={StyleSheet.absoluteFill}>
-        {arcs.map(({ arcFraction, color }, index) => (
-          <Path
-            key={index}
-            d={getArcPath(CENTER, RADIUS, START_TURN, START_TURN + ARC_TURNS * arcFraction)}
-            stroke={color}
-            strokeWidth={ARC_WIDTH}
-            strokeLinecap="round"
-            fill="none"
-          />
-        ))}
-        {fraction < 1 && <Path d={getDotsPath(MONTH_POINTS.slice(elapsedPointCount), 2.2)} fill={colors.textMuted} />}
-        <Path d={getDotsPath(MONTH_POINTS.slice(0, elapsedPointCount), 2.2)} fill={colors.onAccent} />
-      </Svg>
-      <Text variant="display" align="center">
-        {figure}
-      </Text>
-      <Column gap={10} align="center">
-        <Text color="textMuted" align="center" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-          {caption}
+    <Column gap={0} align="center" accessible role="img" aria-label={joinLabels(`${figure} ${caption}`, tag.label)}>
+      <View style={styles.frame}>
+        <Svg width={WIDTH} height={HEIGHT} style={StyleSheet.absoluteFill}>
+          {arcs.map(({ arcFraction, color }, index) => (
+            <Path
+              key={index}
+              d={getArcPath(CENTER, RADIUS, START_TURN, START_TURN + ARC_TURNS * arcFraction)}
+              stroke={color}
+              strokeWidth={ARC_WIDTH}
+              strokeLinecap="round"
+              fill="none"
+            />
+          ))}
+          {fraction < 1 && <Path d={getDotsPath(MONTH_POINTS.slice(elapsedPointCount), 2.2)} fill={colors.textMuted} />}
+          <Path d={getDotsPath(MONTH_POINTS.slice(0, elapsedPointCount), 2.2)} fill={colors.onAccent} />
+        </Svg>
+        <Text variant="display" align="center">
+          {figure}
         </Text>
-        <Tag {...tag} />
-      </Column>
-    </View>
+        <Column gap={10} align="center">
+          <Text color="textMuted" align="center" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+            {caption}
+          </Text>
+          {!hasLargeText && <Tag {...tag} />}
+        </Column>
+      </View>
+      {hasLargeText && <Tag {...tag} />}
+    </Column>
   );
 }
 
