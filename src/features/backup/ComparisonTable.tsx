@@ -8,6 +8,7 @@ import type { RowCategory, RowComparison } from '@/storage/backup/compareRows';
 import { Card } from '@/ui/Card';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
+import { COMPACT_FONT_SCALE } from '@/ui/theme/metrics';
 import { useTheme } from '@/ui/theme/ThemeContext';
 import { joinLabels } from '@/ui/Touchable';
 
@@ -34,9 +35,21 @@ export function ComparisonTable({ counts, hasCurrentColumn }: ComparisonTablePro
   return (
     <Card gap={10}>
       <Row aria-hidden gap={4}>
-        <Text variant="captionStrong" color="textMuted" style={styles.label}>{t`Entries`}</Text>
+        <Text
+          variant="captionStrong"
+          color="textMuted"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={styles.label}
+        >{t`Entries`}</Text>
         {columns.map(({ field, title, color }) => (
-          <Text key={field} variant="captionStrong" color={color} align="right" style={styles.count}>
+          <Text
+            key={field}
+            variant="captionStrong"
+            color={color}
+            align="right"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            style={styles.count}
+          >
             {title}
           </Text>
         ))}

@@ -97,7 +97,7 @@ const INJECTION_ADVICE: MissedDoseAdvice = {
     {
       situation: msg`The date has passed`,
       needsCondoms: true,
-      steps: [...CLINIC_STEPS, msg`You may need a pregnancy test first.`],
+      steps: [...CLINIC_STEPS, msg`You may need a pregnancy test before the injection.`],
     },
   ],
 };

@@ -25,9 +25,7 @@ export function useWheelText(wheel: Wheel): WheelText {
   if (!prediction) {
     const detail = t`No date to predict`;
     const hasPack = hormonalCourse !== null && getPackRegimen(hormonalCourse) !== null;
-    return hasPack || isBleeding
-      ? { lead: t`Today`, figure: dayText, detail }
-      : { lead: t`Since your last bleed began`, figure: i18n._(getDayCountMessage(dayNumber - 1)), detail };
+    return { lead: hasPack || isBleeding ? t`Today` : t`Since your last logged bleed`, figure: dayText, detail };
   }
 
   if (isPeriodOverdue(status)) {

@@ -49,7 +49,7 @@ export function PaymentStages({ problem }: { problem: PaymentProblem }): ReactEl
   };
   return (
     <Card style={styles.card}>
-      <Row align="flex-start" gap={0}>
+      <Row align="flex-start" gap={6}>
         <View style={[styles.connector, { backgroundColor: colors.border }]} />
         <Stage name={t({ message: 'Store', context: 'app store' })} status={stage === 'store' ? stopped : connected} />
         <Stage

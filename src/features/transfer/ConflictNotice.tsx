@@ -23,7 +23,7 @@ export function ConflictNotice({ dates }: { dates: readonly LocalDate[] }): Reac
       title={t`${plural(dayCount, { one: '# day differs from your log', other: '# days differ from your log' })}`}
       message={t`What you logged here is kept. The file only fills in what is missing.`}
     >
-      <Row isWrapping gap={14} style={{ marginLeft: 30, marginTop: -4, rowGap: 2 }}>
+      <Row isWrapping gap={14} style={{ marginTop: -4, rowGap: 2 }}>
         {(dayCount > dateTexts.length ? [...dateTexts, '…'] : dateTexts).map((text) => (
           <Text key={text} variant="captionStrong" color="warning">
             {text}
