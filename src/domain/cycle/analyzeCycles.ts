@@ -1,5 +1,5 @@
 import { findHormonalCourse } from '@/domain/contraception/findActiveCourse';
-import { addDays, getDaysBetween, type LocalDate, toEpochDay } from '@/domain/dates/localDate';
+import { addDays, type LocalDate, toEpochDay } from '@/domain/dates/localDate';
 import type { Ovulation } from '@/domain/ovulation/ovulation';
 
 import { buildCycles } from './buildCycles';
@@ -9,6 +9,7 @@ import { isEligibleCycle, isPregnancyCycle } from './cyclePredicates';
 import { describeFertility, type FertilityRules, findFertileWindowHiddenReason } from './describeFertility';
 import { detectPeriods } from './detectPeriods';
 import { findPauseReason } from './findPauseReason';
+import { getCycleDay } from './getCycleDay';
 import { getLengthStatistics, type LengthStatistics } from './lengthStatistics';
 import { type Interruption, listInterruptions, listWithdrawalInterruptions } from './listInterruptions';
 import { observeLutealPhases } from './observeLutealPhases';
@@ -63,7 +64,7 @@ export function analyzeCycles(history: CycleHistory, today: LocalDate): CycleAna
     status,
     pauseReason,
     cycles,
-    cycleDay: hasCycleDay ? getDaysBetween(currentCycle.startDate, today) + 1 : null,
+    cycleDay: hasCycleDay ? getCycleDay(currentCycle.startDate, today) : null,
     usualLengthDays: statistics.usualLengthDays,
     usualPeriodLengthDays,
     observedLutealCount,

@@ -1,5 +1,12 @@
 import { getPackDay, type PackDay } from '@/domain/contraception/packSchedule';
-import { addDays, getDaysBetween, isDateInRange, listDates, type LocalDate } from '@/domain/dates/localDate';
+import {
+  addDays,
+  getDaysBetween,
+  getRangeStartingOn,
+  isDateInRange,
+  listDates,
+  type LocalDate,
+} from '@/domain/dates/localDate';
 import type { Profile } from '@/domain/profile/profile';
 import { clampNumber } from '@/domain/units/limits';
 
@@ -48,7 +55,7 @@ function getCycleDayType(cycle: Cycle, date: LocalDate): WheelDayType {
 function buildPackWheel({ cycles, predictions }: CycleAnalysis, packDay: PackDay): Wheel {
   const { packStartDate, activeDayCount, breakDayCount, dayNumber } = packDay;
   const dayCount = activeDayCount + breakDayCount;
-  const dates = listDates({ startDate: packStartDate, endDate: addDays(packStartDate, dayCount - 1) });
+  const dates = listDates(getRangeStartingOn(packStartDate, dayCount));
   const dayTypes = dates.map((date, index): WheelDayType => {
     const cycle = findCycle(cycles, date);
     if (cycle && date <= cycle.period.expectedEndDate) return getCycleDayType(cycle, date);

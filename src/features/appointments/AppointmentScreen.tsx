@@ -1,6 +1,5 @@
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import { type ReactElement, useState } from 'react';
 
 import { toInstant } from '@/domain/dates/instant';
@@ -17,6 +16,7 @@ import { useSaveChanges } from '@/storage/useSaveChanges';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { ChipGroup } from '@/ui/Chip';
+import { DeleteButton } from '@/ui/DeleteButton';
 import { useDiscardGuard } from '@/ui/dialogs/useDiscardGuard';
 import { InstantField } from '@/ui/PickerFields';
 import { Screen } from '@/ui/screen/Screen';
@@ -110,9 +110,7 @@ export function AppointmentScreen({ route }: ScreenProps<'Appointment'>): ReactE
         maxLength={MAXIMUM_NOTE_LENGTH}
         onChangeText={(note) => updateDraft({ note })}
       />
-      {appointmentId !== undefined && (
-        <Button label={t`Delete`} icon={Trash2} variant="text" tone="period" onPress={deleteAppointment} />
-      )}
+      {appointmentId !== undefined && <DeleteButton label={t`Delete`} onPress={deleteAppointment} />}
     </Screen>
   );
 }

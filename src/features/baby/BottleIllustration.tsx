@@ -2,6 +2,7 @@ import { type ReactElement, useId } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, ClipPath, Defs, G, Path, Rect } from 'react-native-svg';
 
+import { clampNumber } from '@/domain/units/limits';
 import { useTheme } from '@/ui/theme/ThemeContext';
 
 const SIZE = 168;
@@ -14,7 +15,7 @@ const FULL_VOLUME_MILLILITERS = 240;
 export function BottleIllustration({ volumeMilliliters }: { volumeMilliliters: number }): ReactElement {
   const { colors, isDark } = useTheme();
   const clipId = useId();
-  const fillHeight = FULL_HEIGHT * Math.min(1, Math.max(0, volumeMilliliters / FULL_VOLUME_MILLILITERS));
+  const fillHeight = FULL_HEIGHT * clampNumber(volumeMilliliters / FULL_VOLUME_MILLILITERS, 0, 1);
   return (
     <View aria-hidden>
       <Svg width={SIZE} height={SIZE} viewBox={`0 0 ${SIZE} ${SIZE}`}>

@@ -4,7 +4,7 @@ import type { Baby, CareCategory, CareEntries } from '@/domain/baby/baby';
 import { type CareDay, type ClockReading, describeCareDays } from '@/domain/baby/describeCareDay';
 import { findLatestBirth } from '@/domain/baby/findLatestBirth';
 import { MILLISECONDS_PER_MINUTE } from '@/domain/dates/instant';
-import { addDays } from '@/domain/dates/localDate';
+import { getRangeEndingOn } from '@/domain/dates/localDate';
 import { useTimeZone, useToday } from '@/services/TodayProvider';
 import { useNow } from '@/services/useNow';
 import { useCycleHistory } from '@/storage/cycleHooks';
@@ -35,7 +35,7 @@ export function useRecentCareDays(babyId: string, dayCount: number): CareDay[] {
   const entries = useCareEntries(babyId);
   const clock = useClockReading();
   const today = useToday();
-  return describeCareDays(entries, { startDate: addDays(today, 1 - dayCount), endDate: today }, clock);
+  return describeCareDays(entries, getRangeEndingOn(today, dayCount), clock);
 }
 
 type BabySelection = { babies: Baby[]; selectedBaby: Baby | undefined; selectBaby: (babyId: string) => void };

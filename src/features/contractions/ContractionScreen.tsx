@@ -1,7 +1,6 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import { type ReactElement, useState } from 'react';
 
 import { type Instant, MILLISECONDS_PER_MINUTE, MILLISECONDS_PER_SECOND } from '@/domain/dates/instant';
@@ -22,6 +21,7 @@ import { usePregnancyEntries } from '@/storage/pregnancyHooks';
 import { useRecord } from '@/storage/readHooks';
 import { useSaveChanges } from '@/storage/useSaveChanges';
 import { Button } from '@/ui/Button';
+import { DeleteButton } from '@/ui/DeleteButton';
 import { useDiscardGuard } from '@/ui/dialogs/useDiscardGuard';
 import { FieldError } from '@/ui/FieldError';
 import { ListGroup } from '@/ui/ListGroup';
@@ -122,11 +122,8 @@ function ContractionForm({ contraction }: { contraction: Contraction }): ReactEl
           }
         />
       </ListGroup>
-      <Button
+      <DeleteButton
         label={t`Delete`}
-        icon={Trash2}
-        variant="text"
-        tone="period"
         onPress={() => commitChange(deleteRecord('contractions', contraction.id), t`Contraction deleted`)}
       />
     </Screen>

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 
 import { describeDay } from '@/domain/cycle/describeDay';
 import type { LocalDate } from '@/domain/dates/localDate';
-import { getYear } from '@/domain/dates/months';
+import { isSameYear } from '@/domain/dates/months';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/TodayProvider';
 import { useCycleAnalysis, useCycleHistory } from '@/storage/cycleHooks';
@@ -30,7 +30,7 @@ export function DayLogHeader({ date }: { date: LocalDate }): ReactElement {
           {cycleDay === null ? t`Day log` : t`Cycle day ${cycleDay}`}
         </Text>
         <Text variant={isCompact ? 'heading' : 'title'} role="heading" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-          {formatDateTitle(date, getYear(date) === getYear(today) ? 'longWithWeekday' : 'longWithYear')}
+          {formatDateTitle(date, isSameYear(date, today) ? 'longWithWeekday' : 'longWithYear')}
         </Text>
       </Column>
       <IconButton label={t`Close`} icon={X} variant="soft" onPress={() => navigation.goBack()} />

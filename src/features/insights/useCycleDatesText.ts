@@ -3,7 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { Cycle } from '@/domain/cycle/cycleAnalysis';
 import { isCompletedCycle } from '@/domain/cycle/cyclePredicates';
 import { MAXIMUM_LONG_CYCLE_DAYS } from '@/domain/cycle/selectEligibleLengths';
-import { getYear } from '@/domain/dates/months';
+import { isSameYear } from '@/domain/dates/months';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/TodayProvider';
 
@@ -11,7 +11,7 @@ import { useToday } from '@/services/TodayProvider';
 export function useCycleDatesText(cycle: Cycle): string {
   const { t } = useLingui();
   const { formatDate, formatDateRange } = useFormats();
-  const isThisYear = getYear(useToday()) === getYear(cycle.endDate ?? cycle.startDate);
+  const isThisYear = isSameYear(useToday(), cycle.endDate ?? cycle.startDate);
   if (!isCompletedCycle(cycle)) {
     const date = formatDate(cycle.startDate, isThisYear ? 'short' : 'shortWithYear');
     return t`Since ${date}`;

@@ -1,6 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -11,7 +10,8 @@ import { useNow } from '@/services/useNow';
 import { deleteRecord, putRecord } from '@/storage/changes';
 import { useRecord } from '@/storage/readHooks';
 import { useSaveChanges } from '@/storage/useSaveChanges';
-import { Button, IconButton } from '@/ui/Button';
+import { IconButton } from '@/ui/Button';
+import { DeleteButton } from '@/ui/DeleteButton';
 import { ListGroup, useRowStyle } from '@/ui/ListGroup';
 import { RowContent } from '@/ui/ListRow';
 import { useInstantFormats } from '@/ui/pregnancy/useInstantFormats';
@@ -54,9 +54,7 @@ export function KickSessionScreen({ route, navigation }: ScreenProps<'KickSessio
           ))}
         </ListGroup>
       )}
-      {session && (
-        <Button label={t`Delete this count`} icon={Trash2} variant="text" tone="period" onPress={deleteSession} />
-      )}
+      {session && <DeleteButton label={t`Delete this count`} onPress={deleteSession} />}
     </Screen>
   );
 }

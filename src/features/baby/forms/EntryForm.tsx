@@ -2,7 +2,6 @@ import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import BabyIcon from 'lucide-react-native/icons/baby';
-import Trash from 'lucide-react-native/icons/trash';
 import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -17,6 +16,7 @@ import { useRecords } from '@/storage/readHooks';
 import type { TableRecord } from '@/storage/tables';
 import { useSaveChanges } from '@/storage/useSaveChanges';
 import { Button } from '@/ui/Button';
+import { DeleteButton } from '@/ui/DeleteButton';
 import { useDiscardGuard } from '@/ui/dialogs/useDiscardGuard';
 import { FieldError } from '@/ui/FieldError';
 import { Row } from '@/ui/layout';
@@ -109,9 +109,7 @@ export function EntryForm<Id extends EntryTableId>({
         value={entry.note ?? ''}
         onChangeText={(text) => setEntry({ ...entry, note: text.trim() === '' ? undefined : text })}
       />
-      {!isNew && (
-        <Button label={t`Delete this entry`} icon={Trash} variant="text" tone="period" onPress={deleteEntry} />
-      )}
+      {!isNew && <DeleteButton label={t`Delete this entry`} onPress={deleteEntry} />}
     </Screen>
   );
 }

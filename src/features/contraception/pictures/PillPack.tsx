@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import type { CourseLog } from '@/domain/contraception/doseSchedule';
 import { listPackCells, type PackCell } from '@/domain/contraception/listPackCells';
 import type { PackDay } from '@/domain/contraception/packSchedule';
-import { addDays, DAYS_PER_WEEK, listDates } from '@/domain/dates/localDate';
+import { DAYS_PER_WEEK, getRangeStartingOn, listDates } from '@/domain/dates/localDate';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { Card } from '@/ui/Card';
 import { ColumnLabels } from '@/ui/charts/ColumnLabels';
@@ -24,7 +24,7 @@ export function PillPack({ log, packDay }: { log: CourseLog; packDay: PackDay })
   const { formatDate } = useFormats();
   const { breakDate, restartDate } = usePackDateTexts(packDay);
   const { packStartDate } = packDay;
-  const firstWeekDates = listDates({ startDate: packStartDate, endDate: addDays(packStartDate, DAYS_PER_WEEK - 1) });
+  const firstWeekDates = listDates(getRangeStartingOn(packStartDate, DAYS_PER_WEEK));
 
   function openEntry({ date, event }: PackCell): void {
     navigation.navigate('ContraceptionEntry', { courseId: log.course.id, date, eventId: event?.id });

@@ -1,6 +1,7 @@
 import { msg } from '@lingui/core/macro';
 
-import { DAYS_PER_WEEK, getDaysBetween } from '@/domain/dates/localDate';
+import { getCycleDay } from '@/domain/cycle/getCycleDay';
+import { DAYS_PER_WEEK } from '@/domain/dates/localDate';
 import { MAXIMUM_PAIN } from '@/domain/dayLog/dayLog';
 import { isReadingDisturbed } from '@/domain/ovulation/findTemperatureRise';
 import type { Report } from '@/domain/report/buildReport';
@@ -55,7 +56,7 @@ function renderTemperatureChart({ startDate, dayLogs }: ReportCycle, locale: Rep
     temperatureMillicelsius === undefined
       ? []
       : {
-          cycleDay: getDaysBetween(startDate, date) + 1,
+          cycleDay: getCycleDay(startDate, date),
           degrees: fromMillicelsius(temperatureMillicelsius, locale.temperatureUnit),
           isDisturbed: isReadingDisturbed(temperatureMillicelsius, isTemperatureDisturbed),
         },
