@@ -3,7 +3,7 @@ import type { Clock } from '@/services/Clock';
 
 type Timeout = { remainingMilliseconds: number; callback: () => void };
 
-/** Stands still until it is advanced. Assigning `now` or `timeZone` models a change in the system settings. */
+/** Changes only through `advanceTime`. Assigning `now` or `timeZone` models a change in the system settings. */
 export class FakeClock implements Clock {
   private readonly timeouts = new Set<Timeout>();
   private uptimeMilliseconds = 0;

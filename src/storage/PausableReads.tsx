@@ -4,7 +4,7 @@ import { PausableReader } from './PausableReader';
 
 export const ReaderContext = createContext(new PausableReader());
 
-/** While `isPaused`, a save does not re-render `children`. They catch up before the first paint after it. */
+/** While `isPaused`, a save does not re-render `children`. They update before the first paint after it. */
 export function PausableReads({ isPaused, children }: PropsWithChildren<{ isPaused: boolean }>): ReactElement {
   const [reader] = useState(() => new PausableReader());
   useLayoutEffect(() => reader.setPaused(isPaused), [reader, isPaused]);

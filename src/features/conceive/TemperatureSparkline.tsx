@@ -7,7 +7,7 @@ import { useTheme } from '@/ui/theme/ThemeContext';
 import { useMeasuredWidth } from '@/ui/useMeasuredWidth';
 
 const HEIGHT = 72;
-const HALO_RADIUS = 12;
+const HIGHLIGHT_RADIUS = 12;
 // Keeps day-to-day noise from looking like a rise.
 const MINIMUM_SCALE_MILLICELSIUS = 500;
 
@@ -18,7 +18,7 @@ function listPoints(readingsMillicelsius: Readings, width: number): (Point | und
   const lowestReading = Math.min(...loggedReadings);
   const highestReading = Math.max(...loggedReadings);
   const middleReading = (lowestReading + highestReading) / 2;
-  const scale = (HEIGHT - 2 * HALO_RADIUS) / Math.max(MINIMUM_SCALE_MILLICELSIUS, highestReading - lowestReading);
+  const scale = (HEIGHT - 2 * HIGHLIGHT_RADIUS) / Math.max(MINIMUM_SCALE_MILLICELSIUS, highestReading - lowestReading);
   const dayWidth = width / readingsMillicelsius.length;
   return readingsMillicelsius.map((reading, index) =>
     reading === undefined
@@ -40,7 +40,7 @@ export function TemperatureSparkline({ readingsMillicelsius }: { readingsMillice
   return (
     <View aria-hidden onLayout={handleLayout}>
       <Svg width={width} height={HEIGHT}>
-        {lastPoint && <Circle cx={lastPoint.x} cy={lastPoint.y} r={HALO_RADIUS} fill={colors.accentSoft} />}
+        {lastPoint && <Circle cx={lastPoint.x} cy={lastPoint.y} r={HIGHLIGHT_RADIUS} fill={colors.accentSoft} />}
         <Path d={linePath} stroke={colors.accent} strokeWidth={2} fill="none" />
         <Path d={getDotsPath(loggedPoints, 4)} stroke={colors.accent} strokeWidth={2} fill={colors.surface} />
         {lastPoint && <Circle cx={lastPoint.x} cy={lastPoint.y} r={6} fill={colors.accent} />}

@@ -16,7 +16,7 @@ type CardLinkProps = {
   onPress: PressHandler;
 };
 
-/** A secondary action at the foot of a `Card`. */
+/** A secondary action at the bottom of a `Card`. */
 export function CardLink({ label, spokenLabel, icon, color, onPress }: CardLinkProps): ReactElement {
   return (
     <Touchable label={spokenLabel ?? label} onPress={() => onPress()} style={styles.row}>

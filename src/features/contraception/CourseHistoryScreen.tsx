@@ -38,7 +38,7 @@ function TimelineItem({ course }: { course: ContraceptionCourse }): ReactElement
           {endDate ? formatDateTitle(startDate, 'monthWithYear') : t`Current method`}
         </Text>
       </Row>
-      <View style={[styles.rail, { borderLeftColor: colors.luteal }]}>
+      <View style={[styles.connector, { borderLeftColor: colors.luteal }]}>
         <Card>
           <MethodRow
             method={method}
@@ -78,5 +78,5 @@ export function CourseHistoryScreen({ navigation }: ScreenProps<'ContraceptionHi
 
 const styles = StyleSheet.create({
   dot: { width: 12, height: 12, borderRadius: 6, borderWidth: 2 },
-  rail: { marginLeft: 5, borderLeftWidth: 2, paddingLeft: 15, paddingBottom: 4 },
+  connector: { marginLeft: 5, borderLeftWidth: 2, paddingLeft: 15, paddingBottom: 4 },
 });

@@ -88,7 +88,7 @@ export class AnalyticsQueue implements Analytics {
     await this.writeEntries(entries);
   }
 
-  /** Omits expired entries. The age is negative after the clock was turned back. */
+  /** Omits expired entries. The age is negative after the clock was set back. */
   private async readEntries(): Promise<QueueEntries> {
     const { file, clock } = this.dependencies;
     const entries = parseEntries((await file.readText()) ?? '[]');

@@ -16,10 +16,10 @@ import { BreastTimerCard } from './BreastTimerCard';
 import { DiaperTile } from './DiaperTile';
 import { GrowthTile } from './GrowthTile';
 import { SleepTile } from './SleepTile';
-import { WeekRhythmCard } from './WeekRhythmCard';
+import { WeekTimelineCard } from './WeekTimelineCard';
 
-// In a shorter window, a leading rhythm card would push the logging controls out of view.
-const LEADING_RHYTHM_MINIMUM_HEIGHT = 790;
+// In a shorter window, a leading timeline card would push the logging controls out of view.
+const LEADING_TIMELINE_MINIMUM_HEIGHT = 790;
 
 type BabyDashboardProps = { titleAccessory: ReactNode; notices: ReactNode };
 
@@ -32,8 +32,8 @@ export function BabyDashboard({ titleAccessory, notices }: BabyDashboardProps): 
     return null;
   }
   const hasSeveralBabies = babies.length > 1;
-  const isRhythmLeading = !hasSeveralBabies && height / fontScale >= LEADING_RHYTHM_MINIMUM_HEIGHT;
-  const rhythmCard = <WeekRhythmCard babyId={baby.id} />;
+  const isTimelineLeading = !hasSeveralBabies && height / fontScale >= LEADING_TIMELINE_MINIMUM_HEIGHT;
+  const timelineCard = <WeekTimelineCard babyId={baby.id} />;
   return (
     <>
       <PageTitle
@@ -42,7 +42,7 @@ export function BabyDashboard({ titleAccessory, notices }: BabyDashboardProps): 
         accessory={titleAccessory}
       />
       {hasSeveralBabies && <BabyStatusTabs babies={babies} selectedBabyId={baby.id} onSelect={selectBaby} />}
-      {isRhythmLeading && rhythmCard}
+      {isTimelineLeading && timelineCard}
       <Grid>
         <BottleTile babyId={baby.id} />
         <DiaperTile babyId={baby.id} />
@@ -51,7 +51,7 @@ export function BabyDashboard({ titleAccessory, notices }: BabyDashboardProps): 
       </Grid>
       <BreastTimerCard baby={baby} />
       {notices}
-      {!isRhythmLeading && rhythmCard}
+      {!isTimelineLeading && timelineCard}
       <Section title={t`Today so far`}>
         <DayTotalRows babyId={baby.id} date={today} />
       </Section>

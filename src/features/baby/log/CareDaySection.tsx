@@ -6,7 +6,7 @@ import type { CareDay } from '@/domain/baby/describeCareDay';
 import type { Instant } from '@/domain/dates/instant';
 import { isSameYear } from '@/domain/dates/months';
 import { formatDayTotals } from '@/features/baby/careText';
-import { RhythmAxis, RhythmStrip } from '@/features/baby/RhythmStrip';
+import { DayTimelineAxis, DayTimeline } from '@/features/baby/DayTimeline';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/TodayProvider';
 import { Column } from '@/ui/layout';
@@ -44,8 +44,8 @@ export function CareDaySection(props: CareDaySectionProps): ReactElement {
       >
         <ListGroup>
           <Column gap={4} style={{ paddingTop: 16, paddingBottom: 10 }}>
-            <RhythmStrip day={day} categories={[category]} />
-            <RhythmAxis />
+            <DayTimeline day={day} categories={[category]} />
+            <DayTimelineAxis />
           </Column>
           {renderEntryRows(props).reverse()}
         </ListGroup>

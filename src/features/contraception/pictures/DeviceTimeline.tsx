@@ -64,7 +64,7 @@ export function DeviceTimeline({ course }: { course: ContraceptionCourse }): Rea
   const date = formatDate(startDate, 'longWithYear');
   return (
     <Card tone="accent" gap={14}>
-      <View style={[styles.medallion, { backgroundColor: colors.surface }]}>
+      <View style={[styles.illustration, { backgroundColor: colors.surface }]}>
         <MethodIllustration method={method} size={84} />
       </View>
       <Column gap={0}>
@@ -89,6 +89,6 @@ export function DeviceTimeline({ course }: { course: ContraceptionCourse }): Rea
 }
 
 const styles = StyleSheet.create({
-  medallion: { alignSelf: 'center', padding: 20, borderRadius: PILL_RADIUS },
+  illustration: { alignSelf: 'center', padding: 20, borderRadius: PILL_RADIUS },
   tile: { flexGrow: 1, borderRadius: CONTROL_RADIUS, paddingHorizontal: 12, paddingVertical: 10 },
 });

@@ -32,7 +32,7 @@ export function PillCell({ cell, text, isCurrent, onPress }: PillCellProps): Rea
   const stateLabel = PILL_STATE_LABELS[state];
   const label = joinLabels(t`Day ${dayNumber}`, formatDate(date, 'longWithWeekday'), stateLabel && i18n._(stateLabel));
   const disc = (
-    <View style={[styles.halo, { borderColor: isCurrent ? colors.accent : 'transparent' }]}>
+    <View style={[styles.outline, { borderColor: isCurrent ? colors.accent : 'transparent' }]}>
       <PillDisc state={state} text={text} isCurrent={isCurrent} />
     </View>
   );
@@ -49,5 +49,5 @@ export function PillCell({ cell, text, isCurrent, onPress }: PillCellProps): Rea
 
 const styles = StyleSheet.create({
   cell: { minHeight: MINIMUM_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
-  halo: { width: '100%', maxWidth: 54, aspectRatio: 1, borderRadius: PILL_RADIUS, borderWidth: 2, padding: 1.5 },
+  outline: { width: '100%', maxWidth: 54, aspectRatio: 1, borderRadius: PILL_RADIUS, borderWidth: 2, padding: 1.5 },
 });

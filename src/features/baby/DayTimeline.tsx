@@ -46,7 +46,7 @@ function getCategoryPath(day: CareDay, category: CareCategory, width: number): s
 }
 
 /** One day from midnight to midnight, with sleep as bars and other entries as dots. Later `categories` are on top. */
-export function RhythmStrip({ day, categories }: { day: CareDay; categories: readonly CareCategory[] }): ReactElement {
+export function DayTimeline({ day, categories }: { day: CareDay; categories: readonly CareCategory[] }): ReactElement {
   const { colors } = useTheme();
   const [width, handleLayout] = useMeasuredWidth();
   return (
@@ -66,8 +66,8 @@ export function RhythmStrip({ day, categories }: { day: CareDay; categories: rea
   );
 }
 
-/** Labels the quarters of a `RhythmStrip` of the same width. */
-export function RhythmAxis(): ReactElement {
+/** Labels the quarters of a `DayTimeline` of the same width. */
+export function DayTimelineAxis(): ReactElement {
   const { formatTime } = useFormats();
   return (
     <Row aria-hidden gap={0} justify="center">

@@ -7,7 +7,7 @@ import { DAYS_PER_WEEK } from '@/domain/dates/localDate';
 import { useRecentCareDays } from '@/features/baby/babyHooks';
 import { CATEGORY_DEFINITIONS } from '@/features/baby/careCategories';
 import { formatDayTotals } from '@/features/baby/careText';
-import { RhythmAxis, RhythmStrip } from '@/features/baby/RhythmStrip';
+import { DayTimelineAxis, DayTimeline } from '@/features/baby/DayTimeline';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/TodayProvider';
 import { Card } from '@/ui/Card';
@@ -20,7 +20,7 @@ import { joinLabels } from '@/ui/Touchable';
 const CHART_CATEGORIES = ['sleeps', 'feeds'] as const;
 const WEEKDAY_WIDTH = 22;
 
-function RhythmLegend(): ReactElement {
+function TimelineLegend(): ReactElement {
   const { i18n } = useLingui();
   const { colors } = useTheme();
   return (
@@ -45,7 +45,7 @@ function RhythmLegend(): ReactElement {
   );
 }
 
-function RhythmRow({ day }: { day: CareDay }): ReactElement {
+function TimelineRow({ day }: { day: CareDay }): ReactElement {
   const { i18n } = useLingui();
   const formats = useFormats();
   const isToday = day.date === useToday();
@@ -56,23 +56,23 @@ function RhythmRow({ day }: { day: CareDay }): ReactElement {
         {formats.formatDateTitle(day.date, 'weekdayNarrow')}
       </Text>
       <Column isFlexible>
-        <RhythmStrip day={day} categories={CHART_CATEGORIES} />
+        <DayTimeline day={day} categories={CHART_CATEGORIES} />
       </Column>
     </Row>
   );
 }
 
-export function WeekRhythmCard({ babyId }: { babyId: string }): ReactElement {
+export function WeekTimelineCard({ babyId }: { babyId: string }): ReactElement {
   const { t } = useLingui();
   const days = useRecentCareDays(babyId, DAYS_PER_WEEK);
   return (
-    <Card title={t`Last 7 days`} accessory={<RhythmLegend />} gap={6} style={{ paddingTop: 14, paddingBottom: 12 }}>
+    <Card title={t`Last 7 days`} accessory={<TimelineLegend />} gap={6} style={{ paddingTop: 14, paddingBottom: 12 }}>
       <View>
         {days.map((day) => (
-          <RhythmRow key={day.date} day={day} />
+          <TimelineRow key={day.date} day={day} />
         ))}
         <View style={styles.axis}>
-          <RhythmAxis />
+          <DayTimelineAxis />
         </View>
       </View>
     </Card>
