@@ -37,6 +37,8 @@ export type DateFormats = {
   formatDateTitle: (date: LocalDate, style: DateStyle) => string;
   /** `24–28 May` or `29 Mar – 25 Apr`. */
   formatDateRange: (range: DateRange) => string;
+  /** `29 Mar 2026 – 25 Apr 2027`, or one date for a range of one day. */
+  formatDateRangeWithYears: (range: DateRange) => string;
   formatTime: (time: LocalTime) => string;
 };
 
@@ -75,5 +77,10 @@ export function createDateFormats(localeTag: string, { hourCycle }: RegionalPref
       : `${formatDate(startDate, 'short')} – ${endText}`;
   }
 
-  return { formatDate, formatDateTitle, formatDateRange, formatTime };
+  function formatDateRangeWithYears({ startDate, endDate }: DateRange): string {
+    const endText = formatDate(endDate, 'shortWithYear');
+    return startDate === endDate ? endText : `${formatDate(startDate, 'shortWithYear')} – ${endText}`;
+  }
+
+  return { formatDate, formatDateTitle, formatDateRange, formatDateRangeWithYears, formatTime };
 }

@@ -6,11 +6,11 @@ import type { ReactElement } from 'react';
 import { type Instant, MILLISECONDS_PER_MINUTE, toLocalDate } from '@/domain/dates/instant';
 import { DAYS_PER_WEEK, getDaysBetween } from '@/domain/dates/localDate';
 import { useFormats } from '@/i18n/LocaleProvider';
+import { useInstantFormats } from '@/i18n/useInstantFormats';
 import { useTimeZone, useToday } from '@/services/TodayProvider';
 import { useNow } from '@/services/useNow';
 import { usePregnancyEntries } from '@/storage/pregnancyHooks';
 import { ToolTile } from '@/ui/pregnancy/ToolTile';
-import { useInstantFormats } from '@/ui/pregnancy/useInstantFormats';
 
 export function AppointmentTile({ pregnancyId }: { pregnancyId: string }): ReactElement {
   const { t } = useLingui();

@@ -27,7 +27,7 @@ function TimelineItem({ course }: { course: ContraceptionCourse }): ReactElement
   const { t, i18n } = useLingui();
   const { colors } = useTheme();
   const navigation = useNavigation();
-  const { formatDate, formatDateTitle } = useFormats();
+  const { formatDate, formatDateRangeWithYears, formatDateTitle } = useFormats();
   const { id: courseId, method, startDate, endDate } = course;
   const date = formatDate(startDate, 'shortWithYear');
   return (
@@ -43,7 +43,7 @@ function TimelineItem({ course }: { course: ContraceptionCourse }): ReactElement
           <MethodRow
             method={method}
             title={formatCourseSummary(i18n, course)}
-            subtitle={endDate ? `${date} – ${formatDate(endDate, 'shortWithYear')}` : t`Start: ${date}`}
+            subtitle={endDate ? formatDateRangeWithYears({ startDate, endDate }) : t`Start: ${date}`}
             onPress={() => navigation.navigate('ContraceptionCourse', { courseId })}
           />
           <CardLink

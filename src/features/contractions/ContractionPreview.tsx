@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { measureWithNeighbors } from '@/domain/pregnancy/contraction';
 import type { Contraction } from '@/domain/pregnancy/pregnancy';
 import { formatTimer } from '@/i18n/formatDuration';
+import { useInstantFormats } from '@/i18n/useInstantFormats';
 import { Card } from '@/ui/Card';
 import { Row } from '@/ui/layout';
-import { useInstantFormats } from '@/ui/pregnancy/useInstantFormats';
 import { Tag } from '@/ui/Tag';
 import { Text } from '@/ui/Text';
 

@@ -4,9 +4,9 @@ import { Line, Path, Svg } from 'react-native-svg';
 import { type Instant, MILLISECONDS_PER_MINUTE } from '@/domain/dates/instant';
 import { getLatestInstant } from '@/domain/pregnancy/contraction';
 import type { Contraction } from '@/domain/pregnancy/pregnancy';
+import { useInstantFormats } from '@/i18n/useInstantFormats';
 import { AxisLabels } from '@/ui/charts/AxisLabels';
 import { Column } from '@/ui/layout';
-import { useInstantFormats } from '@/ui/pregnancy/useInstantFormats';
 import { useTheme } from '@/ui/theme/ThemeContext';
 import { useMeasuredWidth } from '@/ui/useMeasuredWidth';
 

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 
 import { MILLISECONDS_PER_HOUR } from '@/domain/dates/instant';
 import type { Contraction } from '@/domain/pregnancy/pregnancy';
+import { useInstantFormats } from '@/i18n/useInstantFormats';
 import { Card } from '@/ui/Card';
-import { useInstantFormats } from '@/ui/pregnancy/useInstantFormats';
 
 import { ContractionTimeline } from './ContractionTimeline';
 

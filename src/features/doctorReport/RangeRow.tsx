@@ -33,14 +33,14 @@ function RangeSheet({ range: initialRange, onChange, onClose }: RangeRowProps & 
 
 export function RangeRow({ range, onChange }: RangeRowProps): ReactElement {
   const { t } = useLingui();
-  const { formatDate } = useFormats();
+  const { formatDateRangeWithYears } = useFormats();
   const showDialog = useDialog();
   return (
     <ListRow
       icon={CalendarRange}
       tone="period"
       title={t`Dates covered`}
-      subtitle={`${formatDate(range.startDate, 'shortWithYear')} – ${formatDate(range.endDate, 'shortWithYear')}`}
+      subtitle={formatDateRangeWithYears(range)}
       onPress={() =>
         showDialog((closeDialog) => <RangeSheet range={range} onChange={onChange} onClose={closeDialog} />)
       }

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { type Instant, MILLISECONDS_PER_MINUTE } from '@/domain/dates/instant';
 import { getKickSessionState, removeKick } from '@/domain/pregnancy/kickSession';
+import { useInstantFormats } from '@/i18n/useInstantFormats';
 import type { ScreenProps } from '@/services/routes/routeTypes';
 import { useNow } from '@/services/useNow';
 import { deleteRecord, putRecord } from '@/storage/changes';
@@ -14,7 +15,6 @@ import { IconButton } from '@/ui/Button';
 import { DeleteButton } from '@/ui/DeleteButton';
 import { ListGroup, useRowStyle } from '@/ui/ListGroup';
 import { RowContent } from '@/ui/ListRow';
-import { useInstantFormats } from '@/ui/pregnancy/useInstantFormats';
 import { Screen } from '@/ui/screen/Screen';
 import type { PressHandler } from '@/ui/Touchable';
 

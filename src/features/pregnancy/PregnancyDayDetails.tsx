@@ -10,11 +10,11 @@ import type { LocalDate } from '@/domain/dates/localDate';
 import { getDueDate, getGestationalAge, LAST_WEEK_NUMBER } from '@/domain/pregnancy/gestation';
 import type { Pregnancy } from '@/domain/pregnancy/pregnancy';
 import { formatGestationalAge, formatWeekNumber } from '@/i18n/pregnancyLabels';
+import { useInstantFormats } from '@/i18n/useInstantFormats';
 import { useTimeZone } from '@/services/TodayProvider';
 import { useOngoingPregnancy, usePregnancyEntries } from '@/storage/pregnancyHooks';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
-import { useInstantFormats } from '@/ui/pregnancy/useInstantFormats';
 
 export function PregnancyDayDetails({ date }: { date: LocalDate }): ReactElement | null {
   const pregnancy = useOngoingPregnancy();

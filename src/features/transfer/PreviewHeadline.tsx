@@ -19,9 +19,8 @@ const MAXIMUM_DISPLAY_LENGTH = 12;
 
 export function PreviewHeadline({ format, summary }: { format: ImportFormat; summary: RecordSummary }): ReactElement {
   const { t, i18n } = useLingui();
-  const { formatDate } = useFormats();
+  const { formatDateRangeWithYears } = useFormats();
   const isCompact = useIsCompact();
-  const { startDate, endDate } = summary.dateRange;
   const periodCount = summary.periods.length;
   const headline = t`${plural(periodCount, { one: '# period', other: '# periods' })}`;
   useAnnouncement(headline);
@@ -36,7 +35,7 @@ export function PreviewHeadline({ format, summary }: { format: ImportFormat; sum
         {headline}
       </Text>
       <Text color="textMuted" align="center">
-        {[...new Set([startDate, endDate])].map((date) => formatDate(date, 'shortWithYear')).join(' – ')}
+        {formatDateRangeWithYears(summary.dateRange)}
       </Text>
     </Column>
   );

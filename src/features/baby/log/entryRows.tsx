@@ -7,13 +7,13 @@ import type { CareDay } from '@/domain/baby/describeCareDay';
 import { SIDE_DURATION_FIELDS } from '@/domain/baby/feedTimer';
 import { listTimedSides } from '@/domain/baby/resolveFeedDraft';
 import { getSleepEnd, getSleepMilliseconds } from '@/domain/baby/sleepTimer';
-import { type Instant, toLocalTime } from '@/domain/dates/instant';
+import type { Instant } from '@/domain/dates/instant';
 import { CATEGORY_DEFINITIONS, DIAPER_TYPE_ICONS, FEED_TYPE_ICONS } from '@/features/baby/careCategories';
 import { DIAPER_TYPE_LABELS, FEED_TYPE_LABELS, MILK_TYPE_LABELS, SIDE_LABELS } from '@/i18n/babyLabels';
 import { formatDuration } from '@/i18n/formatDuration';
 import { joinDetails } from '@/i18n/joinDetails';
 import { useFormats } from '@/i18n/LocaleProvider';
-import { useTimeZone } from '@/services/TodayProvider';
+import { useInstantFormats } from '@/i18n/useInstantFormats';
 import { ListRow, type RowContentProps } from '@/ui/ListRow';
 
 type EntryRowProps = Pick<RowContentProps, 'title' | 'icon'> & {
@@ -26,15 +26,14 @@ type EntryRowProps = Pick<RowContentProps, 'title' | 'icon'> & {
 
 function EntryRow({ category, entry, instants, details, title, icon }: EntryRowProps): ReactElement {
   const navigation = useNavigation();
-  const { formatTime } = useFormats();
-  const timeZone = useTimeZone();
+  const { formatClockTime } = useInstantFormats();
   const definition = CATEGORY_DEFINITIONS[category];
   return (
     <ListRow
       icon={icon ?? definition.icon}
       tone={definition.tone}
       title={title}
-      value={instants.map((instant) => formatTime(toLocalTime(instant, timeZone))).join(' – ')}
+      value={instants.map(formatClockTime).join(' – ')}
       subtitle={joinDetails(details, entry.note)}
       onPress={() => navigation.navigate(definition.formRouteName, { babyId: entry.babyId, entryId: entry.id })}
     />

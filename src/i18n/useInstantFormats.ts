@@ -1,6 +1,7 @@
 import { type Instant, toLocalDate, toLocalTime } from '@/domain/dates/instant';
-import { useFormats } from '@/i18n/LocaleProvider';
 import { useTimeZone } from '@/services/TodayProvider';
+
+import { useFormats } from './LocaleProvider';
 
 type InstantFormats = { formatDay: (instant: Instant) => string; formatClockTime: (instant: Instant) => string };
 
