@@ -9,7 +9,7 @@ import { getDaysBetween, listDates, type LocalDate } from '@/domain/dates/localD
 import { clampNumber } from '@/domain/units/limits';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/TodayProvider';
-import { getDotsPath } from '@/ui/illustrations/arcGeometry';
+import { getBellCurvePath, getDotsPath } from '@/ui/illustrations/arcGeometry';
 import { useTheme } from '@/ui/theme/ThemeContext';
 import { FONT_FAMILIES } from '@/ui/theme/typography';
 import { joinLabels } from '@/ui/Touchable';
@@ -23,17 +23,6 @@ const MARGIN_PEAK_Y = 26;
 const CURVE_TAIL_DAYS = 3;
 const MARKER_RADIUS = 16;
 const INSET = MARKER_RADIUS + 2;
-
-/** A bell curve that rises from the track at `startX`, peaks at `peakX` and returns at `endX`. */
-function getCurvePath(startX: number, peakX: number, endX: number, peakY: number): string {
-  const risingX = (startX + peakX) / 2;
-  const fallingX = (peakX + endX) / 2;
-  return [
-    `M${startX} ${TRACK_Y}`,
-    `C${risingX} ${TRACK_Y} ${risingX} ${peakY} ${peakX} ${peakY}`,
-    `C${fallingX} ${peakY} ${fallingX} ${TRACK_Y} ${endX} ${TRACK_Y}Z`,
-  ].join('');
-}
 
 /** The cycle from left to right. The fertile window is a curve, and a wider one shows a calendar estimate's margin. */
 export function CycleTimeline({ outlook, width }: { outlook: FertilityOutlook; width: number }): ReactElement {
@@ -53,13 +42,12 @@ export function CycleTimeline({ outlook, width }: { outlook: FertilityOutlook; w
   }
 
   function getWindowPath(marginDays: number, peakY: number): string {
-    const startX = getX(fertileWindow.startDate, -CURVE_TAIL_DAYS - marginDays);
-    return getCurvePath(
-      startX,
-      getX(ovulation.date, -1),
-      getX(fertileWindow.endDate, CURVE_TAIL_DAYS + marginDays),
-      peakY,
-    );
+    return getBellCurvePath({
+      startX: getX(fertileWindow.startDate, -CURVE_TAIL_DAYS - marginDays),
+      endX: getX(fertileWindow.endDate, CURVE_TAIL_DAYS + marginDays),
+      baselineY: TRACK_Y,
+      peak: { x: getX(ovulation.date, -1), y: peakY },
+    });
   }
 
   const segments = [

@@ -6,25 +6,13 @@ import { getLatestInstant } from '@/domain/pregnancy/contraction';
 import type { Contraction } from '@/domain/pregnancy/pregnancy';
 import { useInstantFormats } from '@/i18n/useInstantFormats';
 import { AxisLabels } from '@/ui/charts/AxisLabels';
+import { getBellCurvePath } from '@/ui/illustrations/arcGeometry';
 import { Column } from '@/ui/layout';
 import { useTheme } from '@/ui/theme/ThemeContext';
 import { useMeasuredWidth } from '@/ui/useMeasuredWidth';
 
 const AXIS_PADDING_MILLISECONDS = MILLISECONDS_PER_MINUTE;
 const STROKE_WIDTH = 2;
-
-/** A bell curve from `left` to `right`. Every curve has the same `height`, because intensity is not recorded. */
-function getWavePath(left: number, right: number, height: number): string {
-  const baseline = height - STROKE_WIDTH;
-  const center = (left + right) / 2;
-  const risingX = (left + center) / 2;
-  const fallingX = (center + right) / 2;
-  return [
-    `M${left} ${baseline}`,
-    `C${risingX} ${baseline} ${risingX} ${STROKE_WIDTH} ${center} ${STROKE_WIDTH}`,
-    `S${fallingX} ${baseline} ${right} ${baseline}`,
-  ].join('');
-}
 
 type ContractionTimelineProps = {
   /** Must not be empty. */
@@ -47,6 +35,13 @@ export function ContractionTimeline({ contractions, highlightedId, height }: Con
     return (width * (instant - axisStart)) / (axisEnd - axisStart);
   }
 
+  /** Every curve has the same height, because intensity is not recorded. */
+  function getContractionPath(contraction: Contraction): string {
+    const startX = getX(contraction.startedAt);
+    const endX = getX(getLatestInstant(contraction));
+    return getBellCurvePath({ startX, endX, baselineY: baseline, peak: { x: (startX + endX) / 2, y: STROKE_WIDTH } });
+  }
+
   return (
     <Column aria-hidden gap={6} onLayout={handleLayout}>
       <Svg width={width} height={height}>
@@ -57,7 +52,7 @@ export function ContractionTimeline({ contractions, highlightedId, height }: Con
           return (
             <Path
               key={contraction.id}
-              d={getWavePath(getX(contraction.startedAt), getX(getLatestInstant(contraction)), height)}
+              d={getContractionPath(contraction)}
               fill={color}
               fillOpacity={0.14}
               stroke={color}

@@ -21,3 +21,16 @@ export function getDotsPath(points: readonly Point[], radius: number): string {
     .map(({ x, y }) => `M${x - radius} ${y}${halfCircle} ${2 * radius} 0${halfCircle} ${-2 * radius} 0`)
     .join('');
 }
+
+type BellCurve = { startX: number; endX: number; baselineY: number; peak: Point };
+
+/** An open path that rises from `baselineY` at `startX`, passes through `peak` and returns at `endX`. */
+export function getBellCurvePath({ startX, endX, baselineY, peak }: BellCurve): string {
+  const risingX = (startX + peak.x) / 2;
+  const fallingX = (peak.x + endX) / 2;
+  return [
+    `M${startX} ${baselineY}`,
+    `C${risingX} ${baselineY} ${risingX} ${peak.y} ${peak.x} ${peak.y}`,
+    `C${fallingX} ${peak.y} ${fallingX} ${baselineY} ${endX} ${baselineY}`,
+  ].join('');
+}
