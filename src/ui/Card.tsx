@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Column, Row } from './layout';
+import { Subtitle } from './Subtitle';
 import { Text } from './Text';
 import { CARD_PADDING, CARD_RADIUS, CARD_SHADOW } from './theme/metrics';
 import { type Tone, TONES } from './theme/palette';
@@ -38,11 +39,7 @@ export function Card({ title, subtitle, accessory, tone, gap, style, children }:
             <Text variant="label" role="heading">
               {title}
             </Text>
-            {subtitle !== undefined && (
-              <Text variant="caption" color="textMuted">
-                {subtitle}
-              </Text>
-            )}
+            <Subtitle text={subtitle} />
           </Column>
           {typeof accessory === 'string' ? (
             <Text variant="caption" color="textMuted">

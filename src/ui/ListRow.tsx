@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Icon, type IconComponent, IconTile } from './Icon';
 import { Column, Row } from './layout';
 import { useRowStyle } from './ListGroup';
+import { Subtitle } from './Subtitle';
 import { Text } from './Text';
 import type { Tone } from './theme/palette';
 import { joinLabels, type PressHandler, Touchable } from './Touchable';
@@ -24,11 +25,7 @@ export function RowContent({ title, subtitle, value, icon, tone }: RowContentPro
           <Text variant="label">{title}</Text>
           {value !== undefined && <Text color="textMuted">{value}</Text>}
         </Row>
-        {subtitle !== undefined && (
-          <Text variant="caption" color="textMuted">
-            {subtitle}
-          </Text>
-        )}
+        <Subtitle text={subtitle} />
       </Column>
     </>
   );

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 
 import { Column, Row } from './layout';
+import { Subtitle } from './Subtitle';
 import { Text } from './Text';
 import { useHasLargeText } from './useHasLargeText';
 
@@ -15,11 +16,7 @@ export function Section({ title, subtitle, accessory, children }: SectionProps):
           <Text variant="heading" role="heading">
             {title}
           </Text>
-          {subtitle !== undefined && (
-            <Text variant="caption" color="textMuted">
-              {subtitle}
-            </Text>
-          )}
+          <Subtitle text={subtitle} />
         </Column>
         {accessory}
       </Row>

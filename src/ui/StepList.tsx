@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Column, Row } from './layout';
+import { Subtitle } from './Subtitle';
 import { Text } from './Text';
 import { COMPACT_FONT_SCALE } from './theme/metrics';
 import { type Tone, TONES } from './theme/palette';
@@ -30,11 +31,7 @@ export function StepList({ steps, tone = 'accent' }: StepListProps): ReactElemen
             </Column>
             <Column gap={2} isFlexible style={{ paddingTop: 3, paddingBottom: isLast ? 0 : 16 }}>
               <Text variant={detail === undefined ? 'body' : 'label'}>{text}</Text>
-              {detail !== undefined && (
-                <Text variant="caption" color="textMuted">
-                  {detail}
-                </Text>
-              )}
+              <Subtitle text={detail} />
             </Column>
           </Row>
         );

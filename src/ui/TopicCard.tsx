@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { Icon, type IconComponent } from './Icon';
 import { Column, Row } from './layout';
 import { ListGroup } from './ListGroup';
+import { Subtitle } from './Subtitle';
 import { Text } from './Text';
 import { type Tone, TONES } from './theme/palette';
 
@@ -37,11 +38,7 @@ export function TopicCard({
             </Row>
             {accessory}
           </Row>
-          {subtitle !== undefined && (
-            <Text variant="caption" color="textMuted">
-              {subtitle}
-            </Text>
-          )}
+          <Subtitle text={subtitle} />
         </Column>
         {children}
       </Column>

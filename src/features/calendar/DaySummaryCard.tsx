@@ -16,6 +16,7 @@ import { IconButton } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { DayLogSummary } from '@/ui/dayLog/DayLogSummary';
 import { Column, Row } from '@/ui/layout';
+import { Subtitle } from '@/ui/Subtitle';
 import { Text } from '@/ui/Text';
 
 import { DAY_MARK_STYLES } from './dayMarkStyles';
@@ -48,11 +49,7 @@ export function DaySummaryCard({ date }: { date: LocalDate }): ReactElement {
           <Text variant="heading" role="heading">
             {date === today ? t`Today, ${dayAndMonth}` : formatDateTitle(date, 'longWithWeekday')}
           </Text>
-          {caption !== undefined && (
-            <Text variant="caption" color="textMuted">
-              {caption}
-            </Text>
-          )}
+          <Subtitle text={caption} />
         </Column>
         {date <= today && (
           <IconButton

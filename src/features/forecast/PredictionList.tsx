@@ -15,6 +15,7 @@ import { Column } from '@/ui/layout';
 import { ListGroup, useRowStyle } from '@/ui/ListGroup';
 import { LockedRow } from '@/ui/LockedRow';
 import { Section } from '@/ui/Section';
+import { Subtitle } from '@/ui/Subtitle';
 import { Text } from '@/ui/Text';
 import { joinLabels } from '@/ui/Touchable';
 import { useIsCompact } from '@/ui/useIsCompact';
@@ -48,11 +49,7 @@ function PredictionRow({ prediction, scaleDays }: { prediction: Prediction; scal
     <View accessible role="listitem" aria-label={joinLabels(label, roughGuessText)} style={rowStyle}>
       <Column gap={0} style={{ flex: 6 }}>
         <Text variant="label">{formatDateRange(prediction)}</Text>
-        {caption !== undefined && (
-          <Text variant="caption" color="textMuted">
-            {caption}
-          </Text>
-        )}
+        <Subtitle text={caption} />
       </Column>
       <View style={{ flex: 5, height: BAND_HEIGHT }}>
         <MarginBand fraction={(usualPeriodLengthDays + 2 * marginDays) / scaleDays} color="periodSoft" />
