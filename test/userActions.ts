@@ -24,3 +24,8 @@ export async function pickValue(name, value) {
   await enterText(PICKER_INPUT_LABEL, value);
   await pressButton('Done');
 }
+
+export async function chooseMode(name) {
+  await pressButton(/^Switch mode/);
+  await pressControl('radio', name);
+}

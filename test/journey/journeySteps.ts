@@ -5,7 +5,7 @@ import { toBytes } from '@test/importFiles';
 import { PASSPHRASE } from '@test/privacyActions';
 import { parseWallClock } from '@test/reminderBuilders';
 import { advanceTime, resumeAfterBackground } from '@test/renderApp';
-import { enterText, pickValue, pressButton, pressControl } from '@test/userActions';
+import { chooseMode, enterText, pickValue, pressButton, pressControl } from '@test/userActions';
 
 const PERIODS_CSV = `Start,End
 2026-11-09,2026-11-13
@@ -23,11 +23,6 @@ function resumeOnDate(services, date) {
 async function openSetting(name) {
   await pressControl('tab', 'Settings');
   await pressButton(name);
-}
-
-async function chooseMode(name) {
-  await pressButton(/^Switch mode/);
-  await pressControl('radio', name);
 }
 
 async function importHistory(services) {

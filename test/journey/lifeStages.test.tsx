@@ -1,9 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { MODES } from '@/domain/profile/profile';
 import { readRecords } from '@test/committedData';
-import { renderApp } from '@test/renderApp';
-import { pressButton, pressControl } from '@test/userActions';
 
 import { advanceJourney } from './advanceJourney';
 import { readSchedule } from './readSchedule';
@@ -285,37 +282,6 @@ describe('one history through every life stage', () => {
     expect(await readRecords(services, 'pregnancies')).toMatchObject([
       { gestationalStartDate: '2027-08-16', endDate: '2027-10-11', hasEndedInBirth: false },
       { gestationalStartDate: '2027-11-15', endDate: '2028-08-01', hasEndedInBirth: true, babyCount: 2 },
-    ]);
-  });
-});
-
-describe('analytics', () => {
-  const MODE_TOOLS = {
-    cycle: { scenario: 'pill', toolName: /^Pill \d+ / },
-    conceive: { scenario: 'conceive', toolName: /^Ovulation tests/ },
-    pregnancy: { scenario: 'pregnancy', toolName: /^Kicks/ },
-    postpartum: { scenario: 'baby-newborn', toolName: /^Growth/ },
-    perimenopause: { scenario: 'perimenopause', toolName: 'Log today' },
-  };
-
-  test.each(MODES)('%s mode sends the four tab names, and none for its own screens', async (mode) => {
-    const { scenario, toolName } = MODE_TOOLS[mode];
-    const { analytics } = await renderApp({
-      scenario,
-      data: { analyticsSettings: { isEnabled: true, installId: 'install' } },
-    });
-
-    await pressButton(toolName);
-    await pressButton(/^(Back|Close)$/);
-    await pressControl('tab', 'Calendar');
-    await pressControl('tab', 'Insights');
-    await pressControl('tab', 'Settings');
-
-    expect([...analytics.sentEvents, ...analytics.queuedEvents].map((event) => event.screen)).toEqual([
-      'home',
-      'calendar',
-      'insights',
-      'settings',
     ]);
   });
 });

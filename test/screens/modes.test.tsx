@@ -4,17 +4,12 @@ import { navigationRef } from '@/app/navigation/navigationRef';
 import { buildContraceptionCourse, buildCycles, buildDayLog, buildPregnancy } from '@test/builders';
 import { readRecords, readSettings } from '@test/committedData';
 import { renderApp, restartApp } from '@test/renderApp';
-import { pickValue, pressButton, pressControl } from '@test/userActions';
+import { chooseMode, pickValue, pressButton, pressControl } from '@test/userActions';
 
 const ON_THE_PILL = {
   contraceptionCourses: [buildContraceptionCourse({ startDate: '2027-04-26', isReminderEnabled: false })],
 };
 const POSITIVE_TEST = { dayLogs: [buildDayLog({ date: '2027-05-11', pregnancyTest: 'positive' })] };
-
-async function chooseMode(name) {
-  await pressButton(/^Switch mode/);
-  await pressControl('radio', name);
-}
 
 async function readMode(services) {
   return (await readSettings(services, 'profile')).mode;
