@@ -1,25 +1,14 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useCardStyle } from './Card';
-import { Icon } from './Icon';
+import { CheckIndicator } from './CheckIndicator';
 import { Column } from './layout';
 import { RowContent } from './ListRow';
 import type { Option } from './option';
 import { Selectable } from './Selectable';
 import { useTheme } from './theme/ThemeContext';
 import { joinLabels } from './Touchable';
-
-export function CheckIndicator({ isChecked }: { isChecked: boolean }): ReactElement {
-  const { colors } = useTheme();
-  const colorStyle = isChecked
-    ? { backgroundColor: colors.accent }
-    : { borderWidth: 1.5, borderColor: colors.textMuted, opacity: 0.5 };
-  return (
-    <View style={[styles.indicator, colorStyle]}>{isChecked && <Icon icon={Check} size={15} color="onAccent" />}</View>
-  );
-}
 
 type ChoiceListProps<Value> = {
   label: string;
@@ -61,5 +50,4 @@ export function ChoiceList<Value extends string | number>({
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 14, borderWidth: 2 },
-  indicator: { width: 22, height: 22, borderRadius: 11, alignItems: 'center', justifyContent: 'center' },
 });

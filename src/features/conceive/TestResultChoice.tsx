@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { TEST_RESULTS, type TestResult } from '@/domain/dayLog/dayLog';
 import { TEST_RESULT_LABELS } from '@/i18n/dayLogLabels';
 import { useCardStyle } from '@/ui/Card';
-import { CheckIndicator } from '@/ui/ChoiceList';
+import { CheckIndicator } from '@/ui/CheckIndicator';
 import { Row } from '@/ui/layout';
 import { RowContent } from '@/ui/ListRow';
 import { Selectable } from '@/ui/Selectable';

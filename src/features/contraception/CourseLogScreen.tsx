@@ -22,7 +22,7 @@ import { SCREEN_GUTTER } from '@/ui/theme/metrics';
 import { formatCourseSummary } from './courseLabels';
 import { CourseLogMonth } from './CourseLogMonth';
 import { MethodTitle } from './MethodTitle';
-import { PillLegend } from './pictures/PillMonth';
+import { PillLegend } from './pictures/PillLegend';
 
 function LogHeader({ course, entryCount }: { course: ContraceptionCourse; entryCount: number }): ReactElement {
   const { t, i18n } = useLingui();
