@@ -12,18 +12,31 @@ test('a positive ovulation test moves the best days after a switch to conceive m
   await expect(page.getByText('11–13 May')).toBeVisible();
 });
 
-test('dragging across the temperature chart selects the day under the pointer', async ({ app, page }) => {
+const CHART_DAY_COUNT = 19;
+
+/** Returns the chart's control, and a function that gives the position of a cycle day inside it. */
+async function openTemperatureChart(app) {
   await app.launchApp({ scenario: 'conceive' });
   await app.pressButton('Temperature chart');
-  const targetDay = app.getControl('radio', /^Cycle day 14,/);
+  const chart = app.getControl('slider', 'Temperature chart');
+  const { width, height } = await chart.boundingBox();
+  return { chart, getDayPosition: (cycleDay) => ({ x: ((cycleDay - 0.5) * width) / CHART_DAY_COUNT, y: height / 2 }) };
+}
 
-  await app.getControl('radio', /^Cycle day 5,/).hover();
-  await page.mouse.down();
-  const { x, y, width, height } = await targetDay.boundingBox();
-  await page.mouse.move(x + width / 2, y + height / 2, { steps: 8 });
-  await page.mouse.up();
+test('a tap on the temperature chart selects the day under the pointer', async ({ app }) => {
+  const { chart, getDayPosition } = await openTemperatureChart(app);
 
-  await expect(targetDay).toBeChecked();
+  await chart.click({ position: getDayPosition(5) });
+
+  await expect(chart).toHaveAttribute('aria-valuetext', /^Cycle day 5,/);
+});
+
+test('dragging across the temperature chart selects the day under the pointer', async ({ app }) => {
+  const { chart, getDayPosition } = await openTemperatureChart(app);
+
+  await chart.dragTo(chart, { sourcePosition: getDayPosition(5), targetPosition: getDayPosition(14), steps: 8 });
+
+  await expect(chart).toHaveAttribute('aria-valuetext', /^Cycle day 14,/);
 });
 
 test('a confirmed 12-month marker survives a reload', async ({ app, page }) => {

@@ -50,7 +50,7 @@ captureStates({
   'lifeStage-chart': {
     launch: CONCEIVE,
     route: ['Fertility'],
-    prepareState: (app) => app.pressControl('radio', / 14,/),
+    prepareState: (app) => app.pressControl('slider', 'Temperature chart'),
   },
   'lifeStage-chart-earlier': {
     launch: CONCEIVE,

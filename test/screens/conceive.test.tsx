@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   buildContraceptionCourse,
@@ -152,11 +152,13 @@ describe('the temperature chart', () => {
     expect(screen.getByText('At least 7 more readings are needed to confirm a rise.')).toBeVisible();
   });
 
-  test('shows the values of a touched day', async () => {
-    await renderConceiveMode({ dayLogs: [{ date: '2027-05-05', temperatureMillicelsius: 36_450, mucus: 'watery' }] });
+  test('shows the values of the day that a screen reader steps to', async () => {
+    await renderConceiveMode({ dayLogs: [{ date: '2027-05-11', temperatureMillicelsius: 36_450, mucus: 'watery' }] });
 
     await openRoute('Fertility');
-    await pressControl('radio', /^Cycle day 10,/);
+    await fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'decrement' },
+    });
 
     expect(screen.getByText('36.45 °C')).toBeVisible();
     expect(screen.getByText('Mucus: Watery')).toBeVisible();
