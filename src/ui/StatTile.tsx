@@ -17,7 +17,7 @@ export function StatTile({ label, value, caption, icon, tone = 'accent' }: StatT
   return (
     <Column accessible aria-label={joinLabels(label, value, caption)} gap={2} style={[cardStyle, { flexGrow: 1 }]}>
       <Row gap={6}>
-        {icon && <Icon icon={icon} size={16} color={TONES[tone].strong} />}
+        {icon && !isCompact && <Icon icon={icon} size={16} color={TONES[tone].strong} />}
         <Text variant="caption" color="textMuted">
           {label}
         </Text>

@@ -31,6 +31,7 @@ export function CalendarLegend({ marks, hasAppointments }: CalendarLegendProps):
           style={[
             { width: 12, height: 12, borderRadius: 6 },
             markStyle.bandColor && { backgroundColor: colors[markStyle.bandColor] },
+            mark === 'fertile' && { backgroundColor: colors.fertile, opacity: 0.4 },
             getRingStyle(markStyle, colors),
           ]}
         />
