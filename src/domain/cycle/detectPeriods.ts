@@ -40,11 +40,9 @@ export function detectPeriods(
   let previousBleedingDay = -Infinity;
   let loggedGapDayCount = 0;
 
-  for (const dayLog of history.dayLogs) {
+  const dayLogsWithFlow = history.dayLogs.filter((dayLog) => dayLog.flow !== undefined && dayLog.date <= today);
+  for (const dayLog of dayLogsWithFlow) {
     const { date, flow, periodOverride } = dayLog;
-    if (flow === undefined || date > today) {
-      continue;
-    }
     if (!isBleedingFlow(flow) || periodOverride === 'notPeriod') {
       loggedGapDayCount += 1;
       if (flow === 'none' && period) {
