@@ -2,7 +2,7 @@ import { MILLISECONDS_PER_HOUR } from '@/domain/dates/instant';
 import { parseWallClock } from '@test/reminderBuilders';
 
 import { getCareTotals, getDailyMean, getLongestSleepMilliseconds } from './careTotals';
-import { describeCareDay } from './describeCareDay';
+import { describeCareDay, describeCareDays } from './describeCareDay';
 import { listEntryDates } from './listEntryDates';
 
 const NO_ENTRIES = { feeds: [], diapers: [], sleeps: [] };
@@ -93,4 +93,12 @@ test.each([
 ])('a sleep from 11 May until %s is listed on %j', (endText, expectedDates) => {
   const sleeps = [buildSleep('2027-05-11 22:30', endText)];
   expect(listEntryDates({ ...NO_ENTRIES, sleeps }, 'sleeps', CLOCK)).toEqual(expectedDates);
+});
+
+test('the first day of a range includes a sleep that started before the range', () => {
+  const range = { startDate: '2027-05-12', endDate: '2027-05-13' };
+
+  const days = describeCareDays({ ...NO_ENTRIES, sleeps: [OVERNIGHT_SLEEP] }, range, CLOCK);
+
+  expect(days.map(({ sleeps }) => sleeps)).toEqual([[OVERNIGHT_SLEEP], []]);
 });
