@@ -5,8 +5,6 @@ import { App } from '@/app/App';
 import { navigationRef } from '@/app/navigation/navigationRef';
 import { toInstant } from '@/domain/dates/instant';
 import { yieldToEventLoop } from '@/services/yieldToEventLoop';
-import { openStore } from '@/storage/openStore';
-import { RecordStore } from '@/storage/RecordStore';
 import { createFakeServices } from '@dev/fakes/createFakeServices';
 import { getScenario } from '@dev/scenarios/getScenario';
 import { writeSampleData } from '@dev/scenarios/scenario';
@@ -72,11 +70,4 @@ export async function resumeAfterBackground(services, durationMilliseconds) {
   await flushPendingWork(() => services.appLifecycle.setState('background'));
   await advanceTime(services, durationMilliseconds);
   await flushPendingWork(() => services.appLifecycle.setState('active'));
-}
-
-/** A separate store of what has been committed, for assertions. */
-export async function readCommittedStore(services) {
-  const store = new RecordStore(services.recordRepository);
-  await openStore(store, services.recordRepository);
-  return store;
 }

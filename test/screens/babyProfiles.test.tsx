@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildPeriod } from '@test/builders';
-import { readRecords } from '@test/committedData';
-import { flushPendingWork, openRoute, readCommittedStore, renderApp } from '@test/renderApp';
+import { readCommittedStore, readRecords } from '@test/committedData';
+import { flushPendingWork, openRoute, renderApp } from '@test/renderApp';
 import { enterText, pressButton, pressControl } from '@test/userActions';
 
 import { BABY, BOTTLE, renderPostpartum, renderRoute, TWIN } from './babyFixtures';

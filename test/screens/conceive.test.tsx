@@ -7,8 +7,8 @@ import {
   buildTemperatureRise,
   buildTemperatures,
 } from '@test/builders';
-import { readSettings } from '@test/committedData';
-import { openRoute, readCommittedStore, renderApp } from '@test/renderApp';
+import { readCommittedStore, readSettings } from '@test/committedData';
+import { openRoute, renderApp } from '@test/renderApp';
 import { enterText, pickValue, pressButton, pressControl } from '@test/userActions';
 
 /** The current cycle starts on 26 April. The calendar predicts ovulation on 10 May and a period on 24 May. */

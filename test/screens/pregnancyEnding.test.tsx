@@ -3,8 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { navigationRef } from '@/app/navigation/navigationRef';
 import { analyzeCycles } from '@/domain/cycle/analyzeCycles';
 import { buildCycleHistory, buildCycles, buildPeriod, buildPregnancy } from '@test/builders';
-import { readSettings } from '@test/committedData';
-import { flushPendingWork, openRoute, readCommittedStore, renderApp } from '@test/renderApp';
+import { readCommittedStore, readSettings } from '@test/committedData';
+import { flushPendingWork, openRoute, renderApp } from '@test/renderApp';
 import { pressButton, pressControl } from '@test/userActions';
 
 describe('ending', () => {

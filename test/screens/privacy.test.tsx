@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { BACKUP_TABLE_IDS } from '@/storage/backup/backupTables';
 import { buildPeriods } from '@test/builders';
-import { readRecords, readSettings } from '@test/committedData';
+import { readCommittedStore, readRecords, readSettings } from '@test/committedData';
 import { COMPLETE_SAMPLE_DATA } from '@test/completeSampleData';
 import { confirmDeletion } from '@test/privacyActions';
-import { createTestServices, launchApp, openRoute, readCommittedStore, renderApp, restartApp } from '@test/renderApp';
+import { createTestServices, launchApp, openRoute, renderApp, restartApp } from '@test/renderApp';
 import { pressButton, pressControl } from '@test/userActions';
 
 const ANALYTICS_ON = { analyticsSettings: { isEnabled: true, installId: 'first-id' } };
