@@ -69,7 +69,7 @@ export function DateField({ label, value, minimumDate, maximumDate, onChange }: 
 
 type TimeFieldProps = { label: string; spokenLabel?: string; value: LocalTime; onChange: (time: LocalTime) => unknown };
 
-export function TimeField({ label, spokenLabel, value, onChange }: TimeFieldProps): ReactElement {
+function TimeField({ label, spokenLabel, value, onChange }: TimeFieldProps): ReactElement {
   const { formatTime } = useFormats();
   const pickDateTime = useDateTimePicker();
 
