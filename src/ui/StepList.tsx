@@ -20,15 +20,13 @@ export function StepList({ steps, tone = 'accent' }: StepListProps): ReactElemen
       {steps.map(({ text, detail }, index) => {
         const isLast = index === steps.length - 1;
         return (
-          <Row key={text} accessible align="stretch">
-            <Column gap={0} align="center">
-              <View style={[styles.number, fillStyle]}>
-                <Text variant="captionStrong" color={strong} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-                  {index + 1}
-                </Text>
-              </View>
-              {!isLast && <View style={[styles.connector, fillStyle]} />}
-            </Column>
+          <Row key={text} accessible align="flex-start">
+            {!isLast && <View style={[styles.connector, fillStyle]} />}
+            <View style={[styles.number, fillStyle]}>
+              <Text variant="captionStrong" color={strong} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+                {index + 1}
+              </Text>
+            </View>
             <Column gap={2} isFlexible style={{ paddingTop: 3, paddingBottom: isLast ? 0 : 16 }}>
               <Text variant={detail === undefined ? 'body' : 'label'}>{text}</Text>
               <Subtitle text={detail} />
@@ -42,5 +40,5 @@ export function StepList({ steps, tone = 'accent' }: StepListProps): ReactElemen
 
 const styles = StyleSheet.create({
   number: { width: 28, height: 28, borderRadius: 14, alignItems: 'center', justifyContent: 'center' },
-  connector: { flexGrow: 1, width: 2 },
+  connector: { position: 'absolute', top: 0, bottom: 0, left: 13, width: 2 },
 });

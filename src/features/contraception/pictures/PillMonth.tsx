@@ -10,7 +10,7 @@ import { useToday } from '@/services/TodayProvider';
 import { MonthGrid } from '@/ui/calendar/MonthGrid';
 import { Card } from '@/ui/Card';
 import { Text } from '@/ui/Text';
-import { COMPACT_FONT_SCALE } from '@/ui/theme/metrics';
+import { COMPACT_FONT_SCALE, MINIMUM_TOUCH_SIZE } from '@/ui/theme/metrics';
 
 import { PillCell } from './PillCell';
 
@@ -52,5 +52,12 @@ export function PillMonth({ log, monthStart }: { log: CourseLog; monthStart: Loc
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 6, paddingBottom: 10 },
-  unscheduledDay: { flexGrow: 1, minHeight: 28, alignItems: 'center', justifyContent: 'center' },
+  unscheduledDay: {
+    width: '100%',
+    aspectRatio: 1,
+    minHeight: MINIMUM_TOUCH_SIZE,
+    maxHeight: 54,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });
