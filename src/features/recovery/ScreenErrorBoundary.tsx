@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Component, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 
 import { Button } from '@/ui/Button';
@@ -15,7 +15,7 @@ function ScreenError({ onRetry }: { onRetry: () => void }): ReactElement {
     <Screen glow="warning">
       <Column justify="center" style={{ flexGrow: 1 }}>
         <EmptyState
-          icon={CloudAlert}
+          icon={TriangleAlert}
           tone="warning"
           title={t`This screen couldn’t be shown`}
           message={t`Nothing has been changed or deleted.`}
