@@ -181,3 +181,26 @@ describe('a positive pregnancy test', () => {
     expect(screen.queryByText('Positive pregnancy test on 11 May')).toBeNull();
   });
 });
+
+describe('pregnancy mode with a course that was not stopped', () => {
+  const data = {
+    ...ON_THE_PILL,
+    profile: { mode: 'pregnancy' },
+    pregnancies: [buildPregnancy({ gestationalStartDate: '2027-03-29' })],
+  };
+
+  test('shows the advice to call on Home', async () => {
+    await renderApp({ data });
+
+    expect(screen.getByText(/^If you are pregnant and still on birth control/)).toBeVisible();
+  });
+
+  test('stops the course from Home', async () => {
+    const services = await renderApp({ data });
+
+    await pressButton('Stop this method');
+    await pressButton('Save');
+
+    expect(await readCourseEndDate(services)).toBe('2027-05-12');
+  });
+});

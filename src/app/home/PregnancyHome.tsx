@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { Pregnancy } from '@/domain/pregnancy/pregnancy';
 import { AppointmentTile } from '@/features/appointments/AppointmentTile';
 import { BumpPhotoTile } from '@/features/bumpPhotos/BumpPhotoTile';
+import { CourseInPregnancyNotice } from '@/features/contraception/CourseInPregnancyNotice';
 import { ContractionTile } from '@/features/contractions/ContractionTile';
 import { HomeContractionAlert } from '@/features/contractions/HomeContractionAlert';
 import { TodaySummaryCard } from '@/features/dayLog/TodaySummaryCard';
@@ -28,6 +29,7 @@ export function PregnancyHome(): ReactElement {
     <Screen glow="warning">
       <PregnancyTitle accessory={<ModeChip />} />
       <RecentBleedingAdvice />
+      <CourseInPregnancyNotice />
       {pregnancy ? <PregnancyOverview pregnancy={pregnancy} /> : <PregnancySetupPrompt />}
       <HomeNotices />
       <TodaySummaryCard />

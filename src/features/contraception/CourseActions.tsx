@@ -11,8 +11,6 @@ import type { ContraceptionCourse, ContraceptionMethod } from '@/domain/contrace
 import { restartPack } from '@/domain/contraception/courseDraft';
 import type { CourseLog } from '@/domain/contraception/doseSchedule';
 import { getPackDay } from '@/domain/contraception/packSchedule';
-import { stopCourse } from '@/domain/contraception/reviseCourses';
-import type { LocalDate } from '@/domain/dates/localDate';
 import { useToday } from '@/services/TodayProvider';
 import { putRecord } from '@/storage/changes';
 import { useSaveChanges } from '@/storage/useSaveChanges';
@@ -22,10 +20,9 @@ import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { Sheet } from '@/ui/screen/Sheet';
 
-import { getRevisionChanges } from './courseChanges';
 import { HistoryRow } from './HistoryRow';
 import { MethodGrid } from './MethodGrid';
-import { StopCourseSheet } from './StopCourseSheet';
+import { useStopCourse } from './useStopCourse';
 
 const RESTART_LABELS: Partial<Record<ContraceptionMethod, MessageDescriptor>> = {
   pill: msg`Start a new pack today`,
@@ -61,7 +58,7 @@ export function CourseActions({ log }: { log: CourseLog }): ReactElement {
   const { t } = useLingui();
   const navigation = useNavigation();
   const showDialog = useDialog();
-  const saveChanges = useSaveChanges();
+  const stopMethod = useStopCourse();
 
   async function switchMethod(): Promise<void> {
     const method = await showDialog<ContraceptionMethod>((closeDialog) => (
@@ -74,20 +71,11 @@ export function CourseActions({ log }: { log: CourseLog }): ReactElement {
     }
   }
 
-  async function stopMethod(): Promise<void> {
-    const endDate = await showDialog<LocalDate>((closeDialog) => (
-      <StopCourseSheet course={log.course} onConfirm={closeDialog} />
-    ));
-    if (endDate) {
-      await saveChanges(getRevisionChanges(stopCourse(log, endDate)), { undoMessage: t`Method stopped` });
-    }
-  }
-
   return (
     <ListGroup>
       <RestartRow course={log.course} />
       <ListRow icon={ArrowLeftRight} tone="neutral" title={t`Switch method`} onPress={switchMethod} />
-      <ListRow icon={CircleStop} tone="neutral" title={t`Stop this method`} onPress={stopMethod} />
+      <ListRow icon={CircleStop} tone="neutral" title={t`Stop this method`} onPress={() => stopMethod(log)} />
       <HistoryRow />
     </ListGroup>
   );
