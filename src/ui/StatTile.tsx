@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useCardStyle } from './Card';
 import { Icon, type IconComponent } from './Icon';
 import { Column, Row } from './layout';
+import { Subtitle } from './Subtitle';
 import { Text } from './Text';
 import { type Tone, TONES } from './theme/palette';
 import { joinLabels } from './Touchable';
@@ -23,11 +24,7 @@ export function StatTile({ label, value, caption, icon, tone = 'accent' }: StatT
         </Text>
       </Row>
       <Text variant={isCompact ? 'heading' : 'title'}>{value}</Text>
-      {caption !== undefined && (
-        <Text variant="caption" color="textMuted">
-          {caption}
-        </Text>
-      )}
+      <Subtitle text={caption} />
     </Column>
   );
 }
