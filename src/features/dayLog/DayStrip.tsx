@@ -23,7 +23,12 @@ import { COMPACT_FONT_SCALE, CONTROL_RADIUS } from '@/ui/theme/metrics';
 import { useTheme } from '@/ui/theme/ThemeContext';
 import { joinLabels, Touchable } from '@/ui/Touchable';
 
-type StripDayProps = { date: LocalDate; draft: DayLogDraft | undefined; isSelected: boolean; onSelect: (date: LocalDate) => void };
+type StripDayProps = {
+  date: LocalDate;
+  draft: DayLogDraft | undefined;
+  isSelected: boolean;
+  onSelect: (date: LocalDate) => void;
+};
 
 function StripDay({ date, draft, isSelected, onSelect }: StripDayProps): ReactElement {
   const { t } = useLingui();
