@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { joinLabels } from '@/i18n/joinLabels';
+
 import { useCardStyle } from './Card';
 import { CheckIndicator } from './CheckIndicator';
 import { Column } from './layout';
@@ -8,7 +10,6 @@ import { RowContent } from './ListRow';
 import type { Option } from './option';
 import { Selectable } from './Selectable';
 import { useTheme } from './theme/ThemeContext';
-import { joinLabels } from './Touchable';
 
 type ChoiceListProps<Value> = {
   label: string;

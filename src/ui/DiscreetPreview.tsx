@@ -8,6 +8,7 @@ import { APP_NAME } from '@/domain/appName';
 import { addDays, type LocalDate } from '@/domain/dates/localDate';
 import type { ReminderContent } from '@/domain/reminders/reminder';
 import { getCalendarTitle, getEventTitle } from '@/i18n/calendarTexts';
+import { joinLabels } from '@/i18n/joinLabels';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { getReminderText } from '@/i18n/reminderTexts';
 import { useTimeZone, useToday } from '@/services/TodayProvider';
@@ -17,7 +18,6 @@ import { IconTile } from './Icon';
 import { Column, Row } from './layout';
 import { Text } from './Text';
 import { useTheme } from './theme/ThemeContext';
-import { joinLabels } from './Touchable';
 
 const EXAMPLE_DAY_COUNT = 2;
 

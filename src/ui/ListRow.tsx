@@ -2,13 +2,15 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { joinLabels } from '@/i18n/joinLabels';
+
 import { Icon, type IconComponent, IconTile } from './Icon';
 import { Column, Row } from './layout';
 import { useRowStyle } from './ListGroup';
 import { Subtitle } from './Subtitle';
 import { Text } from './Text';
 import type { Tone } from './theme/palette';
-import { joinLabels, type PressHandler, Touchable } from './Touchable';
+import { type PressHandler, Touchable } from './Touchable';
 import { useHasLargeText } from './useHasLargeText';
 import { useIsCompact } from './useIsCompact';
 

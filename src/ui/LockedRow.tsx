@@ -3,10 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 
+import { joinLabels } from '@/i18n/joinLabels';
+
 import { Icon } from './Icon';
 import { useRowStyle } from './ListGroup';
 import { RowContent, type RowContentProps } from './ListRow';
-import { joinLabels, Touchable } from './Touchable';
+import { Touchable } from './Touchable';
 
 /** Says what Premium would show here, and leads to the Premium screen. */
 export function LockedRow(content: Omit<RowContentProps, 'value'>): ReactElement {

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { type Instant, type LocalTime, toInstant, toLocalDate, toLocalTime } from '@/domain/dates/instant';
 import { getEarlierDate, getLaterDate, type LocalDate } from '@/domain/dates/localDate';
 import { isSameYear } from '@/domain/dates/months';
+import { joinLabels } from '@/i18n/joinLabels';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useTimeZone, useToday } from '@/services/TodayProvider';
 
@@ -12,7 +13,7 @@ import { Grid } from './layout';
 import { Text } from './Text';
 import { CONTROL_RADIUS } from './theme/metrics';
 import { useTheme } from './theme/ThemeContext';
-import { joinLabels, type PressHandler, Touchable } from './Touchable';
+import { type PressHandler, Touchable } from './Touchable';
 
 type PickerFieldProps = { label: string; spokenLabel?: string; valueText: string; onPress: PressHandler };
 

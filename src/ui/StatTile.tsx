@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 
+import { joinLabels } from '@/i18n/joinLabels';
+
 import { useCardStyle } from './Card';
 import { Icon, type IconComponent } from './Icon';
 import { Column, Row } from './layout';
 import { Subtitle } from './Subtitle';
 import { Text } from './Text';
 import { type Tone, TONES } from './theme/palette';
-import { joinLabels } from './Touchable';
 import { useIsCompact } from './useIsCompact';
 
 type StatTileProps = { label: string; value: string; caption?: string; icon?: IconComponent; tone?: Tone };

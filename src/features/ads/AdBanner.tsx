@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Ad } from '@/domain/premium/adCatalog';
+import { joinLabels } from '@/i18n/joinLabels';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useServices } from '@/services/ServicesContext';
 import { Icon } from '@/ui/Icon';
@@ -13,7 +14,7 @@ import { Column } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { CARD_PADDING, CARD_RADIUS } from '@/ui/theme/metrics';
 import { useTheme } from '@/ui/theme/ThemeContext';
-import { joinLabels, Touchable } from '@/ui/Touchable';
+import { Touchable } from '@/ui/Touchable';
 
 import { useVisibleAd } from './useVisibleAd';
 

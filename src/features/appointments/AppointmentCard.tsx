@@ -8,6 +8,7 @@ import { toLocalDate } from '@/domain/dates/instant';
 import { getDayOfMonth } from '@/domain/dates/months';
 import { getGestationalAge } from '@/domain/pregnancy/gestation';
 import type { Appointment, Pregnancy } from '@/domain/pregnancy/pregnancy';
+import { joinLabels } from '@/i18n/joinLabels';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { formatGestationalAge } from '@/i18n/pregnancyLabels';
 import { useInstantFormats } from '@/i18n/useInstantFormats';
@@ -19,7 +20,7 @@ import { Text } from '@/ui/Text';
 import { CONTROL_RADIUS } from '@/ui/theme/metrics';
 import { TONES } from '@/ui/theme/palette';
 import { useTheme } from '@/ui/theme/ThemeContext';
-import { joinLabels, Touchable } from '@/ui/Touchable';
+import { Touchable } from '@/ui/Touchable';
 
 type AppointmentCardProps = { appointment: Appointment; pregnancy: Pregnancy; isUpcoming: boolean };
 

@@ -4,13 +4,13 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { joinLabels } from '@/i18n/joinLabels';
 import type { RowCategory, RowComparison } from '@/storage/backup/compareRows';
 import { Card } from '@/ui/Card';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { COMPACT_FONT_SCALE } from '@/ui/theme/metrics';
 import { useTheme } from '@/ui/theme/ThemeContext';
-import { joinLabels } from '@/ui/Touchable';
 
 const CATEGORY_LABELS: Record<RowCategory, MessageDescriptor> = {
   days: msg`Days logged`,

@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getGestationalAge } from '@/domain/pregnancy/gestation';
 import { type BumpPhoto, hasPregnancyEnded, type Pregnancy } from '@/domain/pregnancy/pregnancy';
+import { joinLabels } from '@/i18n/joinLabels';
 import { formatGestationalAge } from '@/i18n/pregnancyLabels';
 import type { ScreenProps } from '@/services/routes/routeTypes';
 import { usePregnancyEntries } from '@/storage/pregnancyHooks';
@@ -17,7 +18,7 @@ import { ListRow } from '@/ui/ListRow';
 import { Screen } from '@/ui/screen/Screen';
 import { UnavailableScreen } from '@/ui/screen/UnavailableScreen';
 import { SCREEN_GUTTER } from '@/ui/theme/metrics';
-import { joinLabels, Touchable } from '@/ui/Touchable';
+import { Touchable } from '@/ui/Touchable';
 
 import { PhotoCaption } from './PhotoCaption';
 import { PhotoFrame } from './PhotoFrame';

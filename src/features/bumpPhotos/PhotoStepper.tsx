@@ -3,9 +3,9 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { PropsWithChildren, ReactElement } from 'react';
 
+import { joinLabels } from '@/i18n/joinLabels';
 import { IconButton } from '@/ui/Button';
 import { Row } from '@/ui/layout';
-import { joinLabels } from '@/ui/Touchable';
 
 type PhotoStepperProps = PropsWithChildren<{
   /** Distinguishes the spoken labels of two steppers on one screen. */

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { DayMark } from '@/domain/cycle/buildDayMarks';
 import type { LocalDate } from '@/domain/dates/localDate';
 import { getDayOfMonth } from '@/domain/dates/months';
+import { joinLabels } from '@/i18n/joinLabels';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/TodayProvider';
 import { useRecord } from '@/storage/readHooks';
@@ -13,7 +14,7 @@ import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { COMPACT_FONT_SCALE, MINIMUM_TOUCH_SIZE, PILL_RADIUS } from '@/ui/theme/metrics';
 import { useTheme } from '@/ui/theme/ThemeContext';
-import { joinLabels, Touchable } from '@/ui/Touchable';
+import { Touchable } from '@/ui/Touchable';
 
 import { DAY_MARK_STYLES, getRingStyle } from './dayMarkStyles';
 

@@ -7,13 +7,14 @@ import Svg, { Path } from 'react-native-svg';
 import type { DayMark } from '@/domain/cycle/buildDayMarks';
 import { DAYS_PER_WEEK, getDaysBetween, listDates, type LocalDate } from '@/domain/dates/localDate';
 import { getMonthRange, getWeekStart } from '@/domain/dates/months';
+import { joinLabels } from '@/i18n/joinLabels';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/TodayProvider';
 import { getDotsPath, type Point } from '@/ui/illustrations/arcGeometry';
 import { Text } from '@/ui/Text';
 import { COMPACT_FONT_SCALE } from '@/ui/theme/metrics';
 import { useTheme } from '@/ui/theme/ThemeContext';
-import { joinLabels, Touchable } from '@/ui/Touchable';
+import { Touchable } from '@/ui/Touchable';
 
 const CELL_SIZE = 13;
 const MAXIMUM_WEEK_COUNT = 6;

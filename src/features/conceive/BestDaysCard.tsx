@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { type FertileDay, getBestDays, listFertileDays } from '@/domain/conceive/bestDays';
 import type { Ovulation } from '@/domain/ovulation/ovulation';
 import { FERTILE_WINDOW_CAVEAT, OVULATION_EVIDENCE_MESSAGES } from '@/i18n/cycleLabels';
+import { joinLabels } from '@/i18n/joinLabels';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/TodayProvider';
 import { useRecords } from '@/storage/readHooks';
@@ -17,7 +18,7 @@ import { Tag } from '@/ui/Tag';
 import { Text } from '@/ui/Text';
 import { COMPACT_FONT_SCALE } from '@/ui/theme/metrics';
 import { useTheme } from '@/ui/theme/ThemeContext';
-import { joinLabels, Touchable } from '@/ui/Touchable';
+import { Touchable } from '@/ui/Touchable';
 
 const TALLEST_BAR_HEIGHT = 84;
 const RANK_STEP_HEIGHT = 9;

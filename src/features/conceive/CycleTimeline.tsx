@@ -7,12 +7,12 @@ import type { FertilityOutlook } from '@/domain/conceive/fertilityStage';
 import { getCycleDay } from '@/domain/cycle/getCycleDay';
 import { getDaysBetween, listDates, type LocalDate } from '@/domain/dates/localDate';
 import { clampNumber } from '@/domain/units/limits';
+import { joinLabels } from '@/i18n/joinLabels';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/TodayProvider';
 import { getBellCurvePath, getDotsPath } from '@/ui/illustrations/arcGeometry';
 import { useTheme } from '@/ui/theme/ThemeContext';
 import { FONT_FAMILIES } from '@/ui/theme/typography';
-import { joinLabels } from '@/ui/Touchable';
 
 const HEIGHT = 88;
 const TRACK_Y = 68;

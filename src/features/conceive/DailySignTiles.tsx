@@ -7,6 +7,7 @@ import Thermometer from 'lucide-react-native/icons/thermometer';
 import type { ReactElement } from 'react';
 
 import { TEST_RESULT_LABELS } from '@/i18n/dayLogLabels';
+import { joinLabels } from '@/i18n/joinLabels';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/TodayProvider';
 import { useRecord } from '@/storage/readHooks';
@@ -15,7 +16,7 @@ import { Icon, type IconComponent, IconTile } from '@/ui/Icon';
 import { Grid, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import type { Tone } from '@/ui/theme/palette';
-import { joinLabels, Touchable } from '@/ui/Touchable';
+import { Touchable } from '@/ui/Touchable';
 
 type SignTileProps = { label: string; value: string | undefined; icon: IconComponent; tone: Tone; onPress: () => void };
 

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import type { FertilityOutlook } from '@/domain/conceive/fertilityStage';
 import { getMarginMessage } from '@/i18n/cycleLabels';
+import { joinLabels } from '@/i18n/joinLabels';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useCardStyle } from '@/ui/Card';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { CARD_PADDING, COMPACT_FONT_SCALE } from '@/ui/theme/metrics';
-import { joinLabels } from '@/ui/Touchable';
 import { useIsCompact } from '@/ui/useIsCompact';
 import { useMeasuredWidth } from '@/ui/useMeasuredWidth';
 

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ObservedOvulation } from '@/domain/conceive/listObservedOvulations';
 import { getDayCountMessage, OVULATION_EVIDENCE_MESSAGES } from '@/i18n/cycleLabels';
+import { joinLabels } from '@/i18n/joinLabels';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
@@ -14,7 +15,7 @@ import { Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { MINIMUM_TOUCH_SIZE } from '@/ui/theme/metrics';
 import { useTheme } from '@/ui/theme/ThemeContext';
-import { joinLabels, Touchable } from '@/ui/Touchable';
+import { Touchable } from '@/ui/Touchable';
 
 const EVIDENCE_ICONS = { temperature: Thermometer, ovulationTest: TestTube };
 

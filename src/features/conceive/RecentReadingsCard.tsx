@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { addDays, listDates, type LocalDate } from '@/domain/dates/localDate';
 import { fromMillicelsius } from '@/domain/units/temperature';
+import { joinLabels } from '@/i18n/joinLabels';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/TodayProvider';
 import { useRecords } from '@/storage/readHooks';
@@ -10,7 +11,6 @@ import { Card } from '@/ui/Card';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { COMPACT_FONT_SCALE } from '@/ui/theme/metrics';
-import { joinLabels } from '@/ui/Touchable';
 
 import { TemperatureSparkline } from './TemperatureSparkline';
 

@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { TEST_RESULTS, type TestResult } from '@/domain/dayLog/dayLog';
 import { TEST_RESULT_LABELS } from '@/i18n/dayLogLabels';
+import { joinLabels } from '@/i18n/joinLabels';
 import { useCardStyle } from '@/ui/Card';
 import { CheckIndicator } from '@/ui/CheckIndicator';
 import { Row } from '@/ui/layout';
 import { RowContent } from '@/ui/ListRow';
 import { Selectable } from '@/ui/Selectable';
 import { useTheme } from '@/ui/theme/ThemeContext';
-import { joinLabels } from '@/ui/Touchable';
 
 import { TestStrip } from './TestStrip';
 

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ContraceptionCourse } from '@/domain/contraception/contraception';
 import { METHOD_LABELS } from '@/i18n/contraceptionLabels';
+import { joinLabels } from '@/i18n/joinLabels';
 import { useFormats } from '@/i18n/LocaleProvider';
 import type { ScreenProps } from '@/services/routes/routeTypes';
 import { useRecords } from '@/storage/readHooks';
@@ -17,7 +18,6 @@ import { Column, Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen/Screen';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme/ThemeContext';
-import { joinLabels } from '@/ui/Touchable';
 
 import { CardLink } from './CardLink';
 import { formatCourseSummary } from './courseLabels';

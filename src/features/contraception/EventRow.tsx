@@ -11,6 +11,7 @@ import { toLocalDate, toLocalTime } from '@/domain/dates/instant';
 import type { LocalDate } from '@/domain/dates/localDate';
 import { getDayOfMonth } from '@/domain/dates/months';
 import { getEventLabel } from '@/i18n/contraceptionLabels';
+import { joinLabels } from '@/i18n/joinLabels';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useTimeZone } from '@/services/TodayProvider';
 import { useRecord } from '@/storage/readHooks';
@@ -21,7 +22,7 @@ import { Text } from '@/ui/Text';
 import { COMPACT_FONT_SCALE } from '@/ui/theme/metrics';
 import { type Tone, TONES } from '@/ui/theme/palette';
 import { useTheme } from '@/ui/theme/ThemeContext';
-import { joinLabels, Touchable } from '@/ui/Touchable';
+import { Touchable } from '@/ui/Touchable';
 
 function DateTile({ date, tone }: { date: LocalDate; tone: Tone }): ReactElement {
   const { colors } = useTheme();

@@ -5,10 +5,11 @@ import type { ReactElement } from 'react';
 
 import { CONTRACEPTION_METHODS, type ContraceptionMethod } from '@/domain/contraception/contraception';
 import { METHOD_LABELS } from '@/i18n/contraceptionLabels';
+import { joinLabels } from '@/i18n/joinLabels';
 import { useCardStyle } from '@/ui/Card';
 import { Grid } from '@/ui/layout';
 import { Text } from '@/ui/Text';
-import { joinLabels, Touchable } from '@/ui/Touchable';
+import { Touchable } from '@/ui/Touchable';
 
 import { MethodIllustration } from './pictures/MethodIllustration';
 

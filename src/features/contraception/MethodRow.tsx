@@ -3,10 +3,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ContraceptionMethod } from '@/domain/contraception/contraception';
+import { joinLabels } from '@/i18n/joinLabels';
 import { Icon } from '@/ui/Icon';
 import { RowContent } from '@/ui/ListRow';
 import { useTheme } from '@/ui/theme/ThemeContext';
-import { joinLabels, type PressHandler, Touchable } from '@/ui/Touchable';
+import { type PressHandler, Touchable } from '@/ui/Touchable';
 
 import { MethodIllustration } from './pictures/MethodIllustration';
 

@@ -6,12 +6,13 @@ import { StyleSheet, View } from 'react-native';
 import { PROLONGED_DURATION_MILLISECONDS } from '@/domain/pregnancy/analyzeContractions';
 import type { MeasuredContraction } from '@/domain/pregnancy/contraction';
 import { formatTimer } from '@/i18n/formatDuration';
+import { joinLabels } from '@/i18n/joinLabels';
 import { useInstantFormats } from '@/i18n/useInstantFormats';
 import { Row } from '@/ui/layout';
 import { useRowStyle } from '@/ui/ListGroup';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme/ThemeContext';
-import { joinLabels, Touchable } from '@/ui/Touchable';
+import { Touchable } from '@/ui/Touchable';
 
 const MAXIMUM_BAR_WIDTH_PERCENT = 75;
 

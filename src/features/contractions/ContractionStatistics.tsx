@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 
 import type { ContractionAnalysis } from '@/domain/pregnancy/analyzeContractions';
 import { formatTimer } from '@/i18n/formatDuration';
+import { joinLabels } from '@/i18n/joinLabels';
 import { Card } from '@/ui/Card';
 import { Column, Grid } from '@/ui/layout';
 import { Text } from '@/ui/Text';
-import { joinLabels } from '@/ui/Touchable';
 
 function formatMedian(milliseconds: number | null): string {
   return milliseconds === null ? '–' : formatTimer(milliseconds);

@@ -4,11 +4,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Wheel } from '@/domain/cycle/buildWheel';
+import { joinLabels } from '@/i18n/joinLabels';
 import { useToday } from '@/services/TodayProvider';
 import { RING_VIEW_BOX_SIZE } from '@/ui/charts/CycleRing';
 import { Text } from '@/ui/Text';
 import { COMPACT_FONT_SCALE } from '@/ui/theme/metrics';
-import { joinLabels, Touchable } from '@/ui/Touchable';
+import { Touchable } from '@/ui/Touchable';
 import { useIsCompact } from '@/ui/useIsCompact';
 
 import { ConfidenceBadge } from './ConfidenceBadge';

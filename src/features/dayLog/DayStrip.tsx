@@ -13,6 +13,7 @@ import {
 import { getDayOfMonth } from '@/domain/dates/months';
 import { isBleedingFlow } from '@/domain/dayLog/dayLog';
 import type { DayLogDraft } from '@/domain/dayLog/dayLogDraft';
+import { joinLabels } from '@/i18n/joinLabels';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/TodayProvider';
 import { useRecord } from '@/storage/readHooks';
@@ -21,7 +22,7 @@ import { SwipeArea } from '@/ui/SwipeArea';
 import { Text } from '@/ui/Text';
 import { COMPACT_FONT_SCALE, CONTROL_RADIUS } from '@/ui/theme/metrics';
 import { useTheme } from '@/ui/theme/ThemeContext';
-import { joinLabels, Touchable } from '@/ui/Touchable';
+import { Touchable } from '@/ui/Touchable';
 
 type StripDayProps = {
   date: LocalDate;

@@ -3,11 +3,11 @@ import { View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
 import type { Report } from '@/domain/report/buildReport';
+import { joinLabels } from '@/i18n/joinLabels';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme/ThemeContext';
 import { FONT_FAMILIES } from '@/ui/theme/typography';
-import { joinLabels } from '@/ui/Touchable';
 import { useMeasuredWidth } from '@/ui/useMeasuredWidth';
 
 import { describeSummary } from './document/describeSummary';

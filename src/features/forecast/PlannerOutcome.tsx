@@ -5,6 +5,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 
 import type { DateRange } from '@/domain/dates/localDate';
 import { planDateRange } from '@/domain/planner/planDateRange';
+import { joinLabels } from '@/i18n/joinLabels';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/TodayProvider';
 import { useCycleAnalysis } from '@/storage/cycleHooks';
@@ -15,7 +16,6 @@ import { Column } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { CONTROL_RADIUS } from '@/ui/theme/metrics';
 import { type Tone, TONES } from '@/ui/theme/palette';
-import { joinLabels } from '@/ui/Touchable';
 import { useAnnouncement } from '@/ui/useAnnouncement';
 
 import { PlannerChart } from './PlannerChart';

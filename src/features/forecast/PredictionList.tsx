@@ -8,6 +8,7 @@ import type { Prediction } from '@/domain/cycle/cycleAnalysis';
 import { getYear } from '@/domain/dates/months';
 import { getMarginMessage } from '@/i18n/cycleLabels';
 import { joinDetails } from '@/i18n/joinDetails';
+import { joinLabels } from '@/i18n/joinLabels';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/TodayProvider';
 import { useCycleAnalysis, useVisiblePredictions } from '@/storage/cycleHooks';
@@ -17,7 +18,6 @@ import { LockedRow } from '@/ui/LockedRow';
 import { Section } from '@/ui/Section';
 import { Subtitle } from '@/ui/Subtitle';
 import { Text } from '@/ui/Text';
-import { joinLabels } from '@/ui/Touchable';
 import { useIsCompact } from '@/ui/useIsCompact';
 
 import { BAND_HEIGHT, MarginBand } from './MarginBand';

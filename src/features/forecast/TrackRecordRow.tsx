@@ -9,13 +9,13 @@ import { StyleSheet, View } from 'react-native';
 import type { TrackRecordEntry } from '@/domain/trackRecord/buildTrackRecord';
 import { isInsideMargin } from '@/domain/trackRecord/replayForecast';
 import { clampNumber } from '@/domain/units/limits';
+import { joinLabels } from '@/i18n/joinLabels';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { Icon } from '@/ui/Icon';
 import { useRowStyle } from '@/ui/ListGroup';
 import { RowContent } from '@/ui/ListRow';
 import { PILL_RADIUS } from '@/ui/theme/metrics';
 import { useTheme } from '@/ui/theme/ThemeContext';
-import { joinLabels } from '@/ui/Touchable';
 
 import { BAND_HEIGHT, MarginBand } from './MarginBand';
 

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 
 import { findDistinctPeak } from '@/domain/insights/cycleDays';
 import { getMean } from '@/domain/statistics/descriptiveStatistics';
+import { joinLabels } from '@/i18n/joinLabels';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { Card } from '@/ui/Card';
 import { type DayBar, DayBars } from '@/ui/charts/DayBars';
 import { Column } from '@/ui/layout';
-import { joinLabels } from '@/ui/Touchable';
 
 import { CycleDayAxis } from './CycleDayAxis';
 

@@ -10,11 +10,12 @@ import type { ReactElement } from 'react';
 import type { Instant } from '@/domain/dates/instant';
 import { getKickSessionState, type KickSessionState } from '@/domain/pregnancy/kickSession';
 import type { KickSession } from '@/domain/pregnancy/pregnancy';
+import { joinLabels } from '@/i18n/joinLabels';
 import { useInstantFormats } from '@/i18n/useInstantFormats';
 import type { IconComponent } from '@/ui/Icon';
 import { ListRow } from '@/ui/ListRow';
 import type { Tone } from '@/ui/theme/palette';
-import { joinLabels, type PressHandler } from '@/ui/Touchable';
+import type { PressHandler } from '@/ui/Touchable';
 
 import { formatKickResult } from './formatKickResult';
 

@@ -3,9 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
 
+import { joinLabels } from '@/i18n/joinLabels';
 import { useProfile } from '@/storage/readHooks';
 import { Button } from '@/ui/Button';
-import { joinLabels } from '@/ui/Touchable';
 
 import { MODE_DEFINITIONS } from './modeDefinitions';
 

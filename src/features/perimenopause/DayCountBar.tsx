@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { getDayCountMessage } from '@/i18n/cycleLabels';
+import { joinLabels } from '@/i18n/joinLabels';
 import { Icon, type IconComponent } from '@/ui/Icon';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import type { ColorRole } from '@/ui/theme/palette';
 import { useTheme } from '@/ui/theme/ThemeContext';
-import { joinLabels } from '@/ui/Touchable';
 
 type DayCountBarProps = {
   label: string;

@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { MONTHS_PER_YEAR } from '@/domain/dates/months';
+import { joinLabels } from '@/i18n/joinLabels';
 import { getArcPath, getCirclePoint, getDotsPath } from '@/ui/illustrations/arcGeometry';
 import { Column } from '@/ui/layout';
 import { Tag, type TagProps } from '@/ui/Tag';
 import { Text } from '@/ui/Text';
 import { COMPACT_FONT_SCALE } from '@/ui/theme/metrics';
 import { useTheme } from '@/ui/theme/ThemeContext';
-import { joinLabels } from '@/ui/Touchable';
 import { useHasLargeText } from '@/ui/useHasLargeText';
 
 const WIDTH = 280;

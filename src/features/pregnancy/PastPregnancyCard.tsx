@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 
 import { getGestationalAge } from '@/domain/pregnancy/gestation';
 import type { EndedPregnancy } from '@/domain/pregnancy/pregnancy';
+import { joinLabels } from '@/i18n/joinLabels';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { formatGestationalAge } from '@/i18n/pregnancyLabels';
 import { useCardStyle } from '@/ui/Card';
@@ -13,7 +14,7 @@ import { Icon } from '@/ui/Icon';
 import { Column, Row } from '@/ui/layout';
 import { Tag, type TagProps } from '@/ui/Tag';
 import { Text } from '@/ui/Text';
-import { joinLabels, Touchable } from '@/ui/Touchable';
+import { Touchable } from '@/ui/Touchable';
 import { useIsCompact } from '@/ui/useIsCompact';
 
 import { formatPregnancySpan } from './formatPregnancySpan';

@@ -5,6 +5,7 @@ import { DAYS_PER_WEEK } from '@/domain/dates/localDate';
 import { DATING_METHODS, EMBRYO_AGES_DAYS } from '@/domain/pregnancy/dating';
 import { getDueGestationalDay } from '@/domain/pregnancy/gestation';
 import { BABY_COUNTS } from '@/domain/pregnancy/pregnancy';
+import { joinLabels } from '@/i18n/joinLabels';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/TodayProvider';
 import { Card } from '@/ui/Card';
@@ -14,7 +15,6 @@ import { LabeledControl } from '@/ui/LabeledControl';
 import { DateField } from '@/ui/PickerFields';
 import { PageTitle } from '@/ui/screen/PageTitle';
 import { SegmentedControl } from '@/ui/SegmentedControl';
-import { joinLabels } from '@/ui/Touchable';
 
 import { DATING_ERROR_MESSAGES, DATING_METHOD_TEXTS } from './datingMethods';
 import { DueDatePreview } from './DueDatePreview';

@@ -8,12 +8,13 @@ import { StyleSheet, View } from 'react-native';
 import { DAYS_PER_WEEK, getDaysBetween } from '@/domain/dates/localDate';
 import { clampWeekNumber, getDueDate, getDueGestationalDay, getGestationalAge } from '@/domain/pregnancy/gestation';
 import type { Pregnancy } from '@/domain/pregnancy/pregnancy';
+import { joinLabels } from '@/i18n/joinLabels';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { formatGestationalAge } from '@/i18n/pregnancyLabels';
 import { useToday } from '@/services/TodayProvider';
 import { Text } from '@/ui/Text';
 import { COMPACT_FONT_SCALE } from '@/ui/theme/metrics';
-import { joinLabels, Touchable } from '@/ui/Touchable';
+import { Touchable } from '@/ui/Touchable';
 import { useIsCompact } from '@/ui/useIsCompact';
 
 import { getSizeComparison } from './getSizeComparison';

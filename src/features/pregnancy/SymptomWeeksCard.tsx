@@ -7,6 +7,7 @@ import { clampWeekNumber, getGestationalAge } from '@/domain/pregnancy/gestation
 import type { Pregnancy } from '@/domain/pregnancy/pregnancy';
 import { getDayCountMessage } from '@/i18n/cycleLabels';
 import { getSymptomLabel } from '@/i18n/dayLogLabels';
+import { joinLabels } from '@/i18n/joinLabels';
 import { formatWeekNumber } from '@/i18n/pregnancyLabels';
 import { useToday } from '@/services/TodayProvider';
 import { useRecords } from '@/storage/readHooks';
@@ -15,7 +16,6 @@ import { AxisLabels } from '@/ui/charts/AxisLabels';
 import { type DayBar, DayBars } from '@/ui/charts/DayBars';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
-import { joinLabels } from '@/ui/Touchable';
 
 const MAXIMUM_SYMPTOM_COUNT = 5;
 

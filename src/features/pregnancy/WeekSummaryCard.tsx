@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 
 import { getGestationalAge, LAST_WEEK_NUMBER } from '@/domain/pregnancy/gestation';
 import type { Pregnancy } from '@/domain/pregnancy/pregnancy';
+import { joinLabels } from '@/i18n/joinLabels';
 import { useToday } from '@/services/TodayProvider';
 import { useCardStyle } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
@@ -14,7 +15,7 @@ import { Notice } from '@/ui/Notice';
 import { CallButton } from '@/ui/pregnancy/CallButton';
 import { Tag } from '@/ui/Tag';
 import { Text } from '@/ui/Text';
-import { joinLabels, Touchable } from '@/ui/Touchable';
+import { Touchable } from '@/ui/Touchable';
 
 import { getSizeComparison } from './getSizeComparison';
 import { getWeekText } from './getWeekText';

@@ -6,6 +6,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { joinLabels } from '@/i18n/joinLabels';
 import { Card } from '@/ui/Card';
 import { type IconComponent, IconTile } from '@/ui/Icon';
 import { Column, Row } from '@/ui/layout';
@@ -13,7 +14,6 @@ import { Text } from '@/ui/Text';
 import { COMPACT_FONT_SCALE } from '@/ui/theme/metrics';
 import type { Tone } from '@/ui/theme/palette';
 import { useTheme } from '@/ui/theme/ThemeContext';
-import { joinLabels } from '@/ui/Touchable';
 
 import type { PaymentProblem } from './paymentProblems';
 

@@ -5,13 +5,14 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { joinLabels } from '@/i18n/joinLabels';
 import { useIsPremium } from '@/storage/readHooks';
 import { useCardStyle } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
 import { MoonOverHills } from '@/ui/illustrations/MoonOverHills';
 import { Row } from '@/ui/layout';
 import { RowContent } from '@/ui/ListRow';
-import { joinLabels, Touchable } from '@/ui/Touchable';
+import { Touchable } from '@/ui/Touchable';
 
 export function PremiumSettingsCard(): ReactElement {
   const { t } = useLingui();

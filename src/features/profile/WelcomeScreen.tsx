@@ -9,6 +9,7 @@ import Plane from 'lucide-react-native/icons/plane';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactElement } from 'react';
 
+import { joinLabels } from '@/i18n/joinLabels';
 import { Button } from '@/ui/Button';
 import { useOptionPicker } from '@/ui/dialogs/useOptionPicker';
 import { IconList } from '@/ui/IconList';
@@ -16,7 +17,6 @@ import { MoonOverHills } from '@/ui/illustrations/MoonOverHills';
 import { Column, Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen/Screen';
 import { Text } from '@/ui/Text';
-import { joinLabels } from '@/ui/Touchable';
 import { useIsCompact } from '@/ui/useIsCompact';
 
 import { useLanguagePicker } from './useLanguagePicker';

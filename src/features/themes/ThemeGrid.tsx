@@ -7,12 +7,12 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ThemeAccess } from '@/domain/premium/themeAccess';
 import { THEME_IDS, type ThemeId } from '@/domain/premium/themeSettings';
+import { joinLabels } from '@/i18n/joinLabels';
 import { Icon, type IconComponent } from '@/ui/Icon';
 import { Selectable } from '@/ui/Selectable';
 import { Text } from '@/ui/Text';
 import { getTheme } from '@/ui/theme/getTheme';
 import { useTheme } from '@/ui/theme/ThemeContext';
-import { joinLabels } from '@/ui/Touchable';
 
 import { useActiveThemeId, useThemeAccess } from './themeHooks';
 import { describeThemeAccess, THEME_NAMES } from './themeLabels';

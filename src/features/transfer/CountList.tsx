@@ -2,12 +2,12 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { joinLabels } from '@/i18n/joinLabels';
 import { type IconComponent, IconTile } from '@/ui/Icon';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { type Tone, TONES } from '@/ui/theme/palette';
 import { useTheme } from '@/ui/theme/ThemeContext';
-import { joinLabels } from '@/ui/Touchable';
 
 export type CountItem = { name: string; count: number; icon: IconComponent; tone: Tone };
 

@@ -1,9 +1,9 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
 
+import { joinLabels } from '@/i18n/joinLabels';
 import { useServices } from '@/services/ServicesContext';
 import { Notice } from '@/ui/Notice';
-import { joinLabels } from '@/ui/Touchable';
 import { useAnnouncement } from '@/ui/useAnnouncement';
 
 import { CallButton } from './CallButton';

@@ -6,13 +6,13 @@ import { listCompletedDurations } from '@/domain/pregnancy/kickSession';
 import type { KickSession } from '@/domain/pregnancy/pregnancy';
 import { getMedian } from '@/domain/statistics/descriptiveStatistics';
 import { formatDuration } from '@/i18n/formatDuration';
+import { joinLabels } from '@/i18n/joinLabels';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useTimeZone } from '@/services/TodayProvider';
 import { Card } from '@/ui/Card';
 import { Chart } from '@/ui/charts/Chart';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme/ThemeContext';
-import { joinLabels } from '@/ui/Touchable';
 
 const MINIMUM_SESSION_COUNT = 2;
 const MAXIMUM_SESSION_COUNT = 10;

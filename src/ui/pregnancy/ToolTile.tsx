@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { joinLabels } from '@/i18n/joinLabels';
 import { useCardStyle } from '@/ui/Card';
 import { type IconComponent, IconTile } from '@/ui/Icon';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import type { Tone } from '@/ui/theme/palette';
-import { joinLabels, type PressHandler, Touchable } from '@/ui/Touchable';
+import { type PressHandler, Touchable } from '@/ui/Touchable';
 
 // In a narrower window, the longest titles do not fit beside the icon.
 const MINIMUM_HORIZONTAL_LAYOUT_WIDTH = 390;

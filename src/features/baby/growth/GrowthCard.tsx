@@ -7,6 +7,7 @@ import { listGrowthPoints } from '@/domain/growth/listGrowthPoints';
 import { useBabyRecords } from '@/features/baby/babyHooks';
 import { getGrowthUnit } from '@/features/baby/displayUnits';
 import { GROWTH_INDICATOR_LABELS } from '@/i18n/babyLabels';
+import { joinLabels } from '@/i18n/joinLabels';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/TodayProvider';
 import { Card } from '@/ui/Card';
@@ -16,7 +17,6 @@ import { SegmentedControl } from '@/ui/SegmentedControl';
 import { Tag } from '@/ui/Tag';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme/ThemeContext';
-import { joinLabels } from '@/ui/Touchable';
 
 import { createGrowthChartOption } from './createGrowthChartOption';
 import { useLatestReading } from './useLatestReading';

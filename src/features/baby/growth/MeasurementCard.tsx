@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 
 import { type Baby, GROWTH_INDICATORS, type GrowthMeasurement } from '@/domain/baby/baby';
 import { formatAge } from '@/i18n/babyLabels';
+import { joinLabels } from '@/i18n/joinLabels';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useCardStyle } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
@@ -12,7 +13,7 @@ import { Column, Row } from '@/ui/layout';
 import { RowContent } from '@/ui/ListRow';
 import { Text } from '@/ui/Text';
 import { SECTION_GAP } from '@/ui/theme/metrics';
-import { joinLabels, Touchable } from '@/ui/Touchable';
+import { Touchable } from '@/ui/Touchable';
 import { useIsCompact } from '@/ui/useIsCompact';
 
 import { describeReading, type GrowthReading } from './describeReading';

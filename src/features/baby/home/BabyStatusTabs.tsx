@@ -14,6 +14,7 @@ import { useCareEntries } from '@/features/baby/babyHooks';
 import { formatTimeSince } from '@/features/baby/careText';
 import { getBabyName } from '@/i18n/babyLabels';
 import { formatDuration, formatTimer } from '@/i18n/formatDuration';
+import { joinLabels } from '@/i18n/joinLabels';
 import { useNow } from '@/services/useNow';
 import { useCardStyle } from '@/ui/Card';
 import { type IconComponent, IconTile } from '@/ui/Icon';
@@ -22,7 +23,6 @@ import { Selectable } from '@/ui/Selectable';
 import { Text } from '@/ui/Text';
 import type { Tone } from '@/ui/theme/palette';
 import { useTheme } from '@/ui/theme/ThemeContext';
-import { joinLabels } from '@/ui/Touchable';
 
 type BabyStatus = { icon: IconComponent; tone: Tone; label: string; timeText?: string };
 

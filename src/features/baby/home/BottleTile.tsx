@@ -4,12 +4,12 @@ import type { ReactElement } from 'react';
 
 import { useBabyRecords, useClockReading } from '@/features/baby/babyHooks';
 import { formatTimeSince } from '@/features/baby/careText';
+import { joinLabels } from '@/i18n/joinLabels';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useServices } from '@/services/ServicesContext';
 import { putRecord } from '@/storage/changes';
 import { useSaveChanges } from '@/storage/useSaveChanges';
 import { useDialog } from '@/ui/dialogs/useDialog';
-import { joinLabels } from '@/ui/Touchable';
 
 import { type BottleContents, BottleSheet } from './BottleSheet';
 import { CareTile } from './CareTile';

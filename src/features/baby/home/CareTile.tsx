@@ -1,13 +1,14 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
+import { joinLabels } from '@/i18n/joinLabels';
 import { useCardStyle } from '@/ui/Card';
 import { Icon, type IconComponent, IconTile } from '@/ui/Icon';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { type Tone, TONES } from '@/ui/theme/palette';
 import { useTheme } from '@/ui/theme/ThemeContext';
-import { joinLabels, type PressHandler, Touchable } from '@/ui/Touchable';
+import { type PressHandler, Touchable } from '@/ui/Touchable';
 
 type CareTileProps = {
   title: string;

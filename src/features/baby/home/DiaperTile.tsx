@@ -6,11 +6,11 @@ import { useBabyRecords, useClockReading } from '@/features/baby/babyHooks';
 import { formatTimeSince } from '@/features/baby/careText';
 import { useDiaperOptions } from '@/features/baby/useDiaperOptions';
 import { DIAPER_TYPE_LABELS } from '@/i18n/babyLabels';
+import { joinLabels } from '@/i18n/joinLabels';
 import { useServices } from '@/services/ServicesContext';
 import { putRecord } from '@/storage/changes';
 import { useSaveChanges } from '@/storage/useSaveChanges';
 import { useOptionPicker } from '@/ui/dialogs/useOptionPicker';
-import { joinLabels } from '@/ui/Touchable';
 
 import { CareTile } from './CareTile';
 

@@ -6,8 +6,8 @@ import type { ReactElement } from 'react';
 
 import type { Baby } from '@/domain/baby/baby';
 import { useLatestReading } from '@/features/baby/growth/useLatestReading';
+import { joinLabels } from '@/i18n/joinLabels';
 import { useFormats } from '@/i18n/LocaleProvider';
-import { joinLabels } from '@/ui/Touchable';
 
 import { CareTile } from './CareTile';
 

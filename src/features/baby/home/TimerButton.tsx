@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { joinLabels } from '@/i18n/joinLabels';
 import { Icon, type IconComponent } from '@/ui/Icon';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { PILL_RADIUS } from '@/ui/theme/metrics';
 import { useTheme } from '@/ui/theme/ThemeContext';
-import { joinLabels, type PressHandler, Touchable } from '@/ui/Touchable';
+import { type PressHandler, Touchable } from '@/ui/Touchable';
 import { useIsCompact } from '@/ui/useIsCompact';
 
 type TimerButtonProps = {

@@ -8,6 +8,7 @@ import { useRecentCareDays } from '@/features/baby/babyHooks';
 import { CATEGORY_DEFINITIONS } from '@/features/baby/careCategories';
 import { formatDayTotals } from '@/features/baby/careText';
 import { DayTimelineAxis, DayTimeline } from '@/features/baby/DayTimeline';
+import { joinLabels } from '@/i18n/joinLabels';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/TodayProvider';
 import { Card } from '@/ui/Card';
@@ -15,7 +16,6 @@ import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { TONES } from '@/ui/theme/palette';
 import { useTheme } from '@/ui/theme/ThemeContext';
-import { joinLabels } from '@/ui/Touchable';
 
 const CHART_CATEGORIES = ['sleeps', 'feeds'] as const;
 const WEEKDAY_WIDTH = 22;

@@ -9,6 +9,7 @@ import type { CareDay } from '@/domain/baby/describeCareDay';
 import { MILLISECONDS_PER_HOUR } from '@/domain/dates/instant';
 import { CARE_CATEGORIES, CATEGORY_DEFINITIONS } from '@/features/baby/careCategories';
 import { formatDayTotals } from '@/features/baby/careText';
+import { joinLabels } from '@/i18n/joinLabels';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/TodayProvider';
 import { Card } from '@/ui/Card';
@@ -17,7 +18,6 @@ import { SegmentedControl } from '@/ui/SegmentedControl';
 import { Text } from '@/ui/Text';
 import { TONES } from '@/ui/theme/palette';
 import { useTheme } from '@/ui/theme/ThemeContext';
-import { joinLabels } from '@/ui/Touchable';
 
 const METRICS = {
   feeds: { field: 'feedCount', divisor: 1, caption: msg`Feeds logged each day. Today isn’t over yet.` },

@@ -6,9 +6,9 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import type { ChartDay } from '@/domain/conceive/buildTemperatureChart';
 import type { LocalDate } from '@/domain/dates/localDate';
+import { joinLabels } from '@/i18n/joinLabels';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useTheme } from '@/ui/theme/ThemeContext';
-import { joinLabels } from '@/ui/Touchable';
 
 import { PLOT_MARGINS } from './chartLayout';
 

@@ -5,13 +5,13 @@ import { StyleSheet, View } from 'react-native';
 
 import type { TemperatureChart } from '@/domain/conceive/buildTemperatureChart';
 import { isDateInRange } from '@/domain/dates/localDate';
+import { joinLabels } from '@/i18n/joinLabels';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/TodayProvider';
 import { Card } from '@/ui/Card';
 import { Chart } from '@/ui/charts/Chart';
 import { Tag } from '@/ui/Tag';
 import { useTheme } from '@/ui/theme/ThemeContext';
-import { joinLabels } from '@/ui/Touchable';
 import { useMeasuredWidth } from '@/ui/useMeasuredWidth';
 
 import { getTemperatureSummaryMessage } from '../conceiveMessages';

@@ -8,6 +8,7 @@ import type { ContraceptionCourse } from '@/domain/contraception/contraception';
 import { getTimeInPlace } from '@/domain/contraception/getTimeInPlace';
 import { getDaysBetween, type LocalDate } from '@/domain/dates/localDate';
 import { getDayCountMessage } from '@/i18n/cycleLabels';
+import { joinLabels } from '@/i18n/joinLabels';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/TodayProvider';
 import { Card } from '@/ui/Card';
@@ -16,7 +17,7 @@ import { ProgressBar } from '@/ui/ProgressBar';
 import { Text } from '@/ui/Text';
 import { CONTROL_RADIUS, PILL_RADIUS } from '@/ui/theme/metrics';
 import { useTheme } from '@/ui/theme/ThemeContext';
-import { joinLabels, Touchable } from '@/ui/Touchable';
+import { Touchable } from '@/ui/Touchable';
 
 import { MethodIllustration } from './MethodIllustration';
 import { getYearCountMessage } from '../courseLabels';

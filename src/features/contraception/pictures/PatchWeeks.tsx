@@ -7,6 +7,7 @@ import type { CourseLog } from '@/domain/contraception/doseSchedule';
 import { isPatchWeekLogged } from '@/domain/contraception/isPatchWeekLogged';
 import type { PackDay } from '@/domain/contraception/packSchedule';
 import { addDays, DAYS_PER_WEEK } from '@/domain/dates/localDate';
+import { joinLabels } from '@/i18n/joinLabels';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
@@ -14,7 +15,6 @@ import { Column, Grid, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { CONTROL_RADIUS } from '@/ui/theme/metrics';
 import { useTheme } from '@/ui/theme/ThemeContext';
-import { joinLabels } from '@/ui/Touchable';
 import { useHasLargeText } from '@/ui/useHasLargeText';
 import { useIsCompact } from '@/ui/useIsCompact';
 

@@ -5,10 +5,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { PackCell, PackCellState } from '@/domain/contraception/listPackCells';
+import { joinLabels } from '@/i18n/joinLabels';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { MINIMUM_TOUCH_SIZE, PILL_RADIUS } from '@/ui/theme/metrics';
 import { useTheme } from '@/ui/theme/ThemeContext';
-import { joinLabels, type PressHandler, Touchable } from '@/ui/Touchable';
+import { type PressHandler, Touchable } from '@/ui/Touchable';
 
 import { PillDisc } from './PillDisc';
 

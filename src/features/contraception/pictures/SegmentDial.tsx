@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import type { ContraceptionMethod } from '@/domain/contraception/contraception';
+import { joinLabels } from '@/i18n/joinLabels';
 import { getArcPath, getCirclePoint } from '@/ui/illustrations/arcGeometry';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { COMPACT_FONT_SCALE } from '@/ui/theme/metrics';
 import { useTheme } from '@/ui/theme/ThemeContext';
-import { joinLabels } from '@/ui/Touchable';
 
 import { MethodIllustration } from './MethodIllustration';
 

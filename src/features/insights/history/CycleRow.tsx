@@ -10,6 +10,7 @@ import { TimelineBar } from '@/features/insights/TimelineBar';
 import { useCycleDatesText } from '@/features/insights/useCycleDatesText';
 import { useOpenCycleReview } from '@/features/insights/useOpenCycleReview';
 import { getDayCountMessage } from '@/i18n/cycleLabels';
+import { joinLabels } from '@/i18n/joinLabels';
 import { useToday } from '@/services/TodayProvider';
 import { useCycleAnalysis } from '@/storage/cycleHooks';
 import { Icon } from '@/ui/Icon';
@@ -17,7 +18,7 @@ import { Column, Row } from '@/ui/layout';
 import { useRowStyle } from '@/ui/ListGroup';
 import { ListRow, RowContent } from '@/ui/ListRow';
 import { Text } from '@/ui/Text';
-import { joinLabels, Touchable } from '@/ui/Touchable';
+import { Touchable } from '@/ui/Touchable';
 
 /** A cycle during which predictions were paused has no length, bar or review. */
 export function CycleRow({ cycle, scaleDays }: { cycle: Cycle; scaleDays: number }): ReactElement {

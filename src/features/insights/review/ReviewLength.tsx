@@ -12,6 +12,7 @@ import { getCycleDayMessage, getLengthDifferenceMessage } from '@/features/insig
 import { TimelineBar } from '@/features/insights/TimelineBar';
 import { useCycleDatesText } from '@/features/insights/useCycleDatesText';
 import { getDayCountMessage } from '@/i18n/cycleLabels';
+import { joinLabels } from '@/i18n/joinLabels';
 import { useToday } from '@/services/TodayProvider';
 import { useCycleAnalysis } from '@/storage/cycleHooks';
 import { useIsPremium } from '@/storage/readHooks';
@@ -21,7 +22,6 @@ import { Column, Row } from '@/ui/layout';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Tag } from '@/ui/Tag';
 import { Text } from '@/ui/Text';
-import { joinLabels } from '@/ui/Touchable';
 
 type LabeledTimelineProps = { label: string; timeline: CycleTimeline; scaleDays: number; isMuted?: boolean };
 
