@@ -19,7 +19,7 @@ const HALF_WORD_TABLE = Int32Array.from({ length: 2 ** 16 }, (_, value) => shift
 
 /**
  * Extends `checksum`, which starts at 0, over `bytes`. It reads little-endian 32-bit words, because without a JIT the
- * byte loop of zip.js takes twice as long as inflating the same data.
+ * checksums of zip.js and of the crc-32 package take twice as long, which puts a 1 GB archive over its time budget.
  */
 export function updateCrc32(checksum: number, bytes: Uint8Array): number {
   // `Int32Array` requires an aligned offset, which a copy has.
