@@ -17,6 +17,11 @@ captureStates({
   'pregnancy-home-few-kicks': { launch: { scenario: 'pregnancy-few-kicks' } },
   'pregnancy-home-contraction-alert': { launch: { scenario: 'pregnancy-labor' } },
   'pregnancy-home-bleeding': { launch: { scenario: 'pregnancy-bleeding' } },
+  'pregnancy-home-contraception': {
+    launch: { scenario: 'pill' },
+    route: ['PregnancySetup'],
+    prepareState: (app) => app.pressButton('Save'),
+  },
   'pregnancy-home-post-term': { launch: { scenario: 'pregnancy-post-term' } },
   'pregnancy-home-no-dates': { launch: { scenario: 'pregnancy-no-dates' } },
   'pregnancy-setup': { launch: { scenario: 'period-late' }, route: ['PregnancySetup'] },

@@ -22,7 +22,7 @@ describe('Home', () => {
     ['copper-iud', 'Checkup on 21 June'],
     ['implant', 'Replacement is due'],
     ['pill', 'Withdrawal bleed in'],
-    ['hormonal-iud', 'Since your last logged bleed'],
+    ['hormonal-iud', 'On this method'],
   ])('in the scenario %s shows "%s"', async (scenario, expectedText) => {
     await renderApp({ scenario });
     expect(screen.getByText(expectedText)).toBeVisible();

@@ -24,7 +24,7 @@ export type Ring = { dayCount: number; segments: WheelSegment[]; ovulationIndex:
 
 export type Wheel = Ring & {
   todayIndex: number;
-  /** The cycle day, or the pack day on a method that has packs. */
+  /** The day of the cycle, pack or course that the wheel shows. */
   dayNumber: number;
 };
 
@@ -84,10 +84,10 @@ function buildCycleWheel(analysis: CycleAnalysis, cycle: Cycle, today: LocalDate
   };
 }
 
-/** On hormones without packs, the last bleed can be too long ago to draw. The ring then shows no bleeding. */
-function buildHormoneWheel(dayCount: number, cycleDay: number): Wheel {
+/** On hormones without packs, the last bleed can be too long ago to draw. The wheel then counts the course's days. */
+function buildHormoneWheel(dayCount: number, courseDay: number): Wheel {
   const segments: WheelSegment[] = [{ type: 'hormones', startIndex: 0, endIndex: dayCount - 1 }];
-  return { dayCount, segments, todayIndex: dayCount - 1, dayNumber: cycleDay, ovulationIndex: null };
+  return { dayCount, segments, todayIndex: dayCount - 1, dayNumber: courseDay, ovulationIndex: null };
 }
 
 type CycleDefaults = FertilityRules & Pick<Profile, 'usualCycleLengthDays' | 'usualPeriodLengthDays'>;
@@ -118,7 +118,8 @@ export function buildWheel(analysis: CycleAnalysis, today: LocalDate): Wheel | n
     return buildPackWheel(analysis, packDay);
   }
   if (analysis.hormonalCourse && analysis.cycleDay !== null && analysis.predictions.length === 0) {
-    return buildHormoneWheel(Math.round(analysis.usualLengthDays), analysis.cycleDay);
+    const courseDay = getDaysBetween(analysis.hormonalCourse.startDate, today) + 1;
+    return buildHormoneWheel(Math.round(analysis.usualLengthDays), courseDay);
   }
   const cycle = analysis.cycles.at(-1);
   return cycle ? buildCycleWheel(analysis, cycle, today) : null;

@@ -24,7 +24,7 @@ import { MarginChart } from './MarginChart';
 
 const REASON_MESSAGES: Record<ConfidenceReason, MessageDescriptor> = {
   regularCycles: msg`Your last six cycles were close in length, so the next one probably will be too.`,
-  fewCycles: msg`There are only a few cycles to go on. Confidence can reach medium after 3 complete cycles, and high after 6.`,
+  fewCycles: msg`There are only a few cycles to go on. Confidence can reach medium after 3 completed cycles, and high after 6.`,
   variableCycles: msg`Your recent cycles differ in length, so the date is less certain and the margin is wider.`,
   longCycles: msg`Several of your recent cycles were longer than 60 days. Long cycles are hard to predict.`,
   hormones: msg`On hormonal birth control, these are withdrawal bleeds. They can be lighter, move or not come at all.`,

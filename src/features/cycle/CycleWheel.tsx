@@ -6,6 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Wheel } from '@/domain/cycle/buildWheel';
 import { joinLabels } from '@/i18n/joinLabels';
 import { useToday } from '@/services/TodayProvider';
+import { useCycleAnalysis } from '@/storage/cycleHooks';
 import { RING_VIEW_BOX_SIZE } from '@/ui/charts/CycleRing';
 import { Text } from '@/ui/Text';
 import { COMPACT_FONT_SCALE } from '@/ui/theme/metrics';
@@ -25,6 +26,7 @@ export function CycleWheel({ wheel }: { wheel: Wheel }): ReactElement {
   const isCompact = useIsCompact();
   const isNarrow = useWindowDimensions().width < RING_VIEW_BOX_SIZE;
   const { lead, figure, detail } = useWheelText(wheel);
+  const hasBadge = useCycleAnalysis().predictions.length > 0;
   const { dayNumber } = wheel;
   return (
     <View style={styles.frame}>
@@ -35,7 +37,7 @@ export function CycleWheel({ wheel }: { wheel: Wheel }): ReactElement {
         style={styles.target}
       >
         <WheelRing wheel={wheel} />
-        <View style={styles.center}>
+        <View style={[styles.text, hasBadge ? styles.aboveBadge : styles.centered]}>
           <Text
             color="textMuted"
             align="center"
@@ -73,7 +75,9 @@ export function CycleWheel({ wheel }: { wheel: Wheel }): ReactElement {
 const styles = StyleSheet.create({
   frame: { width: '100%', maxWidth: RING_VIEW_BOX_SIZE, alignSelf: 'center', marginVertical: -4 },
   target: { aspectRatio: 1 },
-  center: { position: 'absolute', left: '16%', right: '16%', bottom: '38.5%', gap: 2 },
+  text: { position: 'absolute', left: '16%', right: '16%', gap: 2 },
+  aboveBadge: { bottom: '38.5%' },
+  centered: { top: 0, bottom: 0, justifyContent: 'center' },
   lead: { paddingHorizontal: 24 },
   smallFigure: { fontSize: 40, lineHeight: 48 },
   badge: { position: 'absolute', top: '61%', alignSelf: 'center' },

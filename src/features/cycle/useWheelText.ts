@@ -25,7 +25,7 @@ export function useWheelText(wheel: Wheel): WheelText {
   if (!prediction) {
     const detail = t`No date to predict`;
     const hasPack = hormonalCourse !== null && getPackRegimen(hormonalCourse) !== null;
-    return { lead: hasPack || isBleeding ? t`Today` : t`Since your last logged bleed`, figure: dayText, detail };
+    return { lead: hasPack || isBleeding ? t`Today` : t`On this method`, figure: dayText, detail };
   }
 
   if (isPeriodOverdue(status)) {

@@ -34,7 +34,7 @@ export function CycleDaySection(): ReactElement {
       <ListRow
         icon={ChartNoAxesColumn}
         title={t`By cycle day`}
-        subtitle={t`Appears after one complete cycle with symptoms, mood, pain or energy logged.`}
+        subtitle={t`Appears after one completed cycle with symptoms, mood, pain or energy logged.`}
       />
     );
   }

@@ -36,7 +36,7 @@ function NoPatterns(): ReactElement {
         <RowContent
           icon={Repeat}
           title={title}
-          subtitle={t`Log how you feel, on good days too. A pattern needs at least three complete cycles.`}
+          subtitle={t`Log how you feel, on good days too. A pattern needs at least three completed cycles.`}
         />
       </Row>
       <ProgressBar label={title} fraction={cycleCount / MINIMUM_PATTERN_CYCLE_COUNT} />
