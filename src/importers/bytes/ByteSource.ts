@@ -6,6 +6,9 @@ import { yieldAndCheckAbort } from '@/importers/yieldAndCheckAbort';
 export const HEAD_SIZE_BYTES = 4096;
 export const CHUNK_SIZE_BYTES = 512 * 1024;
 
+// Text decoded from a larger slice is a large object, which the garbage collector frees much later.
+const SLICE_SIZE_BYTES = 32 * 1024;
+
 /** The content of a file or of an archive entry. */
 export type ByteSource = {
   /** For an archive entry, the declared size, which can be false. */
@@ -29,7 +32,9 @@ export async function streamBytes(
   await source.readChunks(async (chunk) => {
     byteCount += chunk.length;
     assertSizeWithinLimit(byteCount, limitBytes);
-    consumeChunk(chunk);
+    for (let offset = 0; offset < chunk.length; offset += SLICE_SIZE_BYTES) {
+      consumeChunk(chunk.subarray(offset, offset + SLICE_SIZE_BYTES));
+    }
     // An archive entry arrives in smaller chunks, and a timeout after each would add idle time.
     if (byteCount - reportedByteCount >= CHUNK_SIZE_BYTES || byteCount === source.sizeBytes) {
       reportedByteCount = byteCount;

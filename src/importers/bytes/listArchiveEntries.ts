@@ -18,8 +18,9 @@ import { updateCrc32 } from './updateCrc32';
 
 export type ArchiveEntry = ByteSource & { path: string };
 
-// Hermes has neither web workers nor DecompressionStream.
-const ZIP_CONFIGURATION = { useWebWorkers: false, useCompressionStream: false, chunkSize: 65_536 };
+// Hermes has neither web workers nor DecompressionStream. Each compressed chunk inflates into one buffer, about 20 times
+// as large for Health XML, so `chunkSize` bounds the peak memory.
+const ZIP_CONFIGURATION = { useWebWorkers: false, useCompressionStream: false, chunkSize: 16_384 };
 
 class RangeReader extends Reader<ReadableFile> {
   constructor(private readonly file: ReadableFile) {
