@@ -198,7 +198,7 @@ describe('pregnancy mode with a course that was not stopped', () => {
   test('stops the course from Home', async () => {
     const services = await renderApp({ data });
 
-    await pressButton('Stop this method');
+    await pressButton('Yes, I’ve stopped');
     await pressButton('Save');
 
     expect(await readCourseEndDate(services)).toBe('2027-05-12');

@@ -23,7 +23,7 @@ export function CourseInPregnancyNotice(): ReactElement | null {
       title={t`Have you stopped your birth control?`}
       message={t`If you are pregnant and still on birth control, call a doctor or midwife today. With an IUD in place, it is urgent.`}
     >
-      <Button label={t`Stop this method`} tone="warning" size="small" onPress={() => stopMethod(log)} />
+      <Button label={t`Yes, I’ve stopped`} tone="warning" size="small" onPress={() => stopMethod(log)} />
     </Notice>
   );
 }
