@@ -51,7 +51,7 @@ export function evaluateOvulationForecast(
 ): Record<'ovulation' | 'calendar', ForecastScore | null> {
   const outcomes = listOrigins(histories, 1, minimumPriorCount).flatMap(({ priorCycles, laterCycles }) => {
     const observedLengths = listLutealLengths(priorCycles.slice(-OBSERVED_CYCLE_COUNT));
-    const { lutealLengthDays } = estimateLutealLength(observedLengths, DEFAULT_LUTEAL_DAYS);
+    const lutealLengthDays = estimateLutealLength(observedLengths, DEFAULT_LUTEAL_DAYS);
     return listLutealLengths(laterCycles).map((actualLengthDays) => ({
       ovulation: { errorDays: actualLengthDays - lutealLengthDays, marginDays: OBSERVED_OVULATION_MARGIN_DAYS },
       calendar: replayForecast(priorCycles, laterCycles, DEFAULT_CYCLE_DAYS),

@@ -32,7 +32,7 @@ export function analyzeCycles(history: CycleHistory, today: LocalDate): CycleAna
   const cycles = buildCycles({ periods, annotations, interruptions, usualPeriodLengthDays, todayEpochDay });
   const currentCycle = cycles.at(-1);
   const { statistics, hasLongCyclePattern } = assignLengthExclusions(cycles, profile.usualCycleLengthDays);
-  const { ovulationByStartDate, lutealLengthDays, observedLutealCount } = observeLutealPhases(cycles, history);
+  const { ovulationByStartDate, lutealLengthDays } = observeLutealPhases(cycles, history);
   const fertilityRules: FertilityRules = {
     lutealLengthDays,
     fertileWindowHiddenReason: findFertileWindowHiddenReason({
@@ -67,8 +67,6 @@ export function analyzeCycles(history: CycleHistory, today: LocalDate): CycleAna
     cycleDay: hasCycleDay ? getCycleDay(currentCycle.startDate, today) : null,
     usualLengthDays: statistics.usualLengthDays,
     usualPeriodLengthDays,
-    observedLutealCount,
-    standardDeviationDays: statistics.standardDeviationDays,
     eligibleCycleCount: statistics.cycleCount,
     predictions,
     hormonalCourse,

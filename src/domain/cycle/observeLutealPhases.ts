@@ -14,21 +14,14 @@ const LUTEAL_SAMPLE_COUNT = 6;
 export type LutealObservation = {
   ovulationByStartDate: Map<LocalDate, Ovulation>;
   lutealLengthDays: number;
-  observedLutealCount: number;
 };
 
 /** `observedLengths` are the days from ovulation to the next period in the last 12 cycles, oldest first. */
-export function estimateLutealLength(
-  observedLengths: readonly number[],
-  defaultLengthDays: number,
-): Omit<LutealObservation, 'ovulationByStartDate'> {
+export function estimateLutealLength(observedLengths: readonly number[], defaultLengthDays: number): number {
   const samples = observedLengths
     .filter((lengthDays) => isWithinLimits(lengthDays, LUTEAL_LENGTH_LIMITS))
     .slice(-LUTEAL_SAMPLE_COUNT);
-  return {
-    lutealLengthDays: Math.round(getMean([defaultLengthDays, ...samples])),
-    observedLutealCount: samples.length,
-  };
+  return Math.round(getMean([defaultLengthDays, ...samples]));
 }
 
 /** Finds observed ovulations in the last 12 completed cycles, and the luteal length that they imply. */
@@ -47,5 +40,5 @@ export function observeLutealPhases(cycles: readonly Cycle[], { dayLogs, profile
       lengths.push(getDaysBetween(ovulation.date, endDate) + 1);
     }
   }
-  return { ovulationByStartDate, ...estimateLutealLength(lengths, profile.lutealLengthDays) };
+  return { ovulationByStartDate, lutealLengthDays: estimateLutealLength(lengths, profile.lutealLengthDays) };
 }
