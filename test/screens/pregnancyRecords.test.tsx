@@ -66,6 +66,25 @@ describe('bump photos', () => {
     expect(await screen.findByLabelText('Bump photo')).toHaveProp('cachePolicy', 'none');
   });
 
+  test('a thumbnail has no label besides that of its button', async () => {
+    await openTool('BumpPhotos', { scenario: 'pregnancy' });
+    await flushPendingWork();
+
+    expect(screen.queryAllByLabelText('Bump photo')).toHaveLength(0);
+  });
+
+  test('a photo is not opened when the gallery was closed during its save', async () => {
+    const services = await openTool('BumpPhotos');
+    const pendingWrite = Promise.withResolvers();
+    jest.spyOn(services.photoRepository, 'savePhoto').mockReturnValue(pendingWrite.promise);
+    await pressButton('Camera');
+
+    await pressButton('Back');
+    await flushPendingWork(pendingWrite.resolve);
+
+    expect(screen.queryByRole('button', { name: 'Delete photo' })).toBeNull();
+  });
+
   test('changing the date moves a photo to another week', async () => {
     await openTool('BumpPhotos');
 

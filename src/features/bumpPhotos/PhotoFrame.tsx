@@ -25,6 +25,8 @@ export function PhotoFrame({
   const { t } = useLingui();
   const { colors } = useTheme();
   const photo = usePhotoUri(photoId, variant);
+  // A thumbnail is inside a labeled button, where a label of its own would be announced a second time.
+  const spokenLabel = variant === 'image' ? t`Bump photo` : undefined;
   return (
     <View style={[styles.frame, { aspectRatio, backgroundColor: colors.surfaceMuted }]}>
       {photo.status === 'loading' && <ActivityIndicator color={colors.textMuted} />}
@@ -37,8 +39,8 @@ export function PhotoFrame({
       {/* The default cachePolicy would write the decrypted image to the disk cache. */}
       {photo.status === 'loaded' && (
         <Image
-          accessible
-          accessibilityLabel={t`Bump photo`}
+          accessible={spokenLabel !== undefined}
+          accessibilityLabel={spokenLabel}
           source={{ uri: photo.uri }}
           cachePolicy="none"
           contentFit={fit}

@@ -38,7 +38,10 @@ export function usePhotoImport(pregnancyId: string): PhotoImport {
     }
     await saveChanges([putRecord('bumpPhotos', { id, pregnancyId, date: today })]);
     setState({ status: 'idle' });
-    navigation.navigate('BumpPhoto', { pregnancyId, photoId: id });
+    // The gallery can be closed while the save is pending.
+    if (navigation.isFocused()) {
+      navigation.navigate('BumpPhoto', { pregnancyId, photoId: id });
+    }
   }
 
   async function importPhoto(source: PhotoSource): Promise<void> {
