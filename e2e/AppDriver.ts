@@ -46,8 +46,10 @@ export class AppDriver {
     return this.page.getByRole(role, { name: this.getNamePattern(name) }).last();
   }
 
-  pressControl(role, name) {
-    return this.getControl(role, name).click();
+  /** Waits for the writes that the press started, because a screen navigates only after its save is committed. */
+  async pressControl(role, name) {
+    await this.getControl(role, name).click();
+    await this.page.waitForFunction(() => globalThis.fakeServices.disk.pendingWriteCount === 0);
   }
 
   pressButton(name) {

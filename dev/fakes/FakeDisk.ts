@@ -4,6 +4,7 @@ export type DiskContent = Map<string, unknown>;
 export class FakeDisk {
   /** While true, `writeValue` rejects. */
   isFull = false;
+  pendingWriteCount = 0;
 
   constructor(
     private readonly content: DiskContent = new Map(),
@@ -19,11 +20,20 @@ export class FakeDisk {
       throw new Error(`database or disk is full; key is ${key}`);
     }
     this.content.set(key, value);
-    await this.persistContent?.(this.content);
+    await this.flushContent();
   }
 
   async deleteValue(key: string): Promise<void> {
     this.content.delete(key);
-    await this.persistContent?.(this.content);
+    await this.flushContent();
+  }
+
+  private async flushContent(): Promise<void> {
+    this.pendingWriteCount += 1;
+    try {
+      await this.persistContent?.(this.content);
+    } finally {
+      this.pendingWriteCount -= 1;
+    }
   }
 }
