@@ -14,7 +14,6 @@ import type { ReadableFile } from '@/services/FilePicker';
 
 import { type ByteSource, HEAD_SIZE_BYTES } from './ByteSource';
 import { readFileRange } from './createFileSource';
-import { updateCrc32 } from './updateCrc32';
 
 export type ArchiveEntry = ByteSource & { path: string };
 
@@ -51,27 +50,14 @@ function toRefusalError(error: unknown, entry?: Entry): ImportRefusalError {
 
 function createArchiveEntry(entry: FileEntry): ArchiveEntry {
   async function readChunks(consumeChunk: (chunk: Uint8Array) => Promise<void>): Promise<void> {
-    let checksum = 0;
-    function writeChunk(chunk: Uint8Array): Promise<void> {
-      checksum = updateCrc32(checksum, chunk);
-      return consumeChunk(chunk);
-    }
-
     try {
-      await entry.getData(new WritableStream({ write: writeChunk }), {
+      await entry.getData(new WritableStream({ write: consumeChunk }), {
         // Closing an errored stream throws, which would replace the error of `consumeChunk`.
         preventClose: true,
-        // zip.js verifies an encrypted entry, which can have an authentication code instead of a CRC.
-        checkSignature: entry.encrypted,
+        checkSignature: true,
       });
     } catch (error) {
       throw toRefusalError(error, entry);
-    }
-    if (!entry.encrypted && checksum !== entry.signature) {
-      throw new ImportRefusalError(
-        { reason: 'corruptFile' },
-        `CRC-32 must be ${entry.signature}; received ${checksum}`,
-      );
     }
   }
 
