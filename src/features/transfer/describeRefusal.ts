@@ -20,7 +20,7 @@ export function describeRefusal(refusal: ImportRefusal): RefusalDescription {
       return {
         icon: FileQuestionMark,
         title: msg`This file isn’t recognized`,
-        message: msg`Check that you chose the right one. A spreadsheet needs a column named “Start”.`,
+        message: msg`Check that you chose the right one. A spreadsheet needs a column named “Start” that holds dates such as 2026-12-31.`,
       };
     case 'unsupportedArchive':
       return {

@@ -5,9 +5,14 @@ import { classifyPeriodHeader, type HeaderRole } from './classifyPeriodHeader';
 import type { CsvLayout, CsvRecord } from './CsvLayout';
 import type { CsvRow } from './parseCsvRows';
 import { isDateCell } from './parseDateCell';
+import { splitDateRange } from './splitDateRange';
 
 /** -1 stands for an absent column. */
 type ColumnIndexes = { date: number; endDate: number; note: number };
+
+function isPeriodCell(cell = ''): boolean {
+  return isDateCell(splitDateRange(cell).startCell);
+}
 
 function addRecord(builder: HistoryBuilder, { date, endDate, getCell }: CsvRecord): void {
   expandDateRange(builder, date, endDate).forEach((periodDate) =>
@@ -27,7 +32,7 @@ function matchHeader(rows: readonly CsvRow[], headerIndex: number): CsvLayout | 
 
   function findDateColumn(expectedRole: HeaderRole): number {
     return roles.findIndex(
-      (role, index) => role === expectedRole && rows.slice(headerIndex + 1).some((row) => isDateCell(row[index])),
+      (role, index) => role === expectedRole && rows.slice(headerIndex + 1).some((row) => isPeriodCell(row[index])),
     );
   }
 
@@ -43,12 +48,12 @@ function matchHeader(rows: readonly CsvRow[], headerIndex: number): CsvLayout | 
 
 /** Matches one or two columns of nothing but dates, below an optional title. */
 function matchHeaderlessList(rows: readonly CsvRow[]): CsvLayout | null {
-  const firstRowIndex = rows.findIndex((row) => row.some(isDateCell));
-  const date = rows[firstRowIndex]?.findIndex(isDateCell);
+  const firstRowIndex = rows.findIndex((row) => row.some(isPeriodCell));
+  const date = rows[firstRowIndex]?.findIndex(isPeriodCell);
   const isDateList = rows
     .map((row) => row.filter(Boolean))
     .every((cells, index) =>
-      index < firstRowIndex ? cells.length === 1 : cells.length <= 2 && cells.every(isDateCell),
+      index < firstRowIndex ? cells.length === 1 : cells.length <= 2 && cells.every(isPeriodCell),
     );
   return date !== undefined && isDateList
     ? createLayout(firstRowIndex - 1, { date, endDate: date + 1, note: -1 })
@@ -59,7 +64,7 @@ function matchHeaderlessList(rows: readonly CsvRow[]): CsvLayout | null {
 export function findPeriodListLayout(rows: readonly CsvRow[]): CsvLayout | null {
   // A title such as "Period start dates" also matches, so the row that names the most columns is the header.
   const [layout] = rows
-    .flatMap((row, index) => (row.some(isDateCell) ? [] : (matchHeader(rows, index) ?? [])))
+    .flatMap((row, index) => (row.some(isPeriodCell) ? [] : (matchHeader(rows, index) ?? [])))
     .sort((first, second) => second.columnIndexByName.size - first.columnIndexByName.size);
   return layout ?? matchHeaderlessList(rows);
 }

@@ -19,6 +19,9 @@ describe('a period list', () => {
     ['reversed columns', 'END,START\n2026-12-31,2026-12-30'],
     ['no header', '2026-12-30,2026-12-31'],
     ['a plain date column', 'Date\n2026-12-30\n2026-12-31'],
+    ['a range in one cell', 'Period\n30.12.2026 - 31.12.2026'],
+    ['a range joined by a word', 'Period\n30 Dec 2026 to 31 Dec 2026'],
+    ['a range without a header', '2026-12-30–2026-12-31'],
     ['a fertile window', 'Fertile start,Fertile end,Start,End\n2026-12-10,2026-12-15,2026-12-30,2026-12-31'],
   ])('is read with %s', async (_title, text) => {
     expect(await importContent(text)).toMatchObject({
@@ -51,6 +54,9 @@ describe('a period list', () => {
   test.each([
     '2026-12-31',
     '2026/12/31',
+    '20261231',
+    '2026-Dec-31',
+    '2026-12-31 (5 days)',
     '2026-12-31T23:30:00-08:00',
     '31.12.2026',
     '31.12.26',
@@ -82,11 +88,14 @@ describe('a period list', () => {
     });
   });
 
-  test.each(['31.02.2027', '3 March', 'March 2027'])('the date %s is reported as invalid', async (cell) => {
-    const { skippedGroups } = await importContent(`Start\n2027-01-04\n${cell}`);
+  test.each(['31.02.2027', '3 March', 'March 2027', '13-17 April 2027', '1-5.12.2026', '2027-03-01 2027-03-05'])(
+    'the date %s is reported as invalid',
+    async (cell) => {
+      const { skippedGroups } = await importContent(`Start\n2027-01-04\n${cell}`);
 
-    expect(skippedGroups).toEqual([{ reason: 'invalidDate', count: 1, examples: [cell] }]);
-  });
+      expect(skippedGroups).toEqual([{ reason: 'invalidDate', count: 1, examples: [cell] }]);
+    },
+  );
 
   test('an unused column is reported', async () => {
     expect((await importContent('Start,Cycle length\n2027-03-01,28')).ignoredColumnNames).toEqual(['Cycle length']);

@@ -10,10 +10,17 @@ import { detectDateOrder } from './detectDateOrder';
 import { detectLayout } from './detectLayout';
 import { type CsvRow, parseCsvRows } from './parseCsvRows';
 import { parseDateCell } from './parseDateCell';
+import { type DateCells, splitDateRange } from './splitDateRange';
 
 function getCell(row: CsvRow, layout: CsvLayout, columnName: string): string {
   const columnIndex = layout.columnIndexByName.get(columnName);
   return columnIndex === undefined ? '' : (row[columnIndex] ?? '');
+}
+
+function getDateCells(row: CsvRow, layout: CsvLayout): DateCells {
+  const startCell = getCell(row, layout, 'date');
+  const endCell = getCell(row, layout, 'endDate');
+  return layout.format === 'periodList' && endCell === '' ? splitDateRange(startCell) : { startCell, endCell };
 }
 
 /** Omits the rows above and below the data that have a label, such as "Total", in place of a date. */
@@ -40,17 +47,21 @@ export async function importCsv(text: string, options: ImportOptions): Promise<I
     throw new ImportRefusalError({ reason: 'corruptFile' }, errorMessage);
   }
   const dataRows = selectDataRows(rows, layout);
-  const dateCells = dataRows.flatMap((row) => [getCell(row, layout, 'date'), getCell(row, layout, 'endDate')]);
+  const dateCells = dataRows.flatMap((row) => Object.values(getDateCells(row, layout)));
   const dateOrder = await detectDateOrder(dateCells.filter(Boolean), options);
   const builder = new HistoryBuilder(options.today);
 
   function readDateCell(cell: string): LocalDate | null {
-    return builder.readDate(parseDateCell(cell, dateOrder) ?? cell);
+    const date = parseDateCell(cell, dateOrder);
+    if (date === null) {
+      builder.skipValue('invalidDate', cell);
+    }
+    return date && builder.readDate(date);
   }
 
   await processInBatches(dataRows, options.signal, (row) => {
-    const date = readDateCell(getCell(row, layout, 'date'));
-    const endCell = getCell(row, layout, 'endDate');
+    const { startCell, endCell } = getDateCells(row, layout);
+    const date = readDateCell(startCell);
     if (date !== null) {
       const endDate = endCell === '' ? null : readDateCell(endCell);
       layout.addRecord(builder, { date, endDate, getCell: (columnName) => getCell(row, layout, columnName) });

@@ -2,10 +2,15 @@ import { addDays, type LocalDate, parseLocalDate } from '@/domain/dates/localDat
 import type { DateOrder } from '@/importers/importOptions';
 import { toKeyword } from '@/importers/keywords';
 
-// Each numeric form may be followed by a time.
-const YEAR_FIRST_PATTERN = /^(\d{4})[-/.](\d\d?)[-/.](\d\d?)(?!\d)/;
-const YEAR_LAST_PATTERN = /^(\d\d?)[-/.] ?(\d\d?)[-/.] ?(\d{4}|\d\d)(?!\d)/;
-const DAY_AND_YEAR_PATTERN = /^\D*(\d\d?)\D+(\d{4}|\d\d)(?![\d:])/;
+// A time, or a remark in parentheses.
+const IGNORED_SUFFIX_PATTERN = /[T\s]\d\d?:\d\d.*|\(.*/;
+
+// A date may be followed by words, but not by another number, which could belong to a range.
+const YEAR_FIRST_PATTERN = /^(\d{4})[-/.](\d\d?)[-/.](\d\d?)\D*$/;
+const COMPACT_PATTERN = /^(\d{4})(\d\d)(\d\d)$/;
+const YEAR_LAST_PATTERN = /^(\d\d?)[-/.] ?(\d\d?)[-/.] ?(\d{4}|\d\d)\D*$/;
+const DAY_AND_YEAR_PATTERN = /^\D*(\d\d?)\D+(\d{4}|\d\d)\D*$/;
+const YEAR_AND_DAY_PATTERN = /^\D*(\d{4})\D+(\d\d?)\D*$/;
 
 // Spreadsheets count days from this date, and save the count for a cell that has lost its date format.
 const SERIAL_EPOCH = '1899-12-30' as LocalDate;
@@ -35,7 +40,8 @@ function buildDate(year = '', month = '', day = ''): LocalDate | null {
 }
 
 function parseNamedMonthDate(text: string): LocalDate | null {
-  const [, day, year] = DAY_AND_YEAR_PATTERN.exec(text) ?? [];
+  const [, leadingYear, trailingDay] = YEAR_AND_DAY_PATTERN.exec(text) ?? [];
+  const [, day = trailingDay, year = leadingYear] = DAY_AND_YEAR_PATTERN.exec(text) ?? [];
   // The last match is the month, because a leading weekday such as `mardi` can also match.
   const monthIndex = text
     .split(/[\d\s.,/-]+/)
@@ -47,8 +53,8 @@ function parseNamedMonthDate(text: string): LocalDate | null {
 
 /** `dateOrder` applies only to a numeric date that ends with its year. Returns null unless the date exists. */
 export function parseDateCell(cell: string, dateOrder: DateOrder): LocalDate | null {
-  const text = cell.trim();
-  const yearFirstMatch = YEAR_FIRST_PATTERN.exec(text);
+  const text = cell.replace(IGNORED_SUFFIX_PATTERN, '').trim();
+  const yearFirstMatch = YEAR_FIRST_PATTERN.exec(text) ?? COMPACT_PATTERN.exec(text);
   if (yearFirstMatch) {
     const [, year, month, day] = yearFirstMatch;
     return buildDate(year, month, day);
