@@ -14,6 +14,12 @@ type ScreenState = {
   prepareState?: (app: AppDriver) => Promise<unknown>;
 };
 
+/** The idle callback runs after any deferred render, which on a busy machine outlasts the delay. */
+async function waitForLayout({ page }: AppDriver) {
+  await page.waitForTimeout(LAYOUT_DELAY_MILLISECONDS);
+  await page.evaluate(() => new Promise((resolve) => requestIdleCallback(() => resolve())));
+}
+
 async function openState(app: AppDriver, { launch, route, prepareState }: ScreenState, language, viewport) {
   const { page } = app;
   await page.setViewportSize(viewport);
@@ -22,13 +28,14 @@ async function openState(app: AppDriver, { launch, route, prepareState }: Screen
     await app.openRoute(...route);
   }
   await prepareState?.(app);
-  await page.waitForTimeout(LAYOUT_DELAY_MILLISECONDS);
+  await waitForLayout(app);
   const height = Math.min(MAXIMUM_HEIGHT, viewport.height + (await page.evaluate(measureHiddenHeight)));
   await page.setViewportSize({ width: viewport.width, height });
 }
 
-async function saveScreenshot({ page }: AppDriver, fileName) {
-  await page.waitForTimeout(LAYOUT_DELAY_MILLISECONDS);
+async function saveScreenshot(app: AppDriver, fileName) {
+  const { page } = app;
+  await waitForLayout(app);
   await page.screenshot({ path: `screenshots/${fileName}.png` });
   expect.soft(await page.evaluate(findHorizontalOverflow)).toEqual([]);
 }

@@ -2,5 +2,5 @@
 import 'echarts/lib/chart/bar';
 import 'echarts/lib/chart/line';
 import 'echarts/lib/chart/scatter';
-import 'echarts/lib/component/grid';
+import 'echarts/lib/component/gridSimple';
 import 'echarts/lib/component/markLine';

@@ -3,17 +3,18 @@ import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
 
 import { CARD_PADDING, SCREEN_GUTTER } from './theme/metrics';
 
-const TYPICAL_PHONE_WIDTH = 390;
-
-/** The width of the view that receives the returned `onLayout`. Until the first layout, a card's inner width. */
+/**
+ * The width in whole points of the view that receives the returned `onLayout`. Until the first layout it is a card's
+ * inner width, so a view that fills a card renders once.
+ */
 export function useMeasuredWidth(): [width: number, onLayout: (event: LayoutChangeEvent) => void] {
   const window = useWindowDimensions();
-  const [width, setWidth] = useState(Math.min(window.width, TYPICAL_PHONE_WIDTH) - 2 * (SCREEN_GUTTER + CARD_PADDING));
+  const [width, setWidth] = useState(Math.round(window.width) - 2 * (SCREEN_GUTTER + CARD_PADDING));
 
   function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
     // A hidden screen reports a width of 0.
     if (nativeEvent.layout.width > 0) {
-      setWidth(nativeEvent.layout.width);
+      setWidth(Math.round(nativeEvent.layout.width));
     }
   }
   return [width, handleLayout];

@@ -2,17 +2,16 @@ import { useLingui } from '@lingui/react/macro';
 import Eraser from 'lucide-react-native/icons/eraser';
 import type { ReactElement } from 'react';
 
-import { addDays } from '@/domain/dates/localDate';
 import { isDayLogEmpty } from '@/domain/dayLog/dayLog';
 import { resolveDraft } from '@/domain/dayLog/dayLogDraft';
 import type { ScreenProps } from '@/services/routes/routeTypes';
 import { putDayLog } from '@/storage/changes';
 import { useSaveChanges } from '@/storage/useSaveChanges';
 import { Button } from '@/ui/Button';
+import { DeferredContent } from '@/ui/DeferredContent';
 import { useDiscardGuard } from '@/ui/dialogs/useDiscardGuard';
 import { FieldError } from '@/ui/FieldError';
 import { Screen } from '@/ui/screen/Screen';
-import { SwipeArea } from '@/ui/SwipeArea';
 
 import { DayLogHeader } from './DayLogHeader';
 import { DayLogSections } from './DayLogSections';
@@ -39,9 +38,7 @@ export function DayLogScreen({ route }: ScreenProps<'DayLog'>): ReactElement {
     <Screen
       header={
         <>
-          <SwipeArea onSwipe={(step) => form.selectDate(addDays(draft.date, step))}>
-            <DayLogHeader date={draft.date} />
-          </SwipeArea>
+          <DayLogHeader date={draft.date} onSelect={form.selectDate} />
           <DayStrip selectedDate={draft.date} drafts={form.drafts} onSelect={form.selectDate} />
         </>
       }
@@ -59,9 +56,11 @@ export function DayLogScreen({ route }: ScreenProps<'DayLog'>): ReactElement {
         leadingSection={route.params.leadingSection}
         onChange={form.updateDraft}
       />
-      {!isDayLogEmpty(draft) && (
-        <Button label={t`Clear this day`} icon={Eraser} variant="text" tone="period" onPress={form.clearDraft} />
-      )}
+      <DeferredContent>
+        {!isDayLogEmpty(draft) && (
+          <Button label={t`Clear this day`} icon={Eraser} variant="text" tone="period" onPress={form.clearDraft} />
+        )}
+      </DeferredContent>
     </Screen>
   );
 }

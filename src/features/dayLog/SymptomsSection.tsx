@@ -27,7 +27,8 @@ export function SymptomsSection({ draft, onChange }: DraftFieldsProps): ReactEle
   const dayLogs = useRecords('dayLogs');
   const { mode } = useProfile();
   const [isExpanded, setIsExpanded] = useState(false);
-  const rankedSymptoms = rankSymptoms(dayLogs, mode);
+  // Ranked once, so that a save does not reorder the chips while the screen closes.
+  const [rankedSymptoms] = useState(() => rankSymptoms(dayLogs, mode));
   const selectedSymptoms = draft.symptoms ?? [];
   const offeredSymptoms = isExpanded
     ? rankedSymptoms
