@@ -128,6 +128,20 @@ test('one save stores the edits of several days', async () => {
   ]);
 });
 
+test('a save keeps a field that another screen stored while the form was open', async () => {
+  const services = await openDayLog();
+  await pressControl('radio', 'Calm');
+  await openRoute('TemperatureEntry');
+  await enterText('Waking temperature', '36.5');
+  await pressButton('Save');
+
+  await pressButton('Save');
+
+  expect(await readRecords(services, 'dayLogs')).toEqual([
+    { date: '2027-05-12', mood: 'calm', temperatureMillicelsius: 36_500 },
+  ]);
+});
+
 test('a past day can be cleared', async () => {
   const services = await openDayLog({ dayLogs: [{ date: '2026-01-05', flow: 'light', note: 'Note' }] }, '2026-01-05');
 
@@ -135,6 +149,14 @@ test('a past day can be cleared', async () => {
   await pressButton('Save');
 
   expect(await readRecords(services, 'dayLogs')).toEqual([]);
+});
+
+test('a cleared day is no longer spoken as logged', async () => {
+  await openDayLog({ dayLogs: [{ date: '2027-05-12', mood: 'calm' }] });
+
+  await pressButton('Clear this day');
+
+  expect(screen.getByRole('tab', { name: 'Wednesday 12 May' })).toBeVisible();
 });
 
 test('a future date opens today', async () => {

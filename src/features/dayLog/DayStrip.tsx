@@ -11,7 +11,7 @@ import {
   type LocalDate,
 } from '@/domain/dates/localDate';
 import { getDayOfMonth } from '@/domain/dates/months';
-import { isBleedingFlow } from '@/domain/dayLog/dayLog';
+import { isBleedingFlow, isDayLogEmpty } from '@/domain/dayLog/dayLog';
 import type { DayLogDraft } from '@/domain/dayLog/dayLogDraft';
 import { joinLabels } from '@/i18n/joinLabels';
 import { useFormats } from '@/i18n/LocaleProvider';
@@ -37,12 +37,13 @@ function StripDay({ date, draft, isSelected, onSelect }: StripDayProps): ReactEl
   const { formatDate, formatDateTitle } = useFormats();
   const storedDayLog = useRecord('dayLogs', date);
   const dayLog = draft ?? storedDayLog;
+  const hasLog = dayLog !== undefined && !isDayLogEmpty(dayLog);
   const dotColor = isBleedingFlow(dayLog?.flow) ? colors.period : colors.textMuted;
   return (
     <Touchable
       role="tab"
       aria-selected={isSelected}
-      label={joinLabels(formatDate(date, 'longWithWeekday'), dayLog && t`Has a log`)}
+      label={joinLabels(formatDate(date, 'longWithWeekday'), hasLog && t`Has a log`)}
       onPress={() => onSelect(date)}
       style={[styles.day, isSelected && { backgroundColor: colors.text }]}
     >
@@ -56,14 +57,14 @@ function StripDay({ date, draft, isSelected, onSelect }: StripDayProps): ReactEl
       <Text variant="label" color={isSelected ? 'background' : 'text'} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
         {getDayOfMonth(date)}
       </Text>
-      <View style={[styles.dot, dayLog && { backgroundColor: isSelected ? colors.background : dotColor }]} />
+      <View style={[styles.dot, hasLog && { backgroundColor: isSelected ? colors.background : dotColor }]} />
     </Touchable>
   );
 }
 
 type DayStripProps = {
   selectedDate: LocalDate;
-  drafts: Record<LocalDate, DayLogDraft>;
+  drafts: readonly DayLogDraft[];
   onSelect: (date: LocalDate) => void;
 };
 
@@ -79,7 +80,7 @@ export function DayStrip({ selectedDate, drafts, onSelect }: DayStripProps): Rea
           <StripDay
             key={date}
             date={date}
-            draft={drafts[date]}
+            draft={drafts.find((draft) => draft.date === date)}
             isSelected={date === selectedDate}
             onSelect={onSelect}
           />

@@ -1,20 +1,24 @@
 import { useState } from 'react';
 
+import { sliceByDateRange } from '@/domain/collections/binarySearch';
 import { getEarlierDate, type LocalDate } from '@/domain/dates/localDate';
 import { type DayLog, dayLogSchema } from '@/domain/dayLog/dayLog';
 import { type DayLogDraft, isDraftChanged, resolveDraft } from '@/domain/dayLog/dayLogDraft';
 import { useToday } from '@/services/TodayProvider';
-import { useRecord } from '@/storage/readHooks';
-import { useStore } from '@/storage/StoreProvider';
+import { useRecords } from '@/storage/readHooks';
 
 const BLANK_FIELDS = Object.fromEntries(Object.keys(dayLogSchema.shape).map((field) => [field, undefined]));
+
+/** An edit holds only the fields that the user changed, so a save keeps what another screen stored meanwhile. */
+type FormState = { selectedDate: LocalDate; editByDate: Record<LocalDate, DayLogDraft> };
 
 type DayLogForm = {
   draft: DayLogDraft;
   /** The edited days. A draft outlives a change of day, so one save covers several days. */
-  drafts: Record<LocalDate, DayLogDraft>;
+  drafts: DayLogDraft[];
   hasChanges: boolean;
   isSubmitted: boolean;
+  /** A future `date` selects today. */
   selectDate: (date: LocalDate) => void;
   updateDraft: (fields: Partial<DayLogDraft>) => void;
   clearDraft: () => void;
@@ -22,24 +26,35 @@ type DayLogForm = {
   validateDrafts: () => DayLog[] | null;
 };
 
-export function useDayLogForm(initialDate: LocalDate): DayLogForm {
-  const store = useStore();
-  const [requestedDate, selectDate] = useState(initialDate);
-  // A future day cannot be logged.
-  const date = getEarlierDate(requestedDate, useToday());
-  const [drafts, setDrafts] = useState<Record<LocalDate, DayLogDraft>>({});
-  const [isSubmitted, setIsSubmitted] = useState(false);
-  const storedDayLog = useRecord('dayLogs', date) ?? { date };
+function getDayLog(dayLogs: readonly DayLog[], date: LocalDate): DayLog {
+  return sliceByDateRange(dayLogs, { startDate: date, endDate: date })[0] ?? { date };
+}
 
+export function useDayLogForm(initialDate: LocalDate): DayLogForm {
+  const today = useToday();
+  const storedDayLogs = useRecords('dayLogs');
+  const [{ selectedDate, editByDate }, setState] = useState<FormState>({
+    selectedDate: getEarlierDate(initialDate, today),
+    editByDate: {},
+  });
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const drafts = Object.values(editByDate).map((edit) => ({ ...getDayLog(storedDayLogs, edit.date), ...edit }));
+
+  function selectDate(date: LocalDate): void {
+    setState((state) => ({ ...state, selectedDate: getEarlierDate(date, today) }));
+  }
+
+  // It has no dependencies, so a section renders again only when its own fields change.
   function updateDraft(fields: Partial<DayLogDraft>): void {
-    // With `storedDayLog` as a dependency, a save would change this function and render every section again.
-    const initialDraft = store.getRecord('dayLogs', date);
-    setDrafts((current) => ({ ...current, [date]: { ...(current[date] ?? initialDraft), ...fields, date } }));
+    setState((state) => {
+      const date = state.selectedDate;
+      return { ...state, editByDate: { ...state.editByDate, [date]: { ...state.editByDate[date], ...fields, date } } };
+    });
   }
 
   function validateDrafts(): DayLog[] | null {
     const dayLogs: DayLog[] = [];
-    for (const draft of Object.values(drafts)) {
+    for (const draft of drafts) {
       const result = resolveDraft(draft);
       if (result.status !== 'valid') {
         selectDate(draft.date);
@@ -52,11 +67,9 @@ export function useDayLogForm(initialDate: LocalDate): DayLogForm {
   }
 
   return {
-    draft: drafts[date] ?? storedDayLog,
+    draft: drafts.find(({ date }) => date === selectedDate) ?? getDayLog(storedDayLogs, selectedDate),
     drafts,
-    hasChanges: Object.values(drafts).some((draft) =>
-      isDraftChanged(draft, store.getRecord('dayLogs', draft.date) ?? { date: draft.date }),
-    ),
+    hasChanges: drafts.some((draft) => isDraftChanged(draft, getDayLog(storedDayLogs, draft.date))),
     isSubmitted,
     selectDate,
     updateDraft,
