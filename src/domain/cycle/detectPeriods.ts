@@ -8,9 +8,9 @@ import { getBleedingContext } from './getBleedingContext';
 import type { Interruption } from './listInterruptions';
 
 const MAXIMUM_PERIOD_GAP_DAYS = 2;
-const MINIMUM_GAP_BEFORE_START_DAYS = 2;
+export const MINIMUM_GAP_BEFORE_START_DAYS = 2;
 export const MINIMUM_START_INTERVAL_DAYS = 10;
-const UNSPLIT_PERIOD_DAYS = 7;
+export const UNSPLIT_PERIOD_DAYS = 7;
 
 /** `startDay` and `lastBleedingDay` are the epoch days of the corresponding dates. */
 export type LoggedPeriod = {

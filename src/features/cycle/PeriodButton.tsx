@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 import { getPeriodAction, type PeriodAction } from '@/domain/cycle/getPeriodAction';
 import { markNewPeriod, markPeriodDay } from '@/domain/dayLog/editBleeding';
 import { useToday } from '@/services/TodayProvider';
-import { useCycleAnalysis } from '@/storage/cycleHooks';
+import { useCycleAnalysis, useCycleHistory } from '@/storage/cycleHooks';
 import { useUpdateDayLogs } from '@/storage/useUpdateDayLogs';
 import { Button } from '@/ui/Button';
 
@@ -26,7 +26,7 @@ export function PeriodButton(): ReactElement | null {
   const navigation = useNavigation();
   const today = useToday();
   const updateDayLogs = useUpdateDayLogs();
-  const action = getPeriodAction(useCycleAnalysis(), today);
+  const action = getPeriodAction(useCycleAnalysis(), useCycleHistory(), today);
   if (action === null) {
     return null;
   }
