@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { MILLISECONDS_PER_DAY } from '@/domain/dates/localDate';
 import { buildCycles } from '@test/builders';
 import { readRecords } from '@test/committedData';
-import { renderApp } from '@test/renderApp';
+import { advanceTime, renderApp } from '@test/renderApp';
 import { pressButton, pressControl } from '@test/userActions';
 
 async function openCalendar(data = {}) {
@@ -50,6 +51,25 @@ test.each([
   await pressButton('Next month');
 
   expect(screen.queryAllByRole('radio', { name: /Predicted bleeding/ })).toHaveLength(expectedCount);
+});
+
+test('the selection follows today past midnight after "Go to today"', async () => {
+  const services = await openCalendar();
+  await pressButton('Next month');
+  await pressButton('Go to today');
+
+  await advanceTime(services, MILLISECONDS_PER_DAY);
+
+  expect(screen.getByRole('heading', { name: 'Today, 13 May' })).toBeVisible();
+});
+
+test('a year that passes the forecast says where it ends', async () => {
+  await openCalendar({ entitlement: { isPremium: true } });
+
+  await pressControl('radio', 'Year');
+  await pressButton('Next year');
+
+  expect(screen.getByText('Predictions end on 12 May 2028')).toBeVisible();
 });
 
 test('a month of the year view opens that month', async () => {

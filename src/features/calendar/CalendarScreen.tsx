@@ -38,8 +38,13 @@ export function CalendarScreen({
   const year = getYear(selectedDate);
   const periodCount = cycles.filter((cycle) => getYear(cycle.startDate) === year).length;
 
+  /** Today is stored as null, so that the selection follows it past midnight. */
+  function selectDate(date: LocalDate): void {
+    setChosenDate(date === today ? null : date);
+  }
+
   function openMonth(date: LocalDate): void {
-    setChosenDate(date);
+    selectDate(date);
     setView('month');
   }
 
@@ -63,7 +68,7 @@ export function CalendarScreen({
           title={String(year)}
           accessory={viewControl}
         />
-        <YearView selectedDate={selectedDate} onSelect={setChosenDate} onOpenMonth={openMonth} />
+        <YearView selectedDate={selectedDate} onSelect={selectDate} onOpenMonth={openMonth} />
         <ListRow
           icon={CalendarRange}
           title={t`Next 12 months`}
@@ -77,7 +82,7 @@ export function CalendarScreen({
   return (
     <Screen>
       <PageTitle overline={String(year)} title={formatDateTitle(selectedDate, 'month')} accessory={viewControl} />
-      <MonthView selectedDate={selectedDate} onSelect={setChosenDate} />
+      <MonthView selectedDate={selectedDate} onSelect={selectDate} />
       <DaySummaryCard date={selectedDate} />
       {renderDayDetails(selectedDate)}
       <Button

@@ -3,12 +3,14 @@ import { useLingui } from '@lingui/react/macro';
 import { type ReactElement, useState } from 'react';
 
 import { getEarlierDate, type LocalDate } from '@/domain/dates/localDate';
-import { isMarkedAsPeriodDay, markPeriodDay, unmarkPeriodDay } from '@/domain/dayLog/editBleeding';
+import { isMarkedAsPeriodDay } from '@/domain/dayLog/editBleeding';
+import { editPeriodDates } from '@/domain/dayLog/editPeriodDates';
 import type { ScreenProps } from '@/services/routes/routeTypes';
 import { useServices } from '@/services/ServicesContext';
 import { useToday } from '@/services/TodayProvider';
+import { putDayLog } from '@/storage/changes';
 import { useRecords } from '@/storage/readHooks';
-import { useUpdateDayLogs } from '@/storage/useUpdateDayLogs';
+import { useSaveChanges } from '@/storage/useSaveChanges';
 import { Button } from '@/ui/Button';
 import { DaySelector } from '@/ui/calendar/DaySelector';
 import { useDiscardGuard } from '@/ui/dialogs/useDiscardGuard';
@@ -21,13 +23,15 @@ export function EditPeriodDatesScreen({ route }: ScreenProps<'EditPeriodDates'>)
   const { t } = useLingui();
   const { haptics } = useServices();
   const today = useToday();
-  const updateDayLogs = useUpdateDayLogs();
+  const saveChanges = useSaveChanges();
   const dayLogs = useRecords('dayLogs');
   const [initialDates] = useState(() => new Set(dayLogs.filter(isMarkedAsPeriodDay).map((dayLog) => dayLog.date)));
   const [toggledDates, setToggledDates] = useState<readonly LocalDate[]>([]);
   const closeScreen = useDiscardGuard(toggledDates.length > 0);
-  const removedCount = toggledDates.filter((date) => initialDates.has(date)).length;
-  const addedCount = toggledDates.length - removedCount;
+  const addedDates = toggledDates.filter((date) => !initialDates.has(date));
+  const removedDates = toggledDates.filter((date) => initialDates.has(date));
+  const addedCount = addedDates.length;
+  const removedCount = removedDates.length;
 
   function toggleDate(date: LocalDate): void {
     haptics.playEffect('selection');
@@ -35,12 +39,8 @@ export function EditPeriodDatesScreen({ route }: ScreenProps<'EditPeriodDates'>)
   }
 
   async function saveDates(): Promise<void> {
-    const isSaved = await updateDayLogs(
-      toggledDates,
-      (dayLog) => (initialDates.has(dayLog.date) ? unmarkPeriodDay(dayLog) : markPeriodDay(dayLog)),
-      { undoMessage: t`Period dates saved` },
-    );
-    if (isSaved) {
+    const changes = editPeriodDates(dayLogs, { addedDates, removedDates }).map(putDayLog);
+    if (await saveChanges(changes, { undoMessage: t`Period dates saved` })) {
       closeScreen();
     }
   }
