@@ -29,9 +29,10 @@ export function CalendarSynchronizer(): null {
     }
     const link = store.getSettings('calendarLink');
     const textOptions = { i18n, isDiscreet };
-    await synchronizeCalendar({ deviceCalendar, link, plannedEvents, textOptions, today, patchLink }).catch(() =>
-      patchLink({ problem: 'writeFailed' }),
-    );
+    const result = await synchronizeCalendar({ deviceCalendar, link, plannedEvents, textOptions, today, patchLink });
+    if (result.status === 'writeFailed') {
+      await patchLink({ problem: 'writeFailed' });
+    }
   }, [store, deviceCalendar, plannedEvents, i18n, isDiscreet, today]);
 
   useSynchronization(synchronizeDevice, `${isEnabled}:${problem}`);

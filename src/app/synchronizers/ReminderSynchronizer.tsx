@@ -30,9 +30,9 @@ export function ReminderSynchronizer(): null {
   const synchronizeDevice = useCallback(async () => {
     const textOptions = { i18n, formats, timeZone, isDiscreet };
     const notifications = reminders.map((reminder) => createNotification(reminder, textOptions));
-    const problem = await synchronizeReminders(services, notifications, {
+    const { problem } = await synchronizeReminders(services, notifications, {
       shouldRescheduleAll: shouldRescheduleAllRef.current,
-    }).catch(() => 'schedulingFailed' as const);
+    });
     shouldRescheduleAllRef.current = problem !== undefined && problem !== 'exactAlarmsBlocked';
     if (problem !== store.getSettings('reminderState').problem) {
       // `useSaveChanges` would close the Undo toast of the change that caused this run.

@@ -4,6 +4,7 @@ import type { LocalDate } from '@/domain/dates/localDate';
 import { addMonths } from '@/domain/dates/months';
 import { type CalendarTextOptions, getCalendarTitle, getEventNotes, getEventTitle } from '@/i18n/calendarTexts';
 import type { CalendarEventContent, DeviceCalendar, DeviceCalendarEvent } from '@/services/DeviceCalendar';
+import { awaitDeviceCall, DeviceError } from '@/services/DeviceError';
 
 // iOS lists the events of at most four years per query.
 const PAGE_MONTH_COUNT = 47;
@@ -21,6 +22,8 @@ type SynchronizationInput = {
   patchLink: (fields: Partial<CalendarLink>) => Promise<unknown>;
 };
 
+type SynchronizationResult = { status: 'completed' } | { status: 'writeFailed'; cause: unknown };
+
 function createEventContent(event: PlannedEvent, textOptions: CalendarTextOptions): CalendarEventContent {
   const { type, startDate, endDate } = event;
   return { startDate, endDate, title: getEventTitle(type, textOptions), notes: getEventNotes(event, textOptions) };
@@ -36,7 +39,7 @@ async function listCalendarEvents(calendarId: string, input: SynchronizationInpu
   for (let pageIndex = 0; pageIndex < MAXIMUM_PAGE_COUNT; pageIndex += 1) {
     const endDate = addMonths(input.today, FUTURE_MONTH_COUNT - pageIndex * PAGE_MONTH_COUNT);
     const range = { startDate: addMonths(endDate, -PAGE_MONTH_COUNT), endDate };
-    for (const event of await input.deviceCalendar.listEvents(calendarId, range)) {
+    for (const event of await awaitDeviceCall(input.deviceCalendar.listEvents(calendarId, range))) {
       eventById.set(event.id, event);
     }
     if (input.link.eventIds.every((eventId) => eventById.has(eventId))) {
@@ -57,12 +60,12 @@ async function synchronizeEvents(calendarId: string, input: SynchronizationInput
       if (missingContentByKey.delete(getContentKey(event))) {
         eventIds.add(event.id);
       } else if (eventIds.has(event.id)) {
-        await deviceCalendar.deleteEvent(calendarId, event);
+        await awaitDeviceCall(deviceCalendar.deleteEvent(calendarId, event));
         eventIds.delete(event.id);
       }
     }
     for (const content of missingContentByKey.values()) {
-      eventIds.add(await deviceCalendar.createEvent(calendarId, content));
+      eventIds.add(await awaitDeviceCall(deviceCalendar.createEvent(calendarId, content)));
     }
   } finally {
     await input.patchLink({ eventIds: [...eventIds] });
@@ -74,7 +77,7 @@ async function createLinkedCalendar(input: SynchronizationInput, calendarTitle: 
   if (!account) {
     throw new TypeError('link.account must be set while link.isEnabled is true');
   }
-  const deviceCalendarId = await input.deviceCalendar.createCalendar(account.id, calendarTitle);
+  const deviceCalendarId = await awaitDeviceCall(input.deviceCalendar.createCalendar(account.id, calendarTitle));
   await input.patchLink({ deviceCalendarId, calendarTitle });
   return deviceCalendarId;
 }
@@ -83,14 +86,14 @@ async function updateCalendar(input: SynchronizationInput): Promise<void> {
   const { deviceCalendar, link, patchLink } = input;
   const calendarTitle = getCalendarTitle(input.textOptions);
   const calendarId = link.deviceCalendarId ?? (await createLinkedCalendar(input, calendarTitle));
-  const status = await deviceCalendar.getCalendarStatus(calendarId);
+  const status = await awaitDeviceCall(deviceCalendar.getCalendarStatus(calendarId));
   if (status === 'missing') {
     // Deleting the calendar withdraws the consent, so it is not created again.
     await patchLink({ ...UNLINKED_FIELDS, problem: 'calendarDeleted' });
     return;
   }
   if (link.deviceCalendarId !== undefined && link.calendarTitle !== calendarTitle) {
-    await deviceCalendar.renameCalendar(calendarId, calendarTitle);
+    await awaitDeviceCall(deviceCalendar.renameCalendar(calendarId, calendarTitle));
     await patchLink({ calendarTitle });
   }
   if (status === 'visible') {
@@ -99,18 +102,35 @@ async function updateCalendar(input: SynchronizationInput): Promise<void> {
   await patchLink({ problem: undefined });
 }
 
-/** Creates, updates or deletes the app's own calendar, so that it matches `link` and `plannedEvents`. */
-export async function synchronizeCalendar(input: SynchronizationInput): Promise<void> {
+async function applyLink(input: SynchronizationInput): Promise<void> {
   const { deviceCalendar, link, patchLink } = input;
   if (!link.isEnabled && link.deviceCalendarId === undefined) {
-    return;
-  }
-  if ((await deviceCalendar.getPermission()) !== 'granted') {
+    // Sync can be turned off before its calendar was created, which leaves nothing to repair.
+    if (link.problem === 'writeFailed' || link.problem === 'permissionRevoked') {
+      await patchLink({ problem: undefined });
+    }
+  } else if ((await awaitDeviceCall(deviceCalendar.getPermission())) !== 'granted') {
     await patchLink({ problem: 'permissionRevoked' });
   } else if (link.isEnabled) {
     await updateCalendar(input);
   } else if (link.deviceCalendarId !== undefined) {
-    await deviceCalendar.deleteCalendar(link.deviceCalendarId);
+    await awaitDeviceCall(deviceCalendar.deleteCalendar(link.deviceCalendarId));
     await patchLink({ ...UNLINKED_FIELDS, problem: undefined });
+  }
+}
+
+/**
+ * Creates, updates or deletes the app's own calendar, so that it matches `link` and `plannedEvents`. Rejects only on a
+ * programming error.
+ */
+export async function synchronizeCalendar(input: SynchronizationInput): Promise<SynchronizationResult> {
+  try {
+    await applyLink(input);
+    return { status: 'completed' };
+  } catch (error) {
+    if (error instanceof DeviceError) {
+      return { status: 'writeFailed', cause: error.cause };
+    }
+    throw error;
   }
 }

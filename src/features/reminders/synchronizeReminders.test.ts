@@ -133,11 +133,25 @@ describe('after a first synchronization', () => {
     [{ canScheduleExactAlarms: false }, 'exactAlarmsBlocked'],
   ])('the device state %j gives the problem %s', async (deviceState, expectedProblem) => {
     Object.assign(device.reminderScheduler, deviceState);
-    expect(await synchronizeDevice(device, buildCourseLog())).toBe(expectedProblem);
+    expect(await synchronizeDevice(device, buildCourseLog())).toEqual({ problem: expectedProblem });
   });
 
   test('blocked notifications are no problem once nothing is planned', async () => {
     device.reminderScheduler.permission = 'denied';
-    expect(await synchronizeDevice(device, buildCourseLog({ isReminderEnabled: false }))).toBeUndefined();
+    expect(await synchronizeDevice(device, buildCourseLog({ isReminderEnabled: false }))).toEqual({
+      problem: undefined,
+    });
   });
+});
+
+test('a rejection by the device gives schedulingFailed with its cause', async () => {
+  const device = createDevice('2027-06-01 08:00');
+  const cause = new Error('injected failure');
+  jest.spyOn(device.reminderScheduler, 'scheduleReminder').mockRejectedValue(cause);
+  expect(await synchronizeDevice(device, buildCourseLog())).toEqual({ problem: 'schedulingFailed', cause });
+});
+
+test('a programming error reaches the caller', async () => {
+  const device = createDevice('2027-06-01 08:00');
+  await expect(synchronizeReminders(device, [null], { shouldRescheduleAll: false })).rejects.toThrow(TypeError);
 });

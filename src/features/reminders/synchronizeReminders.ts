@@ -1,44 +1,68 @@
 import type { ReminderProblem } from '@/domain/reminders/reminderSettings';
+import { awaitDeviceCall, DeviceError } from '@/services/DeviceError';
 import type { ReminderNotification, ReminderScheduler } from '@/services/ReminderScheduler';
 import type { Services } from '@/services/Services';
+
+type ReminderServices = Pick<Services, 'reminderScheduler' | 'clock'>;
 
 type SynchronizationOptions = {
   /** Also schedules the notifications that the device lists as pending. */
   shouldRescheduleAll: boolean;
 };
 
+type SynchronizationResult =
+  | { problem: Exclude<ReminderProblem, 'schedulingFailed'> | undefined }
+  | { problem: 'schedulingFailed'; cause: unknown };
+
 async function cancelStaleReminders(
   scheduler: ReminderScheduler,
   plannedNotifications: readonly ReminderNotification[],
 ): Promise<void> {
   const plannedContents = new Set(plannedNotifications.map((notification) => JSON.stringify(notification)));
-  const notifications = [...(await scheduler.listPendingReminders()), ...(await scheduler.listDisplayedReminders())];
-  for (const notification of notifications) {
+  const pendingNotifications = await awaitDeviceCall(scheduler.listPendingReminders());
+  const displayedNotifications = await awaitDeviceCall(scheduler.listDisplayedReminders());
+  for (const notification of [...pendingNotifications, ...displayedNotifications]) {
     if (!plannedContents.has(JSON.stringify(notification))) {
-      await scheduler.cancelReminder(notification.id);
+      await awaitDeviceCall(scheduler.cancelReminder(notification.id));
     }
   }
 }
 
-/** Applies the difference between `plannedNotifications` and the device. Resolves to the problem, if any. */
-export async function synchronizeReminders(
-  { reminderScheduler, clock }: Pick<Services, 'reminderScheduler' | 'clock'>,
+async function scheduleMissingReminders(
+  { reminderScheduler, clock }: ReminderServices,
   plannedNotifications: readonly ReminderNotification[],
   { shouldRescheduleAll }: SynchronizationOptions,
-): Promise<ReminderProblem | undefined> {
-  await cancelStaleReminders(reminderScheduler, plannedNotifications);
+): Promise<SynchronizationResult> {
   if (!plannedNotifications.some(({ firesAt }) => firesAt > clock.getNow())) {
-    return undefined;
+    return { problem: undefined };
   }
-  const permissions = await reminderScheduler.getPermissions();
+  const permissions = await awaitDeviceCall(reminderScheduler.getPermissions());
   if (permissions.notifications !== 'granted') {
-    return permissions.notifications === 'denied' ? 'notificationsBlocked' : 'permissionNeeded';
+    return { problem: permissions.notifications === 'denied' ? 'notificationsBlocked' : 'permissionNeeded' };
   }
-  const pendingIds = new Set((await reminderScheduler.listPendingReminders()).map(({ id }) => id));
+  const pendingNotifications = await awaitDeviceCall(reminderScheduler.listPendingReminders());
+  const pendingIds = new Set(pendingNotifications.map(({ id }) => id));
   for (const notification of plannedNotifications) {
     if (notification.firesAt > clock.getNow() && (shouldRescheduleAll || !pendingIds.has(notification.id))) {
-      await reminderScheduler.scheduleReminder(notification);
+      await awaitDeviceCall(reminderScheduler.scheduleReminder(notification));
     }
   }
-  return permissions.canScheduleExactAlarms ? undefined : 'exactAlarmsBlocked';
+  return { problem: permissions.canScheduleExactAlarms ? undefined : 'exactAlarmsBlocked' };
+}
+
+/** Applies the difference between `plannedNotifications` and the device. Rejects only on a programming error. */
+export async function synchronizeReminders(
+  services: ReminderServices,
+  plannedNotifications: readonly ReminderNotification[],
+  options: SynchronizationOptions,
+): Promise<SynchronizationResult> {
+  try {
+    await cancelStaleReminders(services.reminderScheduler, plannedNotifications);
+    return await scheduleMissingReminders(services, plannedNotifications, options);
+  } catch (error) {
+    if (error instanceof DeviceError) {
+      return { problem: 'schedulingFailed', cause: error.cause };
+    }
+    throw error;
+  }
 }
