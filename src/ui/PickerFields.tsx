@@ -9,33 +9,44 @@ import { useFormats } from '@/i18n/LocaleProvider';
 import { useTimeZone, useToday } from '@/services/TodayProvider';
 
 import { useDateTimePicker } from './dialogs/useDateTimePicker';
-import { Grid } from './layout';
+import { FieldError } from './FieldError';
+import { Column, Grid } from './layout';
 import { Text } from './Text';
 import { CONTROL_RADIUS } from './theme/metrics';
 import { useTheme } from './theme/ThemeContext';
 import { type PressHandler, Touchable } from './Touchable';
 
-type PickerFieldProps = { label: string; spokenLabel?: string; valueText: string; onPress: PressHandler };
+type PickerFieldProps = {
+  label: string;
+  spokenLabel?: string;
+  valueText: string;
+  error?: string;
+  onPress: PressHandler;
+};
 
 /** A labelled value that opens a picker. */
-function PickerField({ label, spokenLabel, valueText, onPress }: PickerFieldProps): ReactElement {
+function PickerField({ label, spokenLabel, valueText, error, onPress }: PickerFieldProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <Touchable
-      label={joinLabels(spokenLabel ?? label, valueText)}
-      onPress={() => onPress()}
-      style={{
-        backgroundColor: colors.surfaceMuted,
-        borderRadius: CONTROL_RADIUS,
-        paddingHorizontal: 14,
-        paddingVertical: 10,
-      }}
-    >
-      <Text variant="caption" color="textMuted">
-        {label}
-      </Text>
-      <Text variant="label">{valueText}</Text>
-    </Touchable>
+    <Column gap={6}>
+      <Touchable
+        label={joinLabels(spokenLabel ?? label, valueText)}
+        accessibilityHint={error}
+        onPress={() => onPress()}
+        style={{
+          backgroundColor: error ? colors.periodSoft : colors.surfaceMuted,
+          borderRadius: CONTROL_RADIUS,
+          paddingHorizontal: 14,
+          paddingVertical: 10,
+        }}
+      >
+        <Text variant="caption" color={error ? 'period' : 'textMuted'}>
+          {label}
+        </Text>
+        <Text variant="label">{valueText}</Text>
+      </Touchable>
+      {error !== undefined && <FieldError message={error} />}
+    </Column>
   );
 }
 
@@ -44,10 +55,11 @@ type DateFieldProps = {
   value: LocalDate | undefined;
   minimumDate?: LocalDate;
   maximumDate?: LocalDate;
+  error?: string;
   onChange: (date: LocalDate) => unknown;
 };
 
-export function DateField({ label, value, minimumDate, maximumDate, onChange }: DateFieldProps): ReactElement {
+export function DateField({ label, value, minimumDate, maximumDate, error, onChange }: DateFieldProps): ReactElement {
   const { t } = useLingui();
   const { formatDate } = useFormats();
   const today = useToday();
@@ -65,7 +77,7 @@ export function DateField({ label, value, minimumDate, maximumDate, onChange }: 
 
   const isThisYear = value !== undefined && isSameYear(value, today);
   const valueText = value ? formatDate(value, isThisYear ? 'shortWithWeekday' : 'shortWithYear') : t`Choose a date`;
-  return <PickerField label={label} valueText={valueText} onPress={pickDate} />;
+  return <PickerField label={label} valueText={valueText} error={error} onPress={pickDate} />;
 }
 
 type TimeFieldProps = { label: string; spokenLabel?: string; value: LocalTime; onChange: (time: LocalTime) => unknown };
@@ -84,7 +96,7 @@ function TimeField({ label, spokenLabel, value, onChange }: TimeFieldProps): Rea
   return <PickerField label={label} spokenLabel={spokenLabel} valueText={formatTime(value)} onPress={pickTime} />;
 }
 
-type InstantFieldProps = Omit<DateFieldProps, 'value' | 'onChange'> & {
+type InstantFieldProps = Omit<DateFieldProps, 'value' | 'error' | 'onChange'> & {
   value: Instant;
   onChange: (instant: Instant) => unknown;
 };

@@ -107,6 +107,16 @@ describe('entering conceive mode on the pill', () => {
     expect([await readMode(services), await readCourseEndDate(services)]).toEqual(['conceive', '2027-05-09']);
   });
 
+  test('deletes a course that is stopped on its first day without entries', async () => {
+    const services = await renderApp({ data: ON_THE_PILL });
+
+    await chooseMode(/^Try to conceive/);
+    await pickValue(/^Stopped on/, '2027-04-26');
+    await pressButton('Yes, I’ve stopped');
+
+    expect(await readRecords(services, 'contraceptionCourses')).toEqual([]);
+  });
+
   test('keeps the course after "Not yet"', async () => {
     const services = await renderApp({ data: ON_THE_PILL });
 

@@ -37,12 +37,29 @@ test('a new method replaces one that was entered today and never logged', () => 
 });
 
 test.each([
-  ['overlap', { ...buildNewDraft('implant'), startDate: '2027-05-31' }],
-  ['endBeforeStart', { ...LOG.course, endDate: '2027-05-31' }],
-  ['dateBeforeInsertion', { ...buildNewDraft('implant'), replacementDate: TODAY }],
-  ['checkAfterReplacement', { ...buildNewDraft('implant'), checkDate: '2031-01-01', replacementDate: '2030-01-01' }],
-])('invalid dates give the error %s', (expectedError, draft) => {
-  expect(saveDraft(draft)).toEqual({ status: 'invalid', error: expectedError });
+  ['overlap', 'startDate', { ...buildNewDraft('implant'), startDate: '2027-05-31' }],
+  ['endBeforeStart', 'endDate', { ...LOG.course, endDate: '2027-05-31' }],
+  ['dateBeforeInsertion', 'checkDate', { ...buildNewDraft('implant'), checkDate: TODAY }],
+  ['dateBeforeInsertion', 'replacementDate', { ...buildNewDraft('implant'), replacementDate: TODAY }],
+  [
+    'checkAfterReplacement',
+    'checkDate',
+    { ...buildNewDraft('implant'), checkDate: '2031-01-01', replacementDate: '2030-01-01' },
+  ],
+])('invalid dates give the error %s on %s', (type, field, draft) => {
+  expect(saveDraft(draft)).toEqual({ status: 'invalid', error: { type, field } });
+});
+
+test('an end date inside a later course gives the error overlap on endDate', () => {
+  const earlierCourse = { ...LOG.course, id: 'earlier', startDate: '2027-01-01', endDate: '2027-06-01' };
+  const draft = { ...earlierCourse, endDate: '2027-06-02' };
+  const result = reviseCourses({ draft, courses: [earlierCourse, LOG.course], events: [], successorId: 'successor' });
+  expect(result.error).toEqual({ type: 'overlap', field: 'endDate' });
+});
+
+test('the start of an ended course can move past its checkup', () => {
+  const log = buildCourseLog({ method: 'implant', checkDate: '2027-06-10', endDate: '2027-07-01' });
+  expect(saveDraft({ ...log.course, startDate: '2027-06-20' }, log).status).toBe('valid');
 });
 
 test('moving the start date back keeps the dates of logged packs', () => {

@@ -11,7 +11,11 @@ export type CourseRevision = {
   deletedCourseIds: string[];
 };
 
-export type CourseError = 'overlap' | 'endBeforeStart' | 'dateBeforeInsertion' | 'checkAfterReplacement';
+export type CourseError = {
+  type: 'overlap' | 'endBeforeStart' | 'dateBeforeInsertion' | 'checkAfterReplacement';
+  /** The date to correct. */
+  field: 'startDate' | 'endDate' | 'checkDate' | 'replacementDate';
+};
 
 type RevisionInput = {
   draft: CourseDraft;
@@ -36,18 +40,27 @@ function hasEndedBy({ endDate }: ContraceptionCourse, date: LocalDate): boolean 
   return endDate !== undefined && endDate <= date;
 }
 
+function findDeviceDateError({ startDate, checkDate, replacementDate }: ContraceptionCourse): CourseError | null {
+  if (replacementDate && replacementDate <= startDate) return { type: 'dateBeforeInsertion', field: 'replacementDate' };
+  if (checkDate && checkDate <= startDate) return { type: 'dateBeforeInsertion', field: 'checkDate' };
+  const isCheckAfterReplacement = checkDate && replacementDate && checkDate > replacementDate;
+  return isCheckAfterReplacement ? { type: 'checkAfterReplacement', field: 'checkDate' } : null;
+}
+
 function findCourseError(
   course: ContraceptionCourse,
   otherCourses: readonly ContraceptionCourse[],
 ): CourseError | null {
-  const { startDate, endDate, checkDate, replacementDate } = course;
-  if (endDate && endDate < startDate) return 'endBeforeStart';
-  if ([checkDate, replacementDate].some((date) => date && date <= startDate)) return 'dateBeforeInsertion';
-  if (checkDate && replacementDate && checkDate > replacementDate) return 'checkAfterReplacement';
-  const hasOverlap = otherCourses.some(
+  const { startDate, endDate } = course;
+  if (endDate && endDate < startDate) return { type: 'endBeforeStart', field: 'endDate' };
+  // The form of an ended course has no fields for the device dates.
+  const deviceDateError = endDate ? null : findDeviceDateError(course);
+  if (deviceDateError) return deviceDateError;
+  const overlappingCourse = otherCourses.find(
     (other) => !hasEndedBy(other, startDate) && !hasEndedBy(course, other.startDate),
   );
-  return hasOverlap ? 'overlap' : null;
+  if (!overlappingCourse) return null;
+  return { type: 'overlap', field: endDate && overlappingCourse.startDate > startDate ? 'endDate' : 'startDate' };
 }
 
 /** A new regimen applies from the current pack, so that packs with logged pills keep their layout. */

@@ -53,3 +53,9 @@ test('a course that ended today does not conflict', () => {
 
   expect(planSwitch('conceive', { contraceptionCourses }).conflictingCourse).toBeUndefined();
 });
+
+test('a course that starts later conflicts with conceive mode', () => {
+  const plannedCourse = { ...COURSE, startDate: '2027-05-20' };
+
+  expect(planSwitch('conceive', { contraceptionCourses: [plannedCourse] }).conflictingCourse).toBe(plannedCourse);
+});

@@ -1,5 +1,5 @@
 import type { ContraceptionCourse } from '@/domain/contraception/contraception';
-import { findActiveCourse } from '@/domain/contraception/findActiveCourse';
+import { findCurrentCourse } from '@/domain/contraception/findActiveCourse';
 import type { CycleHistory } from '@/domain/cycle/cycleAnalysis';
 import type { LocalDate } from '@/domain/dates/localDate';
 import { addMonths } from '@/domain/dates/months';
@@ -40,9 +40,9 @@ export function isContraceptionExcluded(mode: Mode): boolean {
 }
 
 export function planModeSwitch(history: CycleHistory, nextMode: Mode, today: LocalDate): ModeSwitchPlan {
-  const activeCourse = findActiveCourse(history.contraceptionCourses, today);
+  const currentCourse = findCurrentCourse(history.contraceptionCourses, today);
   return {
-    conflictingCourse: isContraceptionExcluded(nextMode) ? activeCourse : undefined,
+    conflictingCourse: isContraceptionExcluded(nextMode) ? currentCourse : undefined,
     step: getSwitchStep(history, nextMode, today),
   };
 }

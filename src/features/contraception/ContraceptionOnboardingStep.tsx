@@ -2,16 +2,16 @@ import { useLingui } from '@lingui/react/macro';
 import { type ReactElement, useState } from 'react';
 
 import type { ContraceptionMethod } from '@/domain/contraception/contraception';
+import { getDeletionChanges } from '@/storage/contraceptionChanges';
 import { useCourseLog, useCurrentCourseLog } from '@/storage/contraceptionHooks';
 import { useSaveChanges } from '@/storage/useSaveChanges';
 import { Button } from '@/ui/Button';
-import { FieldError } from '@/ui/FieldError';
 import type { OnboardingStepProps } from '@/ui/screen/OnboardingStepProps';
 import { PageTitle } from '@/ui/screen/PageTitle';
 import { Screen } from '@/ui/screen/Screen';
 
-import { getDeletionChanges } from './courseChanges';
 import { CourseFields } from './form/CourseFields';
+import { SubmitButton } from './form/SubmitButton';
 import { useCourseForm } from './form/useCourseForm';
 import { MethodGrid } from './MethodGrid';
 
@@ -21,7 +21,7 @@ function ScheduleStep({ header, onContinue, method, onClearMethod }: ScheduleSte
   const { t } = useLingui();
   const saveChanges = useSaveChanges();
   const currentCourse = useCurrentCourseLog()?.course;
-  const { draft, changeDraft, errorMessage, saveDraft } = useCourseForm(
+  const { draft, changeDraft, errors, isValid, saveDraft } = useCourseForm(
     currentCourse?.method === method ? currentCourse : method,
   );
   const savedLog = useCourseLog(draft.id);
@@ -45,13 +45,12 @@ function ScheduleStep({ header, onContinue, method, onClearMethod }: ScheduleSte
       header={header}
       footer={
         <>
-          {errorMessage && <FieldError message={errorMessage} />}
-          <Button label={t`Continue`} onPress={saveCourse} />
+          <SubmitButton label={t`Continue`} isValid={isValid} onPress={saveCourse} />
           <Button label={t`Another method, or none`} variant="text" onPress={clearMethod} />
         </>
       }
     >
-      <CourseFields draft={draft} onChange={changeDraft} />
+      <CourseFields draft={draft} errors={errors} onChange={changeDraft} />
     </Screen>
   );
 }

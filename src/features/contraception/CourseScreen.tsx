@@ -5,17 +5,17 @@ import { type ReactElement, useState } from 'react';
 import type { ContraceptionMethod } from '@/domain/contraception/contraception';
 import type { CourseLog } from '@/domain/contraception/doseSchedule';
 import type { ScreenProps } from '@/services/routes/routeTypes';
+import { getDeletionChanges } from '@/storage/contraceptionChanges';
 import { useCourseLog } from '@/storage/contraceptionHooks';
 import { useSaveChanges } from '@/storage/useSaveChanges';
-import { Button, IconButton } from '@/ui/Button';
+import { IconButton } from '@/ui/Button';
 import { useConfirmation } from '@/ui/dialogs/useConfirmation';
 import { useDiscardGuard } from '@/ui/dialogs/useDiscardGuard';
-import { FieldError } from '@/ui/FieldError';
 import { Screen } from '@/ui/screen/Screen';
 import { UnavailableScreen } from '@/ui/screen/UnavailableScreen';
 
-import { getDeletionChanges } from './courseChanges';
 import { CourseFields } from './form/CourseFields';
+import { SubmitButton } from './form/SubmitButton';
 import { useCourseForm } from './form/useCourseForm';
 
 function CourseForm({ source }: { source: CourseLog | ContraceptionMethod }): ReactElement {
@@ -23,7 +23,7 @@ function CourseForm({ source }: { source: CourseLog | ContraceptionMethod }): Re
   const saveChanges = useSaveChanges();
   const requestConfirmation = useConfirmation();
   const isNew = typeof source === 'string';
-  const { draft, changeDraft, hasChanges, errorMessage, saveDraft } = useCourseForm(isNew ? source : source.course);
+  const { draft, changeDraft, hasChanges, errors, isValid, saveDraft } = useCourseForm(isNew ? source : source.course);
   const closeScreen = useDiscardGuard(hasChanges);
 
   async function saveCourse(): Promise<void> {
@@ -48,14 +48,9 @@ function CourseForm({ source }: { source: CourseLog | ContraceptionMethod }): Re
     <Screen
       title={t`Method and schedule`}
       titleAction={!isNew && <IconButton label={t`Delete method`} icon={Trash} onPress={() => deleteCourse(source)} />}
-      footer={
-        <>
-          {errorMessage && <FieldError message={errorMessage} />}
-          <Button label={t`Save`} onPress={saveCourse} />
-        </>
-      }
+      footer={<SubmitButton label={t`Save`} isValid={isValid} onPress={saveCourse} />}
     >
-      <CourseFields draft={draft} onChange={changeDraft} />
+      <CourseFields draft={draft} errors={errors} onChange={changeDraft} />
     </Screen>
   );
 }

@@ -1,5 +1,3 @@
-import type { MessageDescriptor } from '@lingui/core';
-import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
@@ -21,17 +19,11 @@ import { useCourseLog } from '@/storage/contraceptionHooks';
 import { useSaveChanges } from '@/storage/useSaveChanges';
 import { Button } from '@/ui/Button';
 import { useDiscardGuard } from '@/ui/dialogs/useDiscardGuard';
-import { FieldError } from '@/ui/FieldError';
 import { Sheet } from '@/ui/screen/Sheet';
 import { UnavailableScreen } from '@/ui/screen/UnavailableScreen';
 
 import { EventFieldsEditor } from './form/EventFieldsEditor';
 import { getMissedDoseAdvice } from './missedDoseAdvice';
-
-const ERROR_MESSAGES: Record<EventError, MessageDescriptor> = {
-  inFuture: msg`That time hasn’t come yet. Choose an earlier one.`,
-  duplicate: msg`That day already has this entry. Choose another day.`,
-};
 
 function EntryForm({ log, date, eventId }: { log: CourseLog; date: LocalDate; eventId?: string }): ReactElement {
   const { t, i18n } = useLingui();
@@ -71,8 +63,7 @@ function EntryForm({ log, date, eventId }: { log: CourseLog; date: LocalDate; ev
 
   return (
     <Sheet title={eventId ? t`Edit entry` : t`Add an entry`}>
-      <EventFieldsEditor course={log.course} fields={fields} onChange={changeFields} />
-      {error && <FieldError message={i18n._(ERROR_MESSAGES[error])} />}
+      <EventFieldsEditor course={log.course} fields={fields} error={error} onChange={changeFields} />
       <Button label={t`Save`} onPress={saveEntry} />
       {eventId !== undefined && <Button label={t`Delete entry`} variant="text" tone="period" onPress={deleteEntry} />}
       {eventId === undefined && log.course.endDate === undefined && (

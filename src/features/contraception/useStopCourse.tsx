@@ -3,10 +3,10 @@ import { useLingui } from '@lingui/react/macro';
 import type { CourseLog } from '@/domain/contraception/doseSchedule';
 import { stopCourse } from '@/domain/contraception/reviseCourses';
 import type { LocalDate } from '@/domain/dates/localDate';
+import { getRevisionChanges } from '@/storage/contraceptionChanges';
 import { useSaveChanges } from '@/storage/useSaveChanges';
 import { useDialog } from '@/ui/dialogs/useDialog';
 
-import { getRevisionChanges } from './courseChanges';
 import { StopCourseSheet } from './StopCourseSheet';
 
 /** Returns a function that asks for the end date of `log.course` and saves it. */

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { type ReactElement, useState } from 'react';
 
 import type { ContraceptionCourse } from '@/domain/contraception/contraception';
-import type { LocalDate } from '@/domain/dates/localDate';
+import { getEarlierDate, type LocalDate } from '@/domain/dates/localDate';
 import type { Mode } from '@/domain/profile/profile';
 import { useToday } from '@/services/TodayProvider';
 import { Button } from '@/ui/Button';
@@ -35,7 +35,7 @@ export function ContraceptionStopSheet({ course, nextMode, onAnswer }: Contracep
       <DateField
         label={t`Stopped on`}
         value={endDate}
-        minimumDate={course.startDate}
+        minimumDate={getEarlierDate(course.startDate, today)}
         maximumDate={today}
         onChange={setEndDate}
       />

@@ -2,11 +2,14 @@ import { useLingui } from '@lingui/react/macro';
 import { StackActions, useNavigation } from '@react-navigation/native';
 
 import type { ContraceptionCourse } from '@/domain/contraception/contraception';
+import { stopCourse } from '@/domain/contraception/reviseCourses';
 import { planModeSwitch } from '@/domain/modes/planModeSwitch';
 import type { Mode } from '@/domain/profile/profile';
 import { useToday } from '@/services/TodayProvider';
-import { type Change, patchSettings, putRecord } from '@/storage/changes';
+import { type Change, patchSettings } from '@/storage/changes';
+import { getRevisionChanges } from '@/storage/contraceptionChanges';
 import { useCycleHistory } from '@/storage/cycleHooks';
+import { useRecords } from '@/storage/readHooks';
 import { useSaveChanges } from '@/storage/useSaveChanges';
 import { useDialog } from '@/ui/dialogs/useDialog';
 
@@ -17,6 +20,7 @@ export function useSwitchMode(): (nextMode: Mode) => Promise<void> {
   const { t } = useLingui();
   const navigation = useNavigation();
   const history = useCycleHistory();
+  const events = useRecords('contraceptionEvents');
   const today = useToday();
   const saveChanges = useSaveChanges();
   const showDialog = useDialog();
@@ -29,9 +33,7 @@ export function useSwitchMode(): (nextMode: Mode) => Promise<void> {
     if (!answer) {
       return null;
     }
-    return answer.status === 'stopped'
-      ? [putRecord('contraceptionCourses', { ...course, endDate: answer.endDate })]
-      : [];
+    return answer.status === 'stopped' ? getRevisionChanges(stopCourse({ course, events }, answer.endDate)) : [];
   }
 
   return async (nextMode) => {

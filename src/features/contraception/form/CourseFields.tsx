@@ -22,7 +22,7 @@ import { getInjectionIntervalMessage } from '../courseLabels';
 import { MethodIllustration } from '../pictures/MethodIllustration';
 
 /** The schedule editor of every method, for its own screen and for onboarding. */
-export function CourseFields({ draft, onChange }: CourseFieldsProps): ReactElement {
+export function CourseFields({ draft, errors, onChange }: CourseFieldsProps): ReactElement {
   const { t, i18n } = useLingui();
   const { method } = draft;
   const isOngoing = draft.endDate === undefined;
@@ -44,7 +44,7 @@ export function CourseFields({ draft, onChange }: CourseFieldsProps): ReactEleme
         </Row>
       </Card>
       {draft.pill && <PillFields pill={draft.pill} onChange={(pill) => onChange({ ...draft, pill })} />}
-      <DateFields draft={draft} onChange={onChange} />
+      <DateFields draft={draft} errors={errors} onChange={onChange} />
       {isOngoing && method === 'injection' && (
         <Stepper
           {...INJECTION_INTERVAL_DAY_LIMITS}
@@ -57,7 +57,12 @@ export function CourseFields({ draft, onChange }: CourseFieldsProps): ReactEleme
         />
       )}
       {isOngoing && isDeviceMethod(method) && (
-        <DeviceFields draft={draft} onChange={onChange} suggestedYearCounts={SUGGESTED_LIFETIME_YEARS[method]} />
+        <DeviceFields
+          draft={draft}
+          errors={errors}
+          onChange={onChange}
+          suggestedYearCounts={SUGGESTED_LIFETIME_YEARS[method]}
+        />
       )}
       {isOngoing && (
         <Section title={t`Reminder`}>

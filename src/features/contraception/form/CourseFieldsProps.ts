@@ -1,3 +1,9 @@
 import type { CourseDraft } from '@/domain/contraception/courseDraft';
 
-export type CourseFieldsProps = { draft: CourseDraft; onChange: (draft: CourseDraft) => unknown };
+import type { CourseFormErrors } from './useCourseForm';
+
+export type CourseFieldsProps = {
+  draft: CourseDraft;
+  errors: CourseFormErrors;
+  onChange: (draft: CourseDraft) => unknown;
+};

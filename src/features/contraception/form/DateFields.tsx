@@ -21,7 +21,7 @@ const PACK_START_LABELS: Partial<Record<ContraceptionMethod, MessageDescriptor>>
   ring: msg`Latest ring put in on`,
 };
 
-export function DateFields({ draft, onChange }: CourseFieldsProps): ReactElement {
+export function DateFields({ draft, errors, onChange }: CourseFieldsProps): ReactElement {
   const { t, i18n } = useLingui();
   const today = useToday();
   const isMethodInUse = findActiveCourse(useRecords('contraceptionCourses'), today) !== undefined;
@@ -50,6 +50,7 @@ export function DateFields({ draft, onChange }: CourseFieldsProps): ReactElement
       <DateField
         label={getStartLabel()}
         value={draft.startDate}
+        error={errors.startDate}
         maximumDate={maximumDate}
         onChange={(date) => onChange(setStartDate(draft, date))}
       />
@@ -57,6 +58,7 @@ export function DateFields({ draft, onChange }: CourseFieldsProps): ReactElement
         <DateField
           label={t`Stopped on`}
           value={draft.endDate}
+          error={errors.endDate}
           maximumDate={today}
           onChange={(endDate) => onChange({ ...draft, endDate })}
         />

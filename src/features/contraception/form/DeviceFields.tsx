@@ -12,7 +12,7 @@ import { getYearCountMessage } from '../courseLabels';
 
 type DeviceFieldsProps = CourseFieldsProps & { suggestedYearCounts: readonly number[] };
 
-export function DeviceFields({ draft, onChange, suggestedYearCounts }: DeviceFieldsProps): ReactElement {
+export function DeviceFields({ draft, errors, onChange, suggestedYearCounts }: DeviceFieldsProps): ReactElement {
   const { t, i18n } = useLingui();
 
   function selectLifetime(yearCount: number | undefined): void {
@@ -34,6 +34,7 @@ export function DeviceFields({ draft, onChange, suggestedYearCounts }: DeviceFie
         <DateField
           label={t`Replace by`}
           value={draft.replacementDate}
+          error={errors.replacementDate}
           onChange={(replacementDate) => onChange({ ...draft, replacementDate })}
         />
       </Section>
@@ -52,6 +53,7 @@ export function DeviceFields({ draft, onChange, suggestedYearCounts }: DeviceFie
         <DateField
           label={t`Next checkup`}
           value={draft.checkDate}
+          error={errors.checkDate}
           onChange={(checkDate) => onChange({ ...draft, checkDate })}
         />
       </Section>

@@ -1,23 +1,32 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 
 import type { ContraceptionCourse } from '@/domain/contraception/contraception';
 import { EVENT_TYPES_BY_METHOD } from '@/domain/contraception/dose';
-import { type EventFields, getDefaultOccurredAt } from '@/domain/contraception/doseEvents';
+import { type EventError, type EventFields, getDefaultOccurredAt } from '@/domain/contraception/doseEvents';
 import { addDays, getEarlierDate, getLaterDate, type LocalDate } from '@/domain/dates/localDate';
 import { getEventLabel } from '@/i18n/contraceptionLabels';
 import { useServices } from '@/services/ServicesContext';
 import { useTimeZone, useToday } from '@/services/TodayProvider';
 import { ChipGroup } from '@/ui/Chip';
+import { FieldError } from '@/ui/FieldError';
 import { DateField, InstantField } from '@/ui/PickerFields';
+
+const ERROR_MESSAGES: Record<EventError, MessageDescriptor> = {
+  inFuture: msg`That time hasn’t come yet. Choose an earlier one.`,
+  duplicate: msg`That day already has this entry. Choose another day.`,
+};
 
 type EventFieldsEditorProps = {
   course: ContraceptionCourse;
   fields: EventFields;
+  error: EventError | null;
   onChange: (fields: EventFields) => void;
 };
 
-export function EventFieldsEditor({ course, fields, onChange }: EventFieldsEditorProps): ReactElement {
+export function EventFieldsEditor({ course, fields, error, onChange }: EventFieldsEditorProps): ReactElement {
   const { t, i18n } = useLingui();
   const { clock } = useServices();
   const today = useToday();
@@ -25,6 +34,8 @@ export function EventFieldsEditor({ course, fields, onChange }: EventFieldsEdito
   const eventTypes = EVENT_TYPES_BY_METHOD[course.method];
   const isPill = course.method === 'pill';
   const lastDate = course.endDate ?? today;
+  const errorMessage = error ? i18n._(ERROR_MESSAGES[error]) : undefined;
+  const isDoseDateInvalid = isPill && error === 'duplicate';
 
   function changeDoseDate(doseDate: LocalDate): void {
     onChange({ ...fields, doseDate, occurredAt: getDefaultOccurredAt(course, doseDate, clock.getNow(), timeZone) });
@@ -46,6 +57,7 @@ export function EventFieldsEditor({ course, fields, onChange }: EventFieldsEdito
           value={fields.doseDate}
           minimumDate={course.startDate}
           maximumDate={getLaterDate(lastDate, fields.doseDate)}
+          error={isDoseDateInvalid ? errorMessage : undefined}
           onChange={changeDoseDate}
         />
       )}
@@ -56,6 +68,7 @@ export function EventFieldsEditor({ course, fields, onChange }: EventFieldsEdito
         maximumDate={isPill ? today : lastDate}
         onChange={(occurredAt) => onChange({ ...fields, occurredAt })}
       />
+      {errorMessage && !isDoseDateInvalid && <FieldError message={errorMessage} />}
     </>
   );
 }

@@ -14,7 +14,7 @@ import { TimeRow } from '@/ui/TimeRow';
 
 import type { CourseFieldsProps } from './CourseFieldsProps';
 
-export function ReminderFields({ draft, onChange }: CourseFieldsProps): ReactElement {
+export function ReminderFields({ draft, onChange }: Omit<CourseFieldsProps, 'errors'>): ReactElement {
   const { t } = useLingui();
   const today = useToday();
   const timeZone = useTimeZone();

@@ -8,23 +8,25 @@ import { type CourseDraft, createCourseDraft, toCourseDraft } from '@/domain/con
 import { type CourseError, reviseCourses } from '@/domain/contraception/reviseCourses';
 import { useServices } from '@/services/ServicesContext';
 import { useTimeZone, useToday } from '@/services/TodayProvider';
+import { getRevisionChanges } from '@/storage/contraceptionChanges';
 import { useRecords } from '@/storage/readHooks';
 import { useSaveChanges } from '@/storage/useSaveChanges';
 
-import { getRevisionChanges } from '../courseChanges';
-
-const ERROR_MESSAGES: Record<CourseError, MessageDescriptor> = {
+const ERROR_MESSAGES: Record<CourseError['type'], MessageDescriptor> = {
   overlap: msg`These dates overlap another method. Change them here, or in your method history.`,
   endBeforeStart: msg`The day you stopped can’t be before the day you started.`,
   dateBeforeInsertion: msg`The checkup and the replacement must come after the day it was inserted.`,
   checkAfterReplacement: msg`The checkup can’t be after the replacement.`,
 };
 
+export type CourseFormErrors = Partial<Record<CourseError['field'], string>>;
+
 type CourseForm = {
   draft: CourseDraft;
   changeDraft: (draft: CourseDraft) => void;
   hasChanges: boolean;
-  errorMessage: string | null;
+  errors: CourseFormErrors;
+  isValid: boolean;
   /** Resolves to true after the commit. */
   saveDraft: () => Promise<boolean>;
 };
@@ -46,27 +48,14 @@ export function useCourseForm(source: ContraceptionCourse | ContraceptionMethod)
       : toCourseDraft(source, today),
   );
   const [draft, setDraft] = useState(initialDraft);
-  const [error, setError] = useState<CourseError | null>(null);
-
-  function changeDraft(newDraft: CourseDraft): void {
-    setDraft(newDraft);
-    setError(null);
-  }
-
-  async function saveDraft(): Promise<boolean> {
-    const result = reviseCourses({ draft, ...baseline });
-    if (result.status === 'invalid') {
-      setError(result.error);
-      return false;
-    }
-    return saveChanges(getRevisionChanges(result));
-  }
+  const result = reviseCourses({ draft, ...baseline });
 
   return {
     draft,
-    changeDraft,
-    saveDraft,
+    changeDraft: setDraft,
     hasChanges: JSON.stringify(draft) !== JSON.stringify(initialDraft),
-    errorMessage: error && i18n._(ERROR_MESSAGES[error]),
+    errors: result.status === 'invalid' ? { [result.error.field]: i18n._(ERROR_MESSAGES[result.error.type]) } : {},
+    isValid: result.status === 'valid',
+    saveDraft: async () => result.status === 'valid' && saveChanges(getRevisionChanges(result)),
   };
 }

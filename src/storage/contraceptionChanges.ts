@@ -1,6 +1,7 @@
 import type { CourseLog } from '@/domain/contraception/doseSchedule';
 import type { CourseRevision } from '@/domain/contraception/reviseCourses';
-import { type Change, deleteRecord, putRecord } from '@/storage/changes';
+
+import { type Change, deleteRecord, putRecord } from './changes';
 
 export function getRevisionChanges({ courses, events, deletedCourseIds }: CourseRevision): Change[] {
   return [
