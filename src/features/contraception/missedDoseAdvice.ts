@@ -52,7 +52,8 @@ const PROGESTIN_PILL_ADVICE: MissedDoseAdvice = {
   ],
 };
 
-const CLINIC_STEPS = [msg`Call your doctor or clinic today.`, msg`Use condoms until they say you can stop.`];
+const CALL_STEP = msg`Call your doctor or clinic today.`;
+const CLINIC_STEPS = [CALL_STEP, msg`Use condoms until they say you can stop.`];
 
 function listDelayCases(firstStep: MessageDescriptor): AdviceCase[] {
   return [
@@ -102,17 +103,35 @@ const INJECTION_ADVICE: MissedDoseAdvice = {
   ],
 };
 
-function createDeviceAdvice(displacedSituation: MessageDescriptor): MissedDoseAdvice {
-  return {
-    title: msg`Overdue or out of place?`,
-    leafletNote: msg`How long it lasts depends on the product and the country.`,
-    urgentSigns: msg`If you have strong pain, a fever, very heavy bleeding or a positive pregnancy test.`,
-    cases: [
-      { situation: msg`The date has passed`, needsCondoms: true, steps: CLINIC_STEPS },
-      { situation: displacedSituation, needsCondoms: true, steps: CLINIC_STEPS },
-    ],
-  };
-}
+const DEVICE_TEXTS = {
+  title: msg`Overdue or out of place?`,
+  leafletNote: msg`How long it lasts depends on the product and the country.`,
+};
+
+const OVERDUE_DEVICE_CASE: AdviceCase = {
+  situation: msg`The date has passed`,
+  needsCondoms: true,
+  steps: CLINIC_STEPS,
+};
+
+const IUD_ADVICE: MissedDoseAdvice = {
+  ...DEVICE_TEXTS,
+  urgentSigns: msg`If you have strong pain, a fever, very heavy bleeding or a positive pregnancy test.`,
+  cases: [
+    OVERDUE_DEVICE_CASE,
+    { situation: msg`You can’t feel the threads, or you feel the IUD itself`, needsCondoms: true, steps: CLINIC_STEPS },
+  ],
+};
+
+const IMPLANT_ADVICE: MissedDoseAdvice = {
+  ...DEVICE_TEXTS,
+  urgentSigns: msg`If you have chest pain, trouble breathing, a painful or swollen leg, a sudden bad headache, strong belly pain or a positive pregnancy test.`,
+  cases: [
+    OVERDUE_DEVICE_CASE,
+    { situation: msg`You can’t feel the implant`, needsCondoms: true, steps: CLINIC_STEPS },
+    { situation: msg`A fever, redness or pus at the implant, or heavy bleeding`, steps: [CALL_STEP] },
+  ],
+};
 
 /** Fixed text for the method of `course`. It never depends on the log, because the app cannot tell what was missed. */
 export function getMissedDoseAdvice({ method, pill }: ContraceptionCourse): MissedDoseAdvice {
@@ -126,9 +145,9 @@ export function getMissedDoseAdvice({ method, pill }: ContraceptionCourse): Miss
     case 'injection':
       return INJECTION_ADVICE;
     case 'implant':
-      return createDeviceAdvice(msg`You can’t feel the implant`);
+      return IMPLANT_ADVICE;
     case 'hormonalIud':
     case 'copperIud':
-      return createDeviceAdvice(msg`You can’t feel the threads, or you feel the IUD itself`);
+      return IUD_ADVICE;
   }
 }
