@@ -55,10 +55,12 @@ captureStates({
     'pill-after-travel',
     'pill-stopped',
     'hormonal-iud',
+    'injection',
+    'implant',
   ]),
   ...createStates(
     'contraception-help',
-    ['pill', 'pill-progestin', 'patch', 'ring', 'injection', 'copper-iud'],
+    ['pill', 'pill-progestin', 'patch', 'ring', 'injection', 'copper-iud', 'implant'],
     ['MissedDoseHelp'],
   ),
   'contraception-home-taken': { launch: PILL, prepareState: (app) => app.pressButton('Mark as taken') },
@@ -76,7 +78,6 @@ captureStates({
     async prepareState(app) {
       await app.pressControl('radio', /^5/);
       await app.pickValue('Next checkup', '2027-05-01');
-      await app.pressButton('Save');
     },
   },
   'contraception-log': {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildContraceptionCourse } from '@test/builders';
 import { readRecords } from '@test/committedData';
 import { formatWallClock } from '@test/reminderBuilders';
 import { openRoute, renderApp } from '@test/renderApp';
@@ -22,10 +23,16 @@ describe('Home', () => {
     ['copper-iud', 'Checkup on 21 June'],
     ['implant', 'Replacement is due'],
     ['pill', 'Withdrawal bleed in'],
-    ['hormonal-iud', 'On this method'],
+    ['hormonal-iud', 'Year 3'],
   ])('in the scenario %s shows "%s"', async (scenario, expectedText) => {
     await renderApp({ scenario });
     expect(screen.getByText(expectedText)).toBeVisible();
+  });
+
+  test('shows the time on an implant when no bleeding was ever logged', async () => {
+    const course = buildContraceptionCourse({ method: 'implant', startDate: '2027-01-10' });
+    await renderApp({ data: { contraceptionCourses: [course] } });
+    expect(screen.getByRole('button', { name: 'Implant, Year 1, In place since 10 Jan 2027' })).toBeVisible();
   });
 
   test('logs a pill with one press', async () => {
@@ -148,8 +155,8 @@ describe('the schedule', () => {
     await pressButton('Switch method');
     await pressButton(/^Implant/);
     await pickValue(/^Inserted on/, '2027-03-01');
-    await pressButton('Save');
     expect(screen.getByRole('alert')).toHaveTextContent(/^These dates overlap another method/);
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
   });
 
   test('writes one course when a failed save is repeated', async () => {

@@ -6,6 +6,7 @@ import { ConceiveRows, PregnancyTestRow } from '@/features/conceive/ConceiveRows
 import { DailySignTiles } from '@/features/conceive/DailySignTiles';
 import { FertilityOverview } from '@/features/conceive/FertilityOverview';
 import { ContraceptionCard } from '@/features/contraception/ContraceptionCard';
+import { CourseWheel } from '@/features/contraception/CourseWheel';
 import { ConfidenceBadge } from '@/features/cycle/ConfidenceBadge';
 import { CycleActions } from '@/features/cycle/CycleActions';
 import { CycleOverview } from '@/features/cycle/CycleOverview';
@@ -37,7 +38,7 @@ export function ConceiveHome(): ReactElement {
           <CycleActions />
         </>
       ) : (
-        <CycleOverview />
+        <CycleOverview courseWheel={<CourseWheel />} />
       )}
       <HomeNotices />
       <ContraceptionCard />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ContraceptionCard } from '@/features/contraception/ContraceptionCard';
+import { CourseWheel } from '@/features/contraception/CourseWheel';
 import { CycleOverview } from '@/features/cycle/CycleOverview';
 import { CycleTitle } from '@/features/cycle/CycleTitle';
 import { FertileWindowRow } from '@/features/cycle/FertileWindowRow';
@@ -16,7 +17,7 @@ export function CycleHome(): ReactElement {
   return (
     <Screen glow="accent">
       <CycleTitle accessory={<ModeChip />} />
-      <CycleOverview />
+      <CycleOverview courseWheel={<CourseWheel />} />
       <HomeNotices />
       <ContraceptionCard />
       <CycleInsightCards />

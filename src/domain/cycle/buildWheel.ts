@@ -15,7 +15,8 @@ import { findCycle, getNaturalPhase } from './describeDay';
 import { describeFertility, type FertilityRules } from './describeFertility';
 import { getCycleDay } from './getCycleDay';
 
-export type WheelDayType = 'period' | 'predictedPeriod' | 'neutral' | 'fertile' | 'luteal' | 'hormones' | 'overdue';
+export type WheelDayType =
+  'period' | 'predictedPeriod' | 'neutral' | 'fertile' | 'luteal' | 'hormones' | 'elapsed' | 'overdue';
 
 /** Both indexes are inclusive. */
 export type WheelSegment = { type: WheelDayType; startIndex: number; endIndex: number };
@@ -24,18 +25,19 @@ export type Ring = { dayCount: number; segments: WheelSegment[]; ovulationIndex:
 
 export type Wheel = Ring & {
   todayIndex: number;
-  /** The day of the cycle, pack or course that the wheel shows. */
+  /** The day of the cycle or pack that the wheel shows. */
   dayNumber: number;
 };
 
 // Further overdue days would make the phase segments too short to read.
 const MAXIMUM_OVERDUE_DAY_COUNT = 10;
 
-function groupSegments(dayTypes: readonly WheelDayType[]): WheelSegment[] {
+/** A segment ends where the type changes, and before each multiple of `intervalLength`. */
+export function groupSegments(dayTypes: readonly WheelDayType[], intervalLength = dayTypes.length): WheelSegment[] {
   const segments: WheelSegment[] = [];
   dayTypes.forEach((type, index) => {
     const lastSegment = segments.at(-1);
-    if (lastSegment?.type === type) {
+    if (lastSegment?.type === type && index % intervalLength !== 0) {
       lastSegment.endIndex = index;
     } else {
       segments.push({ type, startIndex: index, endIndex: index });
@@ -84,12 +86,6 @@ function buildCycleWheel(analysis: CycleAnalysis, cycle: Cycle, today: LocalDate
   };
 }
 
-/** On hormones without packs, the last bleed can be too long ago to draw. The wheel then counts the course's days. */
-function buildHormoneWheel(dayCount: number, courseDay: number): Wheel {
-  const segments: WheelSegment[] = [{ type: 'hormones', startIndex: 0, endIndex: dayCount - 1 }];
-  return { dayCount, segments, todayIndex: dayCount - 1, dayNumber: courseDay, ovulationIndex: null };
-}
-
 type CycleDefaults = FertilityRules & Pick<Profile, 'usualCycleLengthDays' | 'usualPeriodLengthDays'>;
 
 /** The ring of a cycle that starts on `startDate` and has the lengths in `defaults`. */
@@ -117,9 +113,9 @@ export function buildWheel(analysis: CycleAnalysis, today: LocalDate): Wheel | n
   if (packDay) {
     return buildPackWheel(analysis, packDay);
   }
-  if (analysis.hormonalCourse && analysis.cycleDay !== null && analysis.predictions.length === 0) {
-    const courseDay = getDaysBetween(analysis.hormonalCourse.startDate, today) + 1;
-    return buildHormoneWheel(Math.round(analysis.usualLengthDays), courseDay);
+  // On hormones without packs, the last bleed can be too long ago to draw.
+  if (analysis.hormonalCourse && analysis.predictions.length === 0) {
+    return null;
   }
   const cycle = analysis.cycles.at(-1);
   return cycle ? buildCycleWheel(analysis, cycle, today) : null;

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import Moon from 'lucide-react-native/icons/moon';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { buildWheel } from '@/domain/cycle/buildWheel';
 import { PAUSE_MESSAGES } from '@/i18n/cycleLabels';
@@ -14,8 +14,13 @@ import { FirstPeriodPrompt } from './FirstPeriodPrompt';
 import { StaleLogNotice } from './StaleLogNotice';
 import { UnconfirmedBleedingNotice } from './UnconfirmedBleedingNotice';
 
+type CycleOverviewProps = {
+  /** Shown on hormones when there is neither a pack nor a predicted bleed to draw. */
+  courseWheel: ReactNode;
+};
+
 /** The wheel with its actions, or the empty or paused state in its position. */
-export function CycleOverview(): ReactElement {
+export function CycleOverview({ courseWheel }: CycleOverviewProps): ReactElement {
   const { t, i18n } = useLingui();
   const analysis = useCycleAnalysis();
   const wheel = buildWheel(analysis, useToday());
@@ -32,13 +37,13 @@ export function CycleOverview(): ReactElement {
       </>
     );
   }
-  if (!wheel) {
+  if (!wheel && !analysis.hormonalCourse) {
     return <FirstPeriodPrompt />;
   }
   return (
     <>
       <StaleLogNotice />
-      <CycleWheel wheel={wheel} />
+      {wheel ? <CycleWheel wheel={wheel} /> : courseWheel}
       <CycleActions />
     </>
   );

@@ -1,6 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
 
-import { getPackRegimen } from '@/domain/contraception/packSchedule';
 import type { Wheel } from '@/domain/cycle/buildWheel';
 import { isPeriodOverdue } from '@/domain/cycle/isPeriodOverdue';
 import { getDaysBetween } from '@/domain/dates/localDate';
@@ -19,13 +18,11 @@ export function useWheelText(wheel: Wheel): WheelText {
   const today = useToday();
   const { status, predictions, cycles, cycleDay, hormonalCourse } = useCycleAnalysis();
   const isBleeding = cycles.at(-1)?.period.hasEnded === false;
-  const dayNumber = isBleeding && cycleDay !== null ? cycleDay : wheel.dayNumber;
-  const dayText = t`Day ${dayNumber}`;
   const [prediction] = predictions;
+  const dayNumber = prediction && isBleeding && cycleDay !== null ? cycleDay : wheel.dayNumber;
+  const dayText = t`Day ${dayNumber}`;
   if (!prediction) {
-    const detail = t`No date to predict`;
-    const hasPack = hormonalCourse !== null && getPackRegimen(hormonalCourse) !== null;
-    return { lead: hasPack || isBleeding ? t`Today` : t`On this method`, figure: dayText, detail };
+    return { lead: t`In this pack`, figure: dayText, detail: t`No bleed is predicted` };
   }
 
   if (isPeriodOverdue(status)) {

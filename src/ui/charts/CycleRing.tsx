@@ -25,6 +25,7 @@ const SEGMENT_STYLES: Record<WheelDayType, { color: ColorRole; dotColor?: ColorR
   fertile: { color: 'fertile', dotColor: 'onAccent' },
   luteal: { color: 'luteal' },
   hormones: { color: 'luteal' },
+  elapsed: { color: 'accent', dotColor: 'onAccent' },
   overdue: { color: 'warningSoft', dotColor: 'warning', outlineColor: 'warning' },
 };
 
