@@ -247,6 +247,15 @@ test('Insights opens the chart of a cycle with an observed ovulation', async () 
   expect(screen.getByText('Cycle from 29 Mar 2027')).toBeVisible();
 });
 
+test('Insights without readings leads to the temperature entry', async () => {
+  await renderConceiveMode({});
+
+  await pressControl('tab', 'Insights');
+  await pressButton('Add a temperature');
+
+  expect(screen.getByText('This morning')).toBeVisible();
+});
+
 test('the calendar names a best day', async () => {
   await renderConceiveMode({ today: '2027-05-09' });
 

@@ -4,12 +4,14 @@ import { useNavigation } from '@react-navigation/native';
 import Sprout from 'lucide-react-native/icons/sprout';
 import type { ReactElement } from 'react';
 
+import { sliceByDateRange } from '@/domain/collections/binarySearch';
 import { type ChartPage, listChartPages } from '@/domain/conceive/listChartPages';
-import { listObservedOvulations } from '@/domain/conceive/listObservedOvulations';
+import { listObservedOvulations, type ObservedOvulation } from '@/domain/conceive/listObservedOvulations';
 import { getMedian } from '@/domain/statistics/descriptiveStatistics';
 import { FERTILE_WINDOW_CAVEAT, getDayCountMessage } from '@/i18n/cycleLabels';
 import { useToday } from '@/services/TodayProvider';
 import { useCycleAnalysis } from '@/storage/cycleHooks';
+import { useRecords } from '@/storage/readHooks';
 import { Button } from '@/ui/Button';
 import { Grid } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
@@ -19,6 +21,8 @@ import { Text } from '@/ui/Text';
 import { ChartLegend } from './chart/ChartLegend';
 import { TemperatureChartCard } from './chart/TemperatureChartCard';
 import { useTemperatureChart } from './chart/useTemperatureChart';
+import { ChartingIntroductionCard } from './ChartingIntroductionCard';
+import { TemperatureChartRow } from './ConceiveRows';
 import { OvulationHistoryCard } from './OvulationHistoryCard';
 
 function CurrentChartCard({ page }: { page: ChartPage }): ReactElement {
@@ -33,18 +37,14 @@ function CurrentChartCard({ page }: { page: ChartPage }): ReactElement {
           {i18n._(FERTILE_WINDOW_CAVEAT)}
         </Text>
       )}
-      {chart.days.every(({ reading }) => reading === null) && (
-        <Button label={t`Add a temperature`} size="small" onPress={() => navigation.navigate('TemperatureEntry')} />
-      )}
       <Button label={t`Open the chart`} variant="soft" size="small" onPress={() => navigation.navigate('Fertility')} />
     </TemperatureChartCard>
   );
 }
 
-function OvulationPattern(): ReactElement {
+function OvulationPattern({ ovulations }: { ovulations: readonly ObservedOvulation[] }): ReactElement {
   const { t, i18n } = useLingui();
-  const { cycles, lutealLengthDays } = useCycleAnalysis();
-  const ovulations = listObservedOvulations(cycles);
+  const { lutealLengthDays } = useCycleAnalysis();
   const cycleCount = ovulations.length;
   if (cycleCount === 0) {
     return (
@@ -77,11 +77,20 @@ function OvulationPattern(): ReactElement {
 }
 
 export function ConceiveInsights(): ReactElement {
-  const page = listChartPages(useCycleAnalysis().cycles.slice(-1), useToday()).at(-1);
+  const { cycles } = useCycleAnalysis();
+  const dayLogs = useRecords('dayLogs');
+  const page = listChartPages(cycles.slice(-1), useToday()).at(-1);
+  const ovulations = listObservedOvulations(cycles);
+  const hasReadings =
+    page !== undefined &&
+    sliceByDateRange(dayLogs, page.range).some((dayLog) => dayLog.temperatureMillicelsius !== undefined);
+  if (!hasReadings && ovulations.length === 0) {
+    return <ChartingIntroductionCard />;
+  }
   return (
     <>
-      {page && <CurrentChartCard page={page} />}
-      <OvulationPattern />
+      {hasReadings ? <CurrentChartCard page={page} /> : <TemperatureChartRow />}
+      <OvulationPattern ovulations={ovulations} />
     </>
   );
 }

@@ -58,7 +58,7 @@ export function PregnancyTestRow(): ReactElement | null {
   );
 }
 
-function TemperatureChartRow(): ReactElement {
+export function TemperatureChartRow(): ReactElement {
   const { t, i18n } = useLingui();
   const navigation = useNavigation();
   const formats = useFormats();

@@ -8,6 +8,7 @@ import { useFormats } from '@/i18n/LocaleProvider';
 import type { ScreenProps } from '@/services/routes/routeTypes';
 import { useToday } from '@/services/TodayProvider';
 import { useCycleAnalysis } from '@/storage/cycleHooks';
+import { Card } from '@/ui/Card';
 import { AddPeriodDatesButton } from '@/ui/dayLog/AddPeriodDatesButton';
 import { EmptyState } from '@/ui/EmptyState';
 import { PageTitle } from '@/ui/screen/PageTitle';
@@ -71,7 +72,11 @@ export function FertilityScreen({ route }: ScreenProps<'Fertility'>): ReactEleme
     return (
       <Screen title={t`Fertility`} glow="fertile">
         <EmptyState
-          illustration={<ChartIllustration />}
+          illustration={
+            <Card>
+              <ChartIllustration />
+            </Card>
+          }
           title={t`A chart starts with a period`}
           message={t`Add the first day of your last period, and your temperatures will line up by cycle day.`}
         >
