@@ -4,6 +4,8 @@ import { findHorizontalOverflow, findInaccessibleControls, measureHiddenHeight }
 
 const MAXIMUM_HEIGHT = 2400;
 const LAYOUT_DELAY_MILLISECONDS = 300;
+// Chromium can omit idle periods on a page that draws no frames.
+const IDLE_TIMEOUT_MILLISECONDS = 5000;
 
 type ScreenState = {
   /** The query parameters of the dev entry point. */
@@ -17,7 +19,10 @@ type ScreenState = {
 /** The idle callback runs after any deferred render, which on a busy machine outlasts the delay. */
 async function waitForLayout({ page }: AppDriver) {
   await page.waitForTimeout(LAYOUT_DELAY_MILLISECONDS);
-  await page.evaluate(() => new Promise((resolve) => requestIdleCallback(() => resolve())));
+  await page.evaluate(
+    (timeout) => new Promise((resolve) => requestIdleCallback(() => resolve(), { timeout })),
+    IDLE_TIMEOUT_MILLISECONDS,
+  );
 }
 
 async function openState(app: AppDriver, { launch, route, prepareState }: ScreenState, language, viewport) {
