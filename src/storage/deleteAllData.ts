@@ -1,30 +1,44 @@
 import type { DeletionStep } from '@/services/DataDeletionContext';
+import { awaitDeviceCall, DeviceError } from '@/services/DeviceError';
 import type { Services } from '@/services/Services';
 
 import { eraseStore } from './eraseStore';
 import type { RecordStore } from './RecordStore';
 
-/** Runs every step, also after one has failed, and resolves to the steps that failed. */
+type DeletionFailure = { step: DeletionStep; cause: unknown };
+
+/**
+ * Runs every step, also after one has thrown, and resolves to the steps that the device rejected. After the last step
+ * it rejects with the first programming error, if any.
+ */
 export async function deleteAllData(
   { recordRepository, reminderScheduler, deviceCalendar, analytics, temporaryFiles }: Services,
   store: RecordStore,
   calendarId: string | undefined,
-): Promise<DeletionStep[]> {
+): Promise<DeletionFailure[]> {
   // The database is first, so that no synchronizer derives reminders or calendar events from it again.
-  const steps: [DeletionStep, () => Promise<unknown> | undefined][] = [
+  const steps: [DeletionStep, () => Promise<void> | undefined][] = [
     ['database', () => eraseStore(store, recordRepository)],
-    ['calendar', () => (calendarId === undefined ? undefined : deviceCalendar.deleteCalendar(calendarId))],
-    ['reminders', () => reminderScheduler.cancelAllReminders()],
-    ['analyticsQueue', () => analytics.clearQueue()],
-    ['temporaryFiles', () => temporaryFiles.deleteAllFiles()],
+    ['calendar', () => (calendarId ? awaitDeviceCall(deviceCalendar.deleteCalendar(calendarId)) : undefined)],
+    ['reminders', () => awaitDeviceCall(reminderScheduler.cancelAllReminders())],
+    ['analyticsQueue', () => awaitDeviceCall(analytics.clearQueue())],
+    ['temporaryFiles', () => awaitDeviceCall(temporaryFiles.deleteAllFiles())],
   ];
-  const failedSteps: DeletionStep[] = [];
+  const failures: DeletionFailure[] = [];
+  const programmingErrors: unknown[] = [];
   for (const [step, runStep] of steps) {
     try {
       await runStep();
-    } catch {
-      failedSteps.push(step);
+    } catch (error) {
+      if (error instanceof DeviceError) {
+        failures.push({ step, cause: error.cause });
+      } else {
+        programmingErrors.push(error);
+      }
     }
   }
-  return failedSteps;
+  if (programmingErrors.length > 0) {
+    throw programmingErrors[0];
+  }
+  return failures;
 }

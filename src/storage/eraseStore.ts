@@ -1,3 +1,4 @@
+import { awaitDeviceCall } from '@/services/DeviceError';
 import type { RecordRepository } from '@/services/RecordRepository';
 
 import { CURRENT_SCHEMA_VERSION } from './migrations';
@@ -7,8 +8,8 @@ import type { RecordStore } from './RecordStore';
 export async function eraseStore(store: RecordStore, repository: RecordRepository): Promise<void> {
   try {
     await store.reloadRows(async () => {
-      await repository.eraseDatabase();
-      await repository.createDatabase(CURRENT_SCHEMA_VERSION);
+      await awaitDeviceCall(repository.eraseDatabase());
+      await awaitDeviceCall(repository.createDatabase(CURRENT_SCHEMA_VERSION));
       return [];
     });
   } catch (error) {

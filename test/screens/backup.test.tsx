@@ -196,6 +196,33 @@ describe('restore', () => {
     expect(screen.getByText('This file couldn’t be read')).toBeVisible();
   });
 
+  test('a double tap opens one picker', async () => {
+    const { filePicker } = await launchWithBackup(CURRENT_DATA);
+    filePicker.pickFile = jest.fn(() => new Promise(() => undefined));
+
+    await pickBackupFile();
+    await pressButton('Choose a file');
+
+    expect(filePicker.pickFile).toHaveBeenCalledTimes(1);
+  });
+
+  test('Home suggests no backup of the restored data', async () => {
+    await launchWithBackup({ data: { backupStatus: { firstChangeAt: 0 } } });
+    await openBackupFile();
+
+    await pressButton('Restore this backup');
+
+    expect(screen.queryByText('Time for a backup?')).toBeNull();
+  });
+
+  test('the review over an unreadable database says that a synced calendar remains', async () => {
+    await launchWithBackup({ ...CURRENT_DATA, unreadableReason: 'keyMissing' });
+
+    await openBackupFile();
+
+    expect(screen.getByText(/^If calendar sync was on/)).toBeVisible();
+  });
+
   test('a full disk shows an error and changes nothing', async () => {
     const services = await launchWithBackup(CURRENT_DATA);
     await openBackupFile();

@@ -27,3 +27,11 @@ test('a retry shows the untouched data once the database is readable', async () 
 
   expect(screen.getByText('Mon 24 May, ± 2 days')).toBeVisible();
 });
+
+test('erasing says that a synced calendar remains', async () => {
+  await launchUnreadable('keyMissing');
+
+  await pressButton('Erase and start again');
+
+  expect(screen.getByText(/^If calendar sync was on/)).toBeVisible();
+});

@@ -97,6 +97,14 @@ describe('round trip', () => {
     expect(device.store.getRecords('dayLogs')).toHaveLength(601);
   });
 
+  test('verified rows are identical to the saved rows that they came from', async () => {
+    const { store } = await createDevice(COMPLETE_SAMPLE_DATA);
+
+    const { backup } = await verifyFile(await createBackup());
+
+    expect(new Set(backup.rows)).toEqual(new Set(store.getStoredRows(BACKUP_TABLE_IDS)));
+  });
+
   test('a renamed backup verifies', async () => {
     const file = await createBackup();
     const uri = path.join(createTestDirectory(), 'holiday (1).jpg');
@@ -166,6 +174,24 @@ test('a failure at any operation of a restore changes neither the database nor t
   });
 
   expect(outcomes).toEqual(outcomes.map(() => ['writeFailed', content, content]));
+});
+
+test('a backup file that fails to close after the commit is still restored', async () => {
+  const device = await createDevice(OTHER_DATA);
+  const { backup } = await verifyFile(await createBackup());
+  const reader = await device.backupArchive.openArchive(backup.file);
+  const failingReader = { ...reader, closeArchive: () => Promise.reject(new Error('disk I/O error')) };
+
+  await restoreBackup({ ...device, backupArchive: { openArchive: async () => failingReader } }, backup);
+  await reader.closeArchive();
+
+  expect(await readDeviceContent(device)).toEqual(await getRestoredSampleContent());
+});
+
+test('a programming error in a restore rejects', async () => {
+  const { backup } = await verifyFile(await createBackup());
+
+  await expect(restoreBackup(await createDevice({}), { ...backup, photoIds: undefined })).rejects.toThrow(TypeError);
 });
 
 describe('restore over an unreadable database', () => {

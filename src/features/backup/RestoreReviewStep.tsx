@@ -13,6 +13,7 @@ import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { FieldError } from '@/ui/FieldError';
 import { Notice } from '@/ui/Notice';
+import { OrphanedCalendarNotice } from '@/ui/OrphanedCalendarNotice';
 import { Screen } from '@/ui/screen/Screen';
 import { Text } from '@/ui/Text';
 import type { PressHandler } from '@/ui/Touchable';
@@ -69,6 +70,7 @@ export function RestoreReviewStep({
       />
       {isDestructive && <Notice tone="warning" icon={TriangleAlert} message={warning} />}
       <ComparisonTable counts={counts} hasCurrentColumn={isReadable} />
+      {!isReadable && <OrphanedCalendarNotice />}
       <Text variant="caption" color="textMuted" align="center">
         {t`The backup replaces your entries and settings. It doesn’t include the app lock, calendar sync or Premium.`}
       </Text>

@@ -43,7 +43,7 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactElem
         <RestoreReviewStep
           createdAt={state.backup.createdAt}
           comparison={state.comparison}
-          hasFailed={state.hasFailed}
+          hasFailed={state.failure !== undefined}
           onConfirm={() => replaceData(state.backup)}
         />
       );

@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
+import { awaitDeviceCall, DeviceError } from '@/services/DeviceError';
 import type { PickedFile } from '@/services/FilePicker';
 import { useReauthentication } from '@/services/ReauthenticationContext';
 import { useServices } from '@/services/ServicesContext';
@@ -10,15 +11,16 @@ import { compareRows, type RowComparison } from '@/storage/backup/compareRows';
 import { findFileProblem } from '@/storage/backup/findFileProblem';
 import { restoreBackup } from '@/storage/backup/restoreBackup';
 import { type VerifiedBackup, verifyBackup } from '@/storage/backup/verifyBackup';
+import { patchSettings } from '@/storage/changes';
 import { useDatabaseState, useStore } from '@/storage/StoreProvider';
 
 import type { RestoreProblem } from './RestoreFileStep';
 
 type RestoreState =
-  | { step: 'file'; problem?: RestoreProblem }
+  | { step: 'file'; problem?: RestoreProblem; cause?: unknown }
   | { step: 'passphrase'; file: PickedFile; hasFailed?: boolean }
   | { step: 'verifying' | 'restoring'; fraction: number }
-  | { step: 'review'; backup: VerifiedBackup; comparison: RowComparison; hasFailed: boolean }
+  | { step: 'review'; backup: VerifiedBackup; comparison: RowComparison; failure?: { cause: unknown } }
   | { step: 'restored' };
 
 type RestoreFlow = {
@@ -37,6 +39,8 @@ export function useRestoreFlow(): RestoreFlow {
   const showToast = useShowToast();
   const [state, setState] = useState<RestoreState>({ step: 'file' });
   const [pickedUri, setPickedUri] = useState<string | null>(null);
+  // The system rejects a second request while its picker is opening, as on a double tap.
+  const isPickingRef = useRef(false);
 
   useEffect(
     () => (pickedUri === null ? undefined : () => void temporaryFiles.deleteFile(pickedUri)),
@@ -44,7 +48,7 @@ export function useRestoreFlow(): RestoreFlow {
   );
 
   async function pickAndCheckFile(): Promise<void> {
-    const file = await filePicker.pickFile();
+    const file = await awaitDeviceCall(filePicker.pickFile());
     if (file) {
       setPickedUri(file.uri);
       const problem = await findFileProblem(file);
@@ -52,13 +56,26 @@ export function useRestoreFlow(): RestoreFlow {
     }
   }
 
-  function pickFile(): Promise<void> {
-    return pickAndCheckFile().catch(() => setState({ step: 'file', problem: 'unreadable' }));
+  function showReadFailure(error: unknown): void {
+    if (!(error instanceof DeviceError)) {
+      throw error;
+    }
+    setState({ step: 'file', problem: 'unreadable', cause: error.cause });
   }
 
-  function showReview(backup: VerifiedBackup, { hasFailed = false } = {}): void {
+  async function pickFile(): Promise<void> {
+    if (isPickingRef.current) {
+      return;
+    }
+    isPickingRef.current = true;
+    await pickAndCheckFile()
+      .catch(showReadFailure)
+      .finally(() => (isPickingRef.current = false));
+  }
+
+  function showReview(backup: VerifiedBackup, failure?: { cause: unknown }): void {
     const comparison = compareRows(backup.rows, store.getStoredRows(BACKUP_TABLE_IDS));
-    setState({ step: 'review', backup, comparison, hasFailed });
+    setState({ step: 'review', backup, comparison, failure });
   }
 
   async function openBackup(file: PickedFile, passphrase: string): Promise<void> {
@@ -71,7 +88,7 @@ export function useRestoreFlow(): RestoreFlow {
     } else if (result.status === 'decryptionFailed') {
       setState({ step: 'passphrase', file, hasFailed: true });
     } else {
-      setState({ step: 'file', problem: result.status });
+      setState({ step: 'file', problem: result.status, cause: 'cause' in result ? result.cause : undefined });
     }
   }
 
@@ -80,16 +97,18 @@ export function useRestoreFlow(): RestoreFlow {
       return;
     }
     setState({ step: 'restoring', fraction: 0 });
-    const { status } = await restoreBackup({ backupArchive, recordRepository, store }, backup, (fraction) =>
+    const result = await restoreBackup({ backupArchive, recordRepository, store }, backup, (fraction) =>
       setState({ step: 'restoring', fraction }),
     );
-    if (status === 'writeFailed') {
-      showReview(backup, { hasFailed: true });
+    if (result.status === 'writeFailed') {
+      showReview(backup, result);
       return;
     }
     if (unreadableReason) {
       await reopenDatabase();
     }
+    // Every record is now in a backup.
+    await store.saveChanges([patchSettings('backupStatus', { firstChangeAt: undefined })]);
     showToast({ message: t`Your backup is restored` });
     setState({ step: 'restored' });
   }

@@ -25,13 +25,15 @@ export function DataDeletionProvider({ children }: PropsWithChildren): ReactElem
     // An Undo would write a deleted record into the new database.
     showToast(null);
     setIsDeleting(true);
-    const failedSteps = await deleteAllData(services, store, calendarId);
-    await reopenDatabase();
-    setIsDeleting(false);
+    const failures = await deleteAllData(services, store, calendarId).finally(async () => {
+      await reopenDatabase();
+      setIsDeleting(false);
+    });
+    const failedSteps = failures.map(({ step }) => step);
     if (failedSteps.length > 0) {
       setReport({ failedSteps, calendarId });
     }
-    showToast({ message: failedSteps.length > 0 ? t`Not everything could be deleted` : t`Everything is deleted` });
+    showToast({ message: failedSteps.length > 0 ? t`Not everything could be deleted` : t`The app’s data is deleted` });
     return failedSteps.length === 0;
   }
 

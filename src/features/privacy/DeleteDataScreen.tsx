@@ -1,5 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
@@ -10,11 +9,11 @@ import { useDatabaseState } from '@/storage/StoreProvider';
 import { Button } from '@/ui/Button';
 import { useConfirmation } from '@/ui/dialogs/useConfirmation';
 import { EmptyState } from '@/ui/EmptyState';
-import { Notice } from '@/ui/Notice';
+import { OrphanedCalendarNotice } from '@/ui/OrphanedCalendarNotice';
 import { Screen } from '@/ui/screen/Screen';
 import { Text } from '@/ui/Text';
 
-import { DeletionStepList } from './DeletionStepList';
+import { DELETION_STEPS, DeletionStepList } from './DeletionStepList';
 
 export function DeleteDataScreen({ navigation }: ScreenProps<'DeleteData'>): ReactElement {
   const { t } = useLingui();
@@ -53,21 +52,11 @@ export function DeleteDataScreen({ navigation }: ScreenProps<'DeleteData'>): Rea
         title={t`Start with a blank page`}
         message={t`The app goes back to how it was on the first day. This can’t be undone.`}
       />
-      {isReadable ? (
-        <DeletionStepList title={t`What gets deleted`} />
-      ) : (
-        <>
-          <DeletionStepList
-            title={t`What gets deleted`}
-            steps={['database', 'reminders', 'analyticsQueue', 'temporaryFiles']}
-          />
-          <Notice
-            tone="warning"
-            icon={CalendarDays}
-            message={t`If calendar sync was on, delete that calendar in your calendar app.`}
-          />
-        </>
-      )}
+      {!isReadable && <OrphanedCalendarNotice />}
+      <DeletionStepList
+        title={t`What gets deleted`}
+        steps={DELETION_STEPS.filter((step) => isReadable || step !== 'calendar')}
+      />
       <Text variant="caption" color="textMuted" align="center">
         {t`Backups and exports saved elsewhere stay where they are. Premium can be restored from your app store.`}
       </Text>

@@ -1,3 +1,4 @@
+import { awaitDeviceCall } from '@/services/DeviceError';
 import type { ReadableFile } from '@/services/FilePicker';
 
 export type FileProblem = 'empty' | 'foreign' | 'truncated';
@@ -13,7 +14,7 @@ export async function findFileProblem(file: ReadableFile): Promise<FileProblem |
   if (file.sizeBytes === 0) {
     return 'empty';
   }
-  const header = String.fromCharCode(...(await file.readBytes(0, HEADER_SIZE_BYTES)));
+  const header = String.fromCharCode(...(await awaitDeviceCall(file.readBytes(0, HEADER_SIZE_BYTES))));
   // A salt can match a short signature by chance, so a signature alone never rejects a file of whole pages.
   if (file.sizeBytes % PAGE_SIZE_BYTES === 0) {
     return header === PLAINTEXT_SQLITE_HEADER ? 'foreign' : null;

@@ -1,4 +1,5 @@
 import { profileSchema } from '@/domain/profile/profile';
+import { awaitDeviceCall, DeviceError } from '@/services/DeviceError';
 import type { StoredRow } from '@/services/RecordRepository';
 import type { Services } from '@/services/Services';
 import { CURRENT_SCHEMA_VERSION } from '@/storage/migrations';
@@ -28,20 +29,23 @@ async function commitBackup(
   backup: VerifiedBackup,
   onProgress?: ProgressListener,
 ): Promise<StoredRow[]> {
-  const reader = await backupArchive.openArchive(backup.file);
+  const reader = await awaitDeviceCall(backupArchive.openArchive(backup.file));
   if (reader === null) {
-    throw new Error(`backup.file no longer decrypts; uri is ${backup.file.uri}`);
+    throw new DeviceError(new Error(`backup.file no longer decrypts; uri is ${backup.file.uri}`));
   }
   try {
     const rows = markOnboarded(backup.rows);
-    await recordRepository.restoreContent({
-      schemaVersion: CURRENT_SCHEMA_VERSION,
-      rows: [...rows, ...store.getStoredRows(DEVICE_TABLE_IDS)],
-      photoLoaders: createPhotoLoaders(reader, backup.photoIds, onProgress),
-    });
+    await awaitDeviceCall(
+      recordRepository.restoreContent({
+        schemaVersion: CURRENT_SCHEMA_VERSION,
+        rows: [...rows, ...store.getStoredRows(DEVICE_TABLE_IDS)],
+        photoLoaders: createPhotoLoaders(reader, backup.photoIds, onProgress),
+      }),
+    );
     return rows;
   } finally {
-    await reader.closeArchive();
+    // A rejection here would report a committed restore as failed, and leave the replaced rows in `store`.
+    await Promise.allSettled([reader.closeArchive()]);
   }
 }
 
@@ -54,7 +58,10 @@ export async function restoreBackup(
   try {
     await dependencies.store.reloadRows(() => commitBackup(dependencies, backup, onProgress), DEVICE_TABLE_IDS);
     return { status: 'restored' };
-  } catch (cause) {
-    return { status: 'writeFailed', cause };
+  } catch (error) {
+    if (error instanceof DeviceError) {
+      return { status: 'writeFailed', cause: error.cause };
+    }
+    throw error;
   }
 }
