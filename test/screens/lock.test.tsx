@@ -121,6 +121,33 @@ describe('locking', () => {
   });
 });
 
+describe('reauthentication', () => {
+  /** Leaves the system prompt for turning the lock off open. */
+  async function openPrompt(lockSettings) {
+    const services = await launchUnlocked(lockSettings);
+    services.authenticator.authenticateUser = jest.fn(() => new Promise(() => undefined));
+    await openRoute('LockSettings');
+    await pressControl('switch', /^App lock/);
+    return services;
+  }
+
+  test('a double tap shows one prompt', async () => {
+    const { authenticator } = await openPrompt(DEVICE_LOCK);
+
+    await pressControl('switch', /^App lock/);
+
+    expect(authenticator.authenticateUser).toHaveBeenCalledTimes(1);
+  });
+
+  test('a prompt that locks the app by backgrounding it is not repeated before its result', async () => {
+    const services = await openPrompt({ isEnabled: true, timeoutSeconds: 0 });
+
+    await resumeAfterBackground(services, 3000);
+
+    expect(services.authenticator.authenticateUser).toHaveBeenCalledTimes(1);
+  });
+});
+
 describe('behind the lock', () => {
   async function lockDuringDayLog() {
     const services = await launchUnlocked();

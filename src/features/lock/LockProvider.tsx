@@ -48,6 +48,7 @@ export function LockProvider({ children }: PropsWithChildren): ReactElement {
   const [session] = useState(() => new LockSession(clock, () => store.getSettings('lockSettings').timeoutSeconds));
   const [promptResult, setPromptResult] = useState<AuthenticationResult | null>(null);
   const { isAuthenticated, isActive } = useSyncExternalStore(session.addListener, session.getState);
+  const isReauthenticatingRef = useRef(false);
   const isLocked = isEnabled && !isAuthenticated;
 
   function markAuthenticated(): void {
@@ -68,7 +69,7 @@ export function LockProvider({ children }: PropsWithChildren): ReactElement {
     return result === 'authenticated';
   }
 
-  async function reauthenticateUser(): Promise<boolean> {
+  async function confirmIdentity(): Promise<boolean> {
     const settings = store.getSettings('lockSettings');
     if (!settings.isEnabled || (await authenticateWithDevice())) {
       return true;
@@ -84,6 +85,15 @@ export function LockProvider({ children }: PropsWithChildren): ReactElement {
     return isVerified === true;
   }
 
+  /** A call during an earlier one, as from a double tap, resolves to false. */
+  async function reauthenticateUser(): Promise<boolean> {
+    if (isReauthenticatingRef.current) {
+      return false;
+    }
+    isReauthenticatingRef.current = true;
+    return confirmIdentity().finally(() => (isReauthenticatingRef.current = false));
+  }
+
   useEffect(() => {
     session.handleLifecycleState(appLifecycle.getState());
     return appLifecycle.addListener((state) => session.handleLifecycleState(state));
@@ -95,7 +105,12 @@ export function LockProvider({ children }: PropsWithChildren): ReactElement {
     }
   }, [isLocked]);
   useEffect(() => (isLocked ? appLifecycle.preventBackNavigation() : undefined), [appLifecycle, isLocked]);
-  useAutomaticPrompt(isLocked, isActive, () => void authenticateWithDevice());
+  useAutomaticPrompt(isLocked, isActive, () => {
+    // On Android a reauthentication prompt can itself cause the lock, and its result then unlocks.
+    if (!isReauthenticatingRef.current) {
+      void authenticateWithDevice();
+    }
+  });
 
   return (
     <LockContext value={{ isCovered: isEnabled && !isActive, promptResult, authenticateWithDevice, markAuthenticated }}>
