@@ -203,7 +203,7 @@ export const COMPLETE_SAMPLE_DATA: Required<SampleData> = {
     eventIds: ['calendar-event-1'],
     problem: 'writeFailed',
   },
-  entitlement: { isPremium: true, purchaseReference: 'purchase-1' },
+  entitlement: { isPremium: true, purchaseReference: 'purchase-1', purchaseStartedAt: Date.UTC(2027, 4, 1) },
   lockSettings: {
     isEnabled: true,
     timeoutSeconds: 0,

@@ -1,10 +1,22 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { MILLISECONDS_PER_DAY } from '@/domain/dates/localDate';
 import { readSettings } from '@test/committedData';
-import { advanceTime, flushPendingWork, launchApp, openRoute, renderApp, restartApp } from '@test/renderApp';
+import {
+  advanceTime,
+  createTestServices,
+  flushPendingWork,
+  launchApp,
+  openRoute,
+  renderApp,
+  restartApp,
+  resumeAfterBackground,
+} from '@test/renderApp';
 import { pressButton } from '@test/userActions';
 
 import { BUY_BUTTON_NAME, buyPremium, openPremium, pressAndAwaitStore } from './premiumActions';
+
+const PURCHASE_STARTED_AT = Date.UTC(2027, 4, 12, 7, 41);
 
 function countPurchaseEvents({ analytics }) {
   return [...analytics.queuedEvents, ...analytics.sentEvents].filter(({ name }) => name === 'premium_purchased').length;
@@ -20,6 +32,7 @@ describe('a successful purchase', () => {
     expect(await readSettings(await buyPremium(), 'entitlement')).toEqual({
       isPremium: true,
       purchaseReference: 'fake-transaction-1',
+      purchaseStartedAt: PURCHASE_STARTED_AT,
     });
   });
 
@@ -73,7 +86,10 @@ describe.each([
   });
 
   test('leaves Premium locked', async () => {
-    expect(await readSettings(await buyPremium(storeFields), 'entitlement')).toEqual({ isPremium: false });
+    expect(await readSettings(await buyPremium(storeFields), 'entitlement')).toEqual({
+      isPremium: false,
+      purchaseStartedAt: PURCHASE_STARTED_AT,
+    });
   });
 });
 
@@ -120,6 +136,33 @@ describe('a pending purchase', () => {
     await launchApp(services);
     expect((await readSettings(services, 'entitlement')).isPremium).toBe(true);
   });
+});
+
+describe('queries to the store during a launch and a resume', () => {
+  test.each([
+    ['no purchase was started', undefined, 'notOwned', 0],
+    ['the purchase is owned', 0, 'alreadyOwned', 1],
+    ['the purchase is new and may be unfinished', 0, 'success', 2],
+    ['no purchase is found after 29 days', 29, 'notOwned', 2],
+    ['no purchase is found after 30 days', 30, 'notOwned', 1],
+    ['the store is offline after 30 days', 30, 'offline', 2],
+  ])('when %s', async (_description, elapsedDayCount, status, expectedQueryCount) => {
+    const purchaseStartedAt =
+      elapsedDayCount === undefined ? undefined : PURCHASE_STARTED_AT - elapsedDayCount * MILLISECONDS_PER_DAY;
+    const services = await createTestServices({ data: { entitlement: { purchaseStartedAt } } });
+    services.paymentProvider.findPurchase = jest.fn(async () => ({ status }));
+
+    await resumeAfterBackground(await launchApp(services), 1000);
+
+    expect(services.paymentProvider.findPurchase).toHaveBeenCalledTimes(expectedQueryCount);
+  });
+});
+
+test('opening Premium finds a purchase that this install did not start', async () => {
+  const { paymentProvider } = await renderApp({ data: {} });
+  await paymentProvider.setOwnership('device');
+  await openRoute('Premium');
+  expect(screen.getByRole('heading', { name: 'Premium is yours' })).toBeVisible();
 });
 
 describe.each([BUY_BUTTON_NAME, 'Restore my purchase'])('"%s" with a purchase from another phone', (buttonName) => {

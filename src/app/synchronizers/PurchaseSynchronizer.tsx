@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { PREMIUM_PRODUCT_CODE } from '@/domain/premium/entitlement';
 import { useApplyPaymentResult } from '@/features/premium/useApplyPaymentResult';
+import { usePurchaseCheck } from '@/features/premium/usePurchaseCheck';
 import { useServices } from '@/services/ServicesContext';
 import { useResumeEffect } from '@/services/useResumeEffect';
 
@@ -9,14 +10,16 @@ import { useResumeEffect } from '@/services/useResumeEffect';
 export function PurchaseSynchronizer(): null {
   const { paymentProvider } = useServices();
   const applyPaymentResult = useApplyPaymentResult();
+  const checkPurchase = usePurchaseCheck();
   const handleResult = useEffectEvent(applyPaymentResult);
+  const handleLaunch = useEffectEvent(checkPurchase);
 
   useEffect(() => {
     const removeListener = paymentProvider.addPurchaseListener(PREMIUM_PRODUCT_CODE, (result) => handleResult(result));
-    void paymentProvider.findPurchase(PREMIUM_PRODUCT_CODE).then((result) => handleResult(result));
+    void handleLaunch();
     return removeListener;
   }, [paymentProvider]);
 
-  useResumeEffect(() => void paymentProvider.findPurchase(PREMIUM_PRODUCT_CODE).then(applyPaymentResult));
+  useResumeEffect(() => void checkPurchase());
   return null;
 }
