@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { MILLISECONDS_PER_HOUR } from '@/domain/dates/instant';
 import { readRecords } from '@test/committedData';
-import { openRoute, renderApp } from '@test/renderApp';
+import { openRoute, renderApp, flushPendingWork } from '@test/renderApp';
 import { enterText, pickValue, pressButton, pressControl } from '@test/userActions';
 
 import { BABY, BOTTLE, renderPostpartum, renderRoute, TWIN } from './babyFixtures';
@@ -110,6 +110,17 @@ describe('the entry forms', () => {
     services.disk.isFull = false;
     await pressButton('Save');
     expect(await readRecords(services, 'diapers')).toHaveLength(1);
+  });
+
+  test('closing a form during its save closes no second screen', async () => {
+    const services = await renderRoute('CareLog', { category: 'diapers' });
+    await pressButton('Add a diaper');
+    const pendingWrite = Promise.withResolvers();
+    jest.spyOn(services.recordRepository, 'writeChanges').mockReturnValue(pendingWrite.promise);
+    await pressButton('Save');
+    await pressButton('Close');
+    await flushPendingWork(pendingWrite.resolve);
+    expect(screen.getByRole('button', { name: 'Add a diaper' })).toBeVisible();
   });
 
   test('closing a changed form asks first', async () => {

@@ -29,8 +29,8 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
   usePreventRemove(hasUnsavedChanges, ({ data }) => void confirmRemoval(data.action));
 
   return () => {
-    // A double tap on Save must not close two screens.
-    if (!isClosingRef.current) {
+    // `goBack` closes the top screen, which is another one after a double tap on Save or Back during the save.
+    if (navigation.isFocused()) {
       isClosingRef.current = true;
       navigation.goBack();
     }
