@@ -74,6 +74,18 @@ test('6 contractions in 10 minutes alert', () => {
   expect(analyzeStarts(listStartMinutes(0, 7.5, 1.5)).patternAlert).toBe('rapid');
 });
 
+test('the alert for 6 in 10 minutes is still shown when the sixth has ended', () => {
+  expect(analyzeStarts([0, 2, 4, 6, 8, 9.5], { nowMinute: 11 }).patternAlert).toBe('rapid');
+});
+
+test('the alert for 4 in an hour at 33 weeks is still shown between contractions', () => {
+  expect(analyzeStarts([0, 19, 38, 57], { age: AGE_33_WEEKS, nowMinute: 65 }).patternAlert).toBe('preterm');
+});
+
+test('the alert for 6 in 10 minutes ends with the run', () => {
+  expect(analyzeStarts([0, 2, 4, 6, 8, 9.5], { nowMinute: 30 }).patternAlert).toBeNull();
+});
+
 test('the medians describe the last hour', () => {
   expect(analyzeStarts([0, 100, 104, 110, 125], { durationSeconds: 45 })).toMatchObject({
     medianDurationMilliseconds: 45_000,

@@ -71,13 +71,17 @@ function findPatternAlert(
   age: GestationalAge,
   now: Instant,
 ): PatternAlert | null {
-  if (isPreterm(age) && listStartedSince(contractions, now - MILLISECONDS_PER_HOUR).length >= PRETERM_HOURLY_COUNT) {
+  const run = getCurrentRun(contractions, now);
+  // A window that ended at `now` would drop its oldest start between contractions, when the user reads the screen.
+  const windowEnd = run.at(-1)?.startedAt ?? now;
+  const hourlyCount = listStartedSince(contractions, windowEnd - MILLISECONDS_PER_HOUR).length;
+  if (isPreterm(age) && hourlyCount >= PRETERM_HOURLY_COUNT) {
     return 'preterm';
   }
-  if (listStartedSince(contractions, now - RAPID_WINDOW_MILLISECONDS).length >= RAPID_COUNT) {
+  if (listStartedSince(contractions, windowEnd - RAPID_WINDOW_MILLISECONDS).length >= RAPID_COUNT) {
     return 'rapid';
   }
-  return isRunRegular(getCurrentRun(contractions, now)) ? 'regular' : null;
+  return isRunRegular(run) ? 'regular' : null;
 }
 
 function isProlonged(contraction: Contraction, now: Instant): boolean {
