@@ -69,6 +69,15 @@ describe('kick counter', () => {
     expect(screen.getByLabelText('2 of 10 kicks')).toBeVisible();
   });
 
+  test('undoing the kick that started a count removes the count', async () => {
+    const services = await openTool('KickCounter');
+
+    await pressButton('I felt a kick');
+    await pressButton('Undo the last kick');
+
+    expect(await readRecords(services, 'kickSessions')).toEqual([]);
+  });
+
   test('a count survives midnight and a restart', async () => {
     const services = await openTool('KickCounter', { time: '23:50' });
     await pressButton('I felt a kick');
@@ -125,6 +134,18 @@ describe('contraction timer', () => {
     await pressButton('Stop');
 
     expect(screen.getByRole('button', { name: '09:41, Length, 0:55' })).toBeVisible();
+  });
+
+  test('a double tap on Stop starts no second contraction', async () => {
+    const services = await openTool('ContractionTimer');
+    await pressButton('Start');
+    await advanceTime(services, 55_000);
+
+    await pressButton('Stop');
+    await advanceTime(services, 200);
+    await pressButton('Start');
+
+    expect(await readRecords(services, 'contractions')).toHaveLength(1);
   });
 
   test('a running contraction survives a restart in another time zone', async () => {

@@ -1,4 +1,4 @@
-import { endContraction, findContractionError, measureWithNeighbors } from './contraction';
+import { endContraction, findContractionError, isDoubleTap, measureWithNeighbors } from './contraction';
 
 test('the duration is unknown when the clock was set back during a contraction', () => {
   expect(endContraction({ id: 'first', startedAt: 5000 }, 4000)).toEqual({
@@ -36,4 +36,11 @@ test.each([
   const measured = measureWithNeighbors({ id: 'edited', startedAt: minute * 60_000 }, contractions);
 
   expect(measured.map(({ id }) => id)).toEqual(expected);
+});
+
+test.each([
+  [999, true],
+  [1000, false],
+])('a press %i ms after the start is a double tap: %s', (now, expected) => {
+  expect(isDoubleTap({ id: 'running', startedAt: 0 }, now)).toBe(expected);
 });

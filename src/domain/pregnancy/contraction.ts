@@ -1,9 +1,11 @@
-import { type Instant, MILLISECONDS_PER_MINUTE } from '@/domain/dates/instant';
+import { type Instant, MILLISECONDS_PER_MINUTE, MILLISECONDS_PER_SECOND } from '@/domain/dates/instant';
 
 import type { Contraction } from './pregnancy';
 
 /** A longer start-to-start interval ends a run of contractions. */
 export const MAXIMUM_RUN_INTERVAL_MILLISECONDS = 20 * MILLISECONDS_PER_MINUTE;
+
+const DOUBLE_TAP_MILLISECONDS = MILLISECONDS_PER_SECOND;
 
 export type MeasuredContraction = Contraction & {
   /** Null while the contraction is running, and when its duration is unknown. */
@@ -62,6 +64,11 @@ export function listFinishedContractions(contractions: readonly MeasuredContract
 
 export function getLatestInstant({ startedAt, endedAt }: Contraction): Instant {
   return endedAt ?? startedAt;
+}
+
+/** True when `contraction` started or ended within a second of `now`. */
+export function isDoubleTap(contraction: Contraction, now: Instant): boolean {
+  return Math.abs(now - getLatestInstant(contraction)) < DOUBLE_TAP_MILLISECONDS;
 }
 
 export function findContractionError(

@@ -1,6 +1,13 @@
 import { MILLISECONDS_PER_MINUTE } from '@/domain/dates/instant';
 
-import { addKick, findCurrentKickSession, getKickAdviceInstant, getKickSessionState, removeKick } from './kickSession';
+import {
+  addKick,
+  findCurrentKickSession,
+  getKickAdviceInstant,
+  getKickSessionState,
+  removeKick,
+  undoLastKick,
+} from './kickSession';
 
 /** Starts at instant 0, with one kick a minute. */
 function buildSession(kickCount, fields) {
@@ -54,4 +61,8 @@ test('removing a kick from a completed session leaves it stopped', () => {
 
 test('a completed session is no longer current after 10 minutes', () => {
   expect(findCurrentKickSession([buildSession(10)], 20 * MILLISECONDS_PER_MINUTE)).toBeUndefined();
+});
+
+test('undoing the only kick keeps a timer that was started before it', () => {
+  expect(undoLastKick(buildSession(1))).toMatchObject({ startedAt: 0, kickInstants: [] });
 });

@@ -54,6 +54,13 @@ export function addKick(session: KickSession, now: Instant): KickSession {
     : session;
 }
 
+/** Null when that kick started the session, which would otherwise keep running and raise the advice. */
+export function undoLastKick(session: KickSession): KickSession | null {
+  const { startedAt, kickInstants } = session;
+  const hasStartedSession = kickInstants.length === 1 && kickInstants[0] === startedAt;
+  return hasStartedSession ? null : { ...session, kickInstants: kickInstants.slice(0, -1) };
+}
+
 /** A completed session becomes a stopped one, so that a later correction neither resumes it nor raises the advice. */
 export function removeKick(session: KickSession, kickIndex: number): KickSession {
   return {

@@ -3,7 +3,7 @@ import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
 import type { ReactElement } from 'react';
 
-import { endContraction, isContractionRunning } from '@/domain/pregnancy/contraction';
+import { endContraction, isContractionRunning, isDoubleTap } from '@/domain/pregnancy/contraction';
 import { useServices } from '@/services/ServicesContext';
 import { putRecord } from '@/storage/changes';
 import { useStore } from '@/storage/StoreProvider';
@@ -23,15 +23,17 @@ export function ContractionButton({
   const saveChanges = useSaveChanges();
 
   // Reading the store keeps two presses within one render from starting two contractions.
-  function toggleTimer(): Promise<boolean> {
+  async function toggleTimer(): Promise<void> {
     const now = clock.getNow();
-    const running = store
-      .getRecords('contractions')
-      .findLast((entry) => entry.pregnancyId === pregnancyId && isContractionRunning(entry));
+    const contractions = store.getRecords('contractions').filter((entry) => entry.pregnancyId === pregnancyId);
+    if (contractions.some((entry) => isDoubleTap(entry, now))) {
+      return;
+    }
+    const running = contractions.findLast(isContractionRunning);
     const contraction = running
       ? endContraction(running, now)
       : { id: randomSource.createId(), pregnancyId, startedAt: now };
-    return saveChanges([putRecord('contractions', contraction)], {
+    await saveChanges([putRecord('contractions', contraction)], {
       undoMessage: running ? t`Contraction saved` : t`Contraction started`,
     });
   }

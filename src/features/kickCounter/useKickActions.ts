@@ -1,9 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
 
-import { addKick, findRunningKickSession, TARGET_KICK_COUNT } from '@/domain/pregnancy/kickSession';
+import type { Instant } from '@/domain/dates/instant';
+import { addKick, findRunningKickSession, TARGET_KICK_COUNT, undoLastKick } from '@/domain/pregnancy/kickSession';
 import type { KickSession } from '@/domain/pregnancy/pregnancy';
 import { useServices } from '@/services/ServicesContext';
-import { putRecord } from '@/storage/changes';
+import { deleteRecord, putRecord } from '@/storage/changes';
 import { useStore } from '@/storage/StoreProvider';
 import { useSaveChanges } from '@/storage/useSaveChanges';
 
@@ -22,8 +23,7 @@ export function useKickActions(pregnancyId: string): KickActions {
   const saveChanges = useSaveChanges();
 
   // Reading the store keeps two presses within one render from starting two sessions.
-  function getRunningOrNewSession(): KickSession {
-    const now = clock.getNow();
+  function getRunningOrNewSession(now: Instant): KickSession {
     const sessions = store.getRecords('kickSessions').filter((session) => session.pregnancyId === pregnancyId);
     return (
       findRunningKickSession(sessions, now) ?? {
@@ -40,10 +40,20 @@ export function useKickActions(pregnancyId: string): KickActions {
     return saveChanges([putRecord('kickSessions', session)]);
   }
 
+  function logKick(): Promise<boolean> {
+    const now = clock.getNow();
+    return saveSession(addKick(getRunningOrNewSession(now), now));
+  }
+
+  function undoKick(session: KickSession): Promise<boolean> {
+    const previousSession = undoLastKick(session);
+    return previousSession ? saveSession(previousSession) : saveChanges([deleteRecord('kickSessions', session.id)]);
+  }
+
   return {
-    logKick: () => saveSession(addKick(getRunningOrNewSession(), clock.getNow())),
-    startSession: () => saveSession(getRunningOrNewSession()),
-    undoKick: (session) => saveSession({ ...session, kickInstants: session.kickInstants.slice(0, -1) }),
+    logKick,
+    startSession: () => saveSession(getRunningOrNewSession(clock.getNow())),
+    undoKick,
     stopSession: (session) =>
       saveChanges([putRecord('kickSessions', { ...session, stoppedAt: clock.getNow() })], {
         undoMessage: t`Count stopped`,
