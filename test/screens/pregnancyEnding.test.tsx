@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { navigationRef } from '@/app/navigation/navigationRef';
 import { analyzeCycles } from '@/domain/cycle/analyzeCycles';
 import { buildCycleHistory, buildCycles, buildPeriod, buildPregnancy } from '@test/builders';
-import { readCommittedStore, readSettings } from '@test/committedData';
+import { readCommittedStore, readRecords, readSettings } from '@test/committedData';
 import { flushPendingWork, openRoute, renderApp } from '@test/renderApp';
 import { pressButton, pressControl } from '@test/userActions';
 
@@ -60,6 +60,30 @@ describe('ending', () => {
     await pressButton(/^This pregnancy has ended/);
 
     expect(screen.queryByRole('switch', { name: 'I gave birth' })).toBeNull();
+  });
+
+  test('a pregnancy that is ended long after its due date ends at 44+0 by default', async () => {
+    const pregnancies = [buildPregnancy({ gestationalStartDate: '2026-03-01' })];
+    const services = await renderApp({ data: { profile: { mode: 'pregnancy' }, pregnancies } });
+
+    await endPregnancy(/^Keep them/);
+
+    expect(await readRecords(services, 'pregnancies')).toMatchObject([{ endDate: '2027-01-03' }]);
+  });
+
+  test('going back during a deletion closes no second screen', async () => {
+    const services = await renderApp({ scenario: 'pregnancy-past' });
+    await openRoute('Pregnancies');
+    await openRoute('PastPregnancy', { pregnancyId: 'pregnancy' });
+    const pendingWrite = Promise.withResolvers();
+    jest.spyOn(services.recordRepository, 'writeChanges').mockReturnValue(pendingWrite.promise);
+    await pressButton('Delete');
+    await pressButton('Delete for good');
+
+    await pressButton('Back');
+    await flushPendingWork(pendingWrite.resolve);
+
+    expect(navigationRef.getCurrentRoute().name).toBe('Pregnancies');
   });
 
   test('the nextMode parameter sets the mode', async () => {

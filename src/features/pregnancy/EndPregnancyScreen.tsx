@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
+import { getLatestEndDate } from '@/domain/pregnancy/dating';
 import { getGestationalAge, getTrimester } from '@/domain/pregnancy/gestation';
 import type { Pregnancy } from '@/domain/pregnancy/pregnancy';
 import type { Mode } from '@/domain/profile/profile';
@@ -36,7 +37,8 @@ function EndPregnancyForm({ pregnancy, nextMode }: { pregnancy: Pregnancy; nextM
   const today = useToday();
   const saveChanges = useSaveChanges();
   const deletePregnancy = usePregnancyDeletion();
-  const [endDate, setEndDate] = useState(today);
+  const latestEndDate = getLatestEndDate(pregnancy, [], today);
+  const [endDate, setEndDate] = useState(latestEndDate);
   const [hasEndedInBirth, setHasEndedInBirth] = useState(false);
   const [retention, setRetention] = useState<Retention>('keep');
   const isBirthOffered = nextMode === 'postpartum' || getTrimester(getGestationalAge(pregnancy, today)) > 1;
@@ -47,7 +49,7 @@ function EndPregnancyForm({ pregnancy, nextMode }: { pregnancy: Pregnancy; nextM
     const isSaved = await (retention === 'delete'
       ? deletePregnancy(ended, [modeChange])
       : saveChanges([putRecord('pregnancies', ended), modeChange]));
-    if (!isSaved) {
+    if (!isSaved || !navigation.isFocused()) {
       return;
     }
     navigation.popTo('Tabs', { screen: 'Today' });
@@ -57,7 +59,8 @@ function EndPregnancyForm({ pregnancy, nextMode }: { pregnancy: Pregnancy; nextM
   }
 
   async function discardPregnancy(): Promise<void> {
-    if (await deletePregnancy(pregnancy, [patchSettings('profile', { mode: nextMode })])) {
+    const isDeleted = await deletePregnancy(pregnancy, [patchSettings('profile', { mode: nextMode })]);
+    if (isDeleted && navigation.isFocused()) {
       navigation.popTo('Tabs', { screen: 'Today' });
     }
   }
@@ -81,7 +84,7 @@ function EndPregnancyForm({ pregnancy, nextMode }: { pregnancy: Pregnancy; nextM
         label={t({ message: 'Ended on', context: 'pregnancy' })}
         value={endDate}
         minimumDate={pregnancy.gestationalStartDate}
-        maximumDate={today}
+        maximumDate={latestEndDate}
         onChange={setEndDate}
       />
       {isBirthOffered && (

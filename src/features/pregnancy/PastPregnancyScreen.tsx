@@ -54,13 +54,13 @@ function PastPregnancyDetails({ pregnancy }: { pregnancy: EndedPregnancy }): Rea
   async function resumePregnancy(): Promise<void> {
     const resumed = { ...pregnancy, endDate: undefined, hasEndedInBirth: undefined, isHidden: undefined };
     const changes = [putRecord('pregnancies', resumed), patchSettings('profile', { mode: 'pregnancy' })];
-    if (await saveChanges(changes, { undoMessage: t`Pregnancy resumed` })) {
+    if ((await saveChanges(changes, { undoMessage: t`Pregnancy resumed` })) && navigation.isFocused()) {
       navigation.popTo('Tabs', { screen: 'Today' });
     }
   }
 
   async function confirmDeletion(): Promise<void> {
-    if (await deletePregnancy(pregnancy)) {
+    if ((await deletePregnancy(pregnancy)) && navigation.isFocused()) {
       navigation.goBack();
     }
   }
