@@ -13,7 +13,7 @@ const JPEG_QUALITY = 0.8;
 // On Android the picker also writes a full-size copy whose URI it does not report, so files are deleted by name.
 const TEMPORARY_NAME_PREFIXES = ['rn_image_picker_lib_temp_', 'ImageManipulator'];
 
-const FAILURE_BY_ERROR_CODE: Record<ErrorCode, PhotoPickerFailure> = {
+const FAILURE_BY_ERROR_CODE: Record<ErrorCode, PhotoPickerFailure['status']> = {
   permission: 'permissionDenied',
   camera_unavailable: 'cameraUnavailable',
   others: 'unreadable',

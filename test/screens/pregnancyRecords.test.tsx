@@ -115,6 +115,24 @@ describe('bump photos', () => {
     expect(await services.photoRepository.listPhotoIds()).toHaveLength(1);
   });
 
+  test('a new photo cannot replace one that failed to save', async () => {
+    const services = await openTool('BumpPhotos');
+    services.disk.isFull = true;
+
+    await pressButton('Camera');
+
+    expect(screen.getByRole('button', { name: 'Camera' })).toBeDisabled();
+  });
+
+  test('a photo is not opened when its record failed to save', async () => {
+    const services = await openTool('BumpPhotos');
+    jest.spyOn(services.recordRepository, 'writeChanges').mockRejectedValue(new Error('disk is full'));
+
+    await pressButton('Camera');
+
+    expect(screen.queryByRole('button', { name: 'Delete photo' })).toBeNull();
+  });
+
   test('deleting a photo deletes its bytes', async () => {
     const services = await openTool('BumpPhotos', { scenario: 'pregnancy' });
 

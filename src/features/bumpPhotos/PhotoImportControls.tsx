@@ -25,7 +25,8 @@ export function PhotoImportControls({ pregnancyId }: { pregnancyId: string }): R
   const { appLifecycle } = useServices();
   const { state, importPhoto, savePhoto } = usePhotoImport(pregnancyId);
   const failureMessage = FAILURE_MESSAGES[state.status];
-  useDiscardGuard(state.status === 'saveFailed');
+  const hasUnsavedPhoto = state.status === 'saveFailed';
+  useDiscardGuard(hasUnsavedPhoto);
   return (
     <>
       {failureMessage && (
@@ -38,7 +39,7 @@ export function PhotoImportControls({ pregnancyId }: { pregnancyId: string }): R
               onPress={() => appLifecycle.openSystemSettings()}
             />
           )}
-          {state.status === 'saveFailed' && (
+          {hasUnsavedPhoto && (
             <Button label={t`Try again`} variant="outline" size="small" onPress={() => savePhoto(state.photo)} />
           )}
         </Notice>
@@ -48,6 +49,7 @@ export function PhotoImportControls({ pregnancyId }: { pregnancyId: string }): R
           label={t`Camera`}
           icon={Camera}
           isBusy={state.status === 'busy'}
+          isDisabled={hasUnsavedPhoto}
           onPress={() => importPhoto('camera')}
         />
         <Button
@@ -55,6 +57,7 @@ export function PhotoImportControls({ pregnancyId }: { pregnancyId: string }): R
           icon={Images}
           variant="soft"
           isBusy={state.status === 'busy'}
+          isDisabled={hasUnsavedPhoto}
           onPress={() => importPhoto('library')}
         />
       </ButtonRow>

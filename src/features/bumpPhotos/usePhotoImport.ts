@@ -8,9 +8,10 @@ import { putRecord } from '@/storage/changes';
 import { useSaveChanges } from '@/storage/useSaveChanges';
 
 export type PhotoImportState =
-  | { status: 'idle' | 'busy' | PhotoPickerFailure }
+  | { status: 'idle' | 'busy' }
+  | PhotoPickerFailure
   // The bytes are kept for a retry, because a camera photo exists nowhere else.
-  | { status: 'saveFailed'; photo: PickedPhoto };
+  | { status: 'saveFailed'; photo: PickedPhoto; cause: unknown };
 
 type PhotoImport = {
   state: PhotoImportState;
@@ -32,14 +33,15 @@ export function usePhotoImport(pregnancyId: string): PhotoImport {
     // The bytes are written first, so that no record refers to a missing photo.
     try {
       await photoRepository.savePhoto({ id, ...photo });
-    } catch {
-      setState({ status: 'saveFailed', photo });
+    } catch (cause) {
+      setState({ status: 'saveFailed', photo, cause });
       return;
     }
-    await saveChanges([putRecord('bumpPhotos', { id, pregnancyId, date: today })]);
+    // After a failure the record stays in the store, and the app offers a retry for it.
+    const isSaved = await saveChanges([putRecord('bumpPhotos', { id, pregnancyId, date: today })]);
     setState({ status: 'idle' });
     // The gallery can be closed while the save is pending.
-    if (navigation.isFocused()) {
+    if (isSaved && navigation.isFocused()) {
       navigation.navigate('BumpPhoto', { pregnancyId, photoId: id });
     }
   }
@@ -50,7 +52,7 @@ export function usePhotoImport(pregnancyId: string): PhotoImport {
     if (result.status === 'picked') {
       await savePhoto(result.photo);
     } else {
-      setState({ status: result.status === 'cancelled' ? 'idle' : result.status });
+      setState(result.status === 'cancelled' ? { status: 'idle' } : result);
     }
   }
 
