@@ -70,6 +70,16 @@ describe('the breastfeeding timer', () => {
     expect(screen.getByText('1 feed · 15 min')).toBeVisible();
   });
 
+  test('a side starts a new feed when the previous one was left paused', async () => {
+    const services = await renderPostpartum();
+    await pressButton('Feed on the left');
+    await advanceTime(services, 10 * MILLISECONDS_PER_MINUTE);
+    await pressButton(/^Pause the left side/);
+    await advanceTime(services, 3 * MILLISECONDS_PER_HOUR);
+    await pressButton(/^Feed on the right/);
+    expect(screen.getByText('2 feeds · 10 min')).toBeVisible();
+  });
+
   test('two babies run two timers', async () => {
     const services = await renderPostpartum({ babies: [BABY, TWIN] });
     await pressButton('Feed on the left');

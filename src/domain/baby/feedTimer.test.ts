@@ -1,7 +1,7 @@
 import { MILLISECONDS_PER_MINUTE } from '@/domain/dates/instant';
 
 import { feedSchema } from './baby';
-import { finishFeed, getBreastMilliseconds, pauseFeed, toggleSide } from './feedTimer';
+import { canResumeFeed, finishFeed, getBreastMilliseconds, pauseFeed, toggleSide } from './feedTimer';
 
 const STARTED_AT = Date.parse('2027-05-12T02:00Z');
 const LEFT_FEED = toggleSide({ id: 'feed', babyId: 'baby', type: 'breast', startedAt: STARTED_AT }, 'left', STARTED_AT);
@@ -37,6 +37,13 @@ test('returning to a side adds to its time', () => {
 test('a feed that is finished while paused ends at the start of the pause', () => {
   const feed = finishFeed(pauseFeed(LEFT_FEED, getInstantAfter(10)), getInstantAfter(180));
   expect(feed.endedAt).toBe(Date.parse('2027-05-12T02:10Z'));
+});
+
+test.each([
+  [60, true],
+  [61, false],
+])('a feed can be resumed after a pause of %i minutes: %s', (minuteCount, expected) => {
+  expect(canResumeFeed(pauseFeed(LEFT_FEED, STARTED_AT), getInstantAfter(minuteCount))).toBe(expected);
 });
 
 test('setting the clock back adds no negative time', () => {

@@ -1,8 +1,10 @@
-import type { Instant } from '@/domain/dates/instant';
+import { type Instant, MILLISECONDS_PER_HOUR } from '@/domain/dates/instant';
 
 import type { BreastSide, Feed } from './baby';
 
 export const SIDE_DURATION_FIELDS = { left: 'leftMilliseconds', right: 'rightMilliseconds' } as const;
+
+const MAXIMUM_PAUSE_MILLISECONDS = MILLISECONDS_PER_HOUR;
 
 export function findUnfinishedFeed(feeds: readonly Feed[]): Feed | undefined {
   return feeds.findLast((feed) => feed.timer !== undefined);
@@ -38,6 +40,11 @@ export function toggleSide(feed: Feed, side: BreastSide, now: Instant): Feed {
   return getRunningSide(feed) === side
     ? pausedFeed
     : { ...pausedFeed, lastSide: side, timer: { status: 'running', changedAt: now } };
+}
+
+/** False after a pause of over an hour, when the next use of the timer is a new feed. */
+export function canResumeFeed({ timer }: Feed, now: Instant): boolean {
+  return timer?.status !== 'paused' || now - timer.changedAt <= MAXIMUM_PAUSE_MILLISECONDS;
 }
 
 /** A paused feed ends at the start of its pause. */

@@ -41,7 +41,7 @@ const SIDE_MESSAGES: Record<BreastSide, Record<'start' | 'pause' | 'last', Messa
 export function BreastTimerCard({ baby }: { baby: Baby }): ReactElement | null {
   const { t, i18n } = useLingui();
   const navigation = useNavigation();
-  const { startTimer, toggleTimer, finishTimer } = useBreastTimerActions(baby.id);
+  const { toggleTimer, finishTimer } = useBreastTimerActions(baby.id);
   const feeds = useBabyRecords('feeds', baby.id);
   const feed = findUnfinishedFeed(feeds);
   const previousFeed = feeds.findLast(({ type, timer }) => type === 'breast' && !timer);
@@ -82,7 +82,7 @@ export function BreastTimerCard({ baby }: { baby: Baby }): ReactElement | null {
             icon={side === runningSide ? Pause : Play}
             timeText={elapsedFeed && formatTimer(elapsedFeed[SIDE_DURATION_FIELDS[side]] ?? 0)}
             isActive={side === runningSide}
-            onPress={() => (feed ? toggleTimer(feed, side) : startTimer(side))}
+            onPress={() => toggleTimer(feed, side)}
           />
         ))}
         {feed ? (

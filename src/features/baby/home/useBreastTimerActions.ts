@@ -2,15 +2,16 @@ import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
 
 import type { BreastSide, Feed } from '@/domain/baby/baby';
-import { finishFeed, getBreastMilliseconds, toggleSide } from '@/domain/baby/feedTimer';
+import { canResumeFeed, finishFeed, getBreastMilliseconds, toggleSide } from '@/domain/baby/feedTimer';
+import type { Instant } from '@/domain/dates/instant';
 import { useDurationConfirmation } from '@/features/baby/useDurationConfirmation';
 import { useServices } from '@/services/ServicesContext';
 import { putRecord } from '@/storage/changes';
 import { useSaveChanges } from '@/storage/useSaveChanges';
 
 type BreastTimerActions = {
-  startTimer: (side: BreastSide) => Promise<void>;
-  toggleTimer: (feed: Feed, side: BreastSide) => Promise<void>;
+  /** Pauses, resumes or switches the unfinished `feed`. Starts a new feed when there is none to resume. */
+  toggleTimer: (feed: Feed | undefined, side: BreastSide) => Promise<void>;
   finishTimer: (feed: Feed) => Promise<void>;
 };
 
@@ -21,15 +22,22 @@ export function useBreastTimerActions(babyId: string): BreastTimerActions {
   const saveChanges = useSaveChanges();
   const confirmDuration = useDurationConfirmation();
 
-  async function startTimer(side: BreastSide): Promise<void> {
-    const startedAt = clock.getNow();
-    const feed = toggleSide({ id: randomSource.createId(), babyId, type: 'breast', startedAt }, side, startedAt);
-    await saveChanges([putRecord('feeds', feed)], { undoMessage: t`Feed started` });
+  function createFeed(side: BreastSide, startedAt: Instant): Feed {
+    return toggleSide({ id: randomSource.createId(), babyId, type: 'breast', startedAt }, side, startedAt);
   }
 
-  async function toggleTimer(feed: Feed, side: BreastSide): Promise<void> {
-    haptics.playEffect('impact');
-    await saveChanges([putRecord('feeds', toggleSide(feed, side, clock.getNow()))]);
+  async function toggleTimer(feed: Feed | undefined, side: BreastSide): Promise<void> {
+    const now = clock.getNow();
+    if (feed && canResumeFeed(feed, now)) {
+      haptics.playEffect('impact');
+      await saveChanges([putRecord('feeds', toggleSide(feed, side, now))]);
+      return;
+    }
+    const changes = [putRecord('feeds', createFeed(side, now))];
+    if (feed) {
+      changes.push(putRecord('feeds', finishFeed(feed, now)));
+    }
+    await saveChanges(changes, { undoMessage: t`Feed started` });
   }
 
   // The feed is saved before a long duration is queried, so dismissing the question loses nothing.
@@ -41,5 +49,5 @@ export function useBreastTimerActions(babyId: string): BreastTimerActions {
     }
   }
 
-  return { startTimer, toggleTimer, finishTimer };
+  return { toggleTimer, finishTimer };
 }
