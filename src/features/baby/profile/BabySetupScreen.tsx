@@ -20,7 +20,7 @@ export function BabySetupScreen({ route, navigation }: ScreenProps<'BabySetup'>)
     <BirthForm
       title={t`Postpartum`}
       initialValues={route.params ?? {}}
-      onChangeBaby={() => setStatus('changed')}
+      onChange={() => setStatus('changed')}
       onSaved={() => setStatus('saved')}
     />
   );

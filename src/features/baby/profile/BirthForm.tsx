@@ -25,12 +25,12 @@ type BirthFormProps = {
   header?: ReactNode;
   /** `babies` are stored profiles that this form replaces. */
   initialValues: { birthDate?: LocalDate; babyCount?: number; babies?: readonly Baby[] };
-  onChangeBaby?: () => void;
+  onChange?: () => void;
   onSaved: () => void;
 };
 
 /** Saves a birth, its baby profiles if any, and postpartum mode in one transaction. */
-export function BirthForm({ title, header, initialValues, onChangeBaby, onSaved }: BirthFormProps): ReactElement {
+export function BirthForm({ title, header, initialValues, onChange, onSaved }: BirthFormProps): ReactElement {
   const { t, i18n } = useLingui();
   const { randomSource } = useServices();
   const store = useStore();
@@ -46,9 +46,14 @@ export function BirthForm({ title, header, initialValues, onChangeBaby, onSaved 
   );
   const visibleDrafts = drafts.slice(0, babyCount);
 
+  function updateBirthDate(date: LocalDate): void {
+    setBirthDate(date);
+    onChange?.();
+  }
+
   function updateDraft(newDraft: BabyDraft): void {
     setDrafts(drafts.map((draft) => (draft.id === newDraft.id ? newDraft : draft)));
-    onChangeBaby?.();
+    onChange?.();
   }
 
   async function saveBirth(babies: Baby[]): Promise<void> {
@@ -97,7 +102,7 @@ export function BirthForm({ title, header, initialValues, onChangeBaby, onSaved 
         description={t`A baby profile is optional. Without one, you follow only your own recovery.`}
       />
       <Card>
-        <BirthDateField value={birthDate} isSubmitted={isSubmitted} onChange={setBirthDate} />
+        <BirthDateField value={birthDate} isSubmitted={isSubmitted} onChange={updateBirthDate} />
         <LabeledControl label={t`Baby profiles`}>
           <SegmentedControl
             label={t`Baby profiles`}
