@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildPeriod } from '@test/builders';
 import { readCommittedStore, readRecords } from '@test/committedData';
 import { flushPendingWork, openRoute, renderApp } from '@test/renderApp';
-import { enterText, pressButton, pressControl } from '@test/userActions';
+import { enterText, pickValue, pressButton, pressControl } from '@test/userActions';
 
 import { BABY, BOTTLE, renderPostpartum, renderRoute, TWIN } from './babyFixtures';
 
@@ -29,6 +29,14 @@ describe('profiles', () => {
     await openRoute('BabySetup');
     await pressButton('Continue');
     expect(screen.getByText('Choose the date of birth.')).toBeVisible();
+  });
+
+  test('set-up asks before discarding a chosen date', async () => {
+    await renderApp({ scenario: 'empty' });
+    await openRoute('BabySetup');
+    await pickValue(/^Date of birth/, '2027-05-10');
+    await pressButton('Close');
+    expect(screen.getByText('Discard your changes?')).toBeVisible();
   });
 
   test('answering the onboarding step again replaces the earlier answer', async () => {
@@ -83,8 +91,15 @@ describe('recovery', () => {
   });
 
   test('logging bleeding shows when to call for help', async () => {
-    await renderPostpartum();
+    await renderPostpartum({ babies: [], profile: { reportedBirthDate: '2027-05-01' } });
     await pressControl('radio', 'Heavy');
+    expect(screen.getByText(/^If you soak a pad within an hour/)).toBeVisible();
+  });
+
+  test('logging bleeding from the baby Home shows when to call for help', async () => {
+    await renderPostpartum();
+    await pressButton(/^How is today/);
+    await pressControl('radio', /^Heavy/);
     expect(screen.getByText(/^If you soak a pad within an hour/)).toBeVisible();
   });
 

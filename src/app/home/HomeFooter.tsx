@@ -4,7 +4,7 @@ import { AdBanner } from '@/features/ads/AdBanner';
 import { BackupSuggestion } from '@/features/backup/BackupSuggestion';
 import { WarningSignsRow } from '@/features/pregnancy/WarningSignsRow';
 
-/** The last rows of Home in every mode. Each decides for itself whether it applies. */
+/** The last rows of Home. Each decides for itself whether it applies. */
 export function HomeFooter(): ReactElement {
   return (
     <>

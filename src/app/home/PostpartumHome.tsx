@@ -3,12 +3,16 @@ import type { ReactElement } from 'react';
 
 import { findLatestBirth } from '@/domain/baby/findLatestBirth';
 import { BabyDashboard } from '@/features/baby/home/BabyDashboard';
+import { BackupSuggestion } from '@/features/backup/BackupSuggestion';
 import { ContraceptionCard } from '@/features/contraception/ContraceptionCard';
 import { PeriodReturnCard } from '@/features/cycle/PeriodReturnCard';
+import { TodaySummaryCard } from '@/features/dayLog/TodaySummaryCard';
 import { ModeChip } from '@/features/modes/ModeChip';
 import { getRecoveryMessage } from '@/features/postpartum/getRecoveryMessage';
+import { LowMoodNotice } from '@/features/postpartum/LowMoodNotice';
 import { RecoveryLog } from '@/features/postpartum/RecoveryLog';
 import { RecoveryOverview } from '@/features/postpartum/RecoveryOverview';
+import { WarningSignsRow } from '@/features/pregnancy/WarningSignsRow';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/TodayProvider';
 import { useCycleHistory } from '@/storage/cycleHooks';
@@ -16,7 +20,6 @@ import { PageTitle } from '@/ui/screen/PageTitle';
 import { Screen } from '@/ui/screen/Screen';
 import { Section } from '@/ui/Section';
 
-import { HomeFooter } from './HomeFooter';
 import { HomeNotices } from './HomeNotices';
 
 export function PostpartumHome(): ReactElement {
@@ -28,9 +31,9 @@ export function PostpartumHome(): ReactElement {
     <Screen glow="accent" toastEdge="top">
       {birth && birth.babies.length > 0 ? (
         <>
-          <BabyDashboard titleAccessory={<ModeChip />} notices={<HomeNotices />} />
+          <BabyDashboard titleAccessory={<ModeChip />} notices={<PostpartumNotices />} />
           <Section title={t`Your recovery`} subtitle={i18n._(getRecoveryMessage(birth.date, today))}>
-            <RecoveryLog />
+            <TodaySummaryCard />
           </Section>
         </>
       ) : (
@@ -41,13 +44,23 @@ export function PostpartumHome(): ReactElement {
             accessory={<ModeChip />}
           />
           <RecoveryOverview birthDate={birth?.date} />
-          <HomeNotices />
           <RecoveryLog />
+          <PostpartumNotices />
         </>
       )}
       <PeriodReturnCard />
       <ContraceptionCard />
-      <HomeFooter />
+      <BackupSuggestion />
     </Screen>
+  );
+}
+
+function PostpartumNotices(): ReactElement {
+  return (
+    <>
+      <LowMoodNotice />
+      <HomeNotices />
+      <WarningSignsRow />
+    </>
   );
 }

@@ -1,3 +1,4 @@
+import type { Baby } from '@/domain/baby/baby';
 import { sliceByDateRange } from '@/domain/collections/binarySearch';
 import type { CycleHistory } from '@/domain/cycle/cycleAnalysis';
 import { getBleedingContext } from '@/domain/cycle/getBleedingContext';
@@ -10,8 +11,12 @@ import { findOngoingPregnancy } from './pregnancy';
 
 const RECENT_BLEEDING_DAYS = 2;
 
-export function isWithinYearAfter(date: LocalDate, today: LocalDate): boolean {
+function isWithinYearAfter(date: LocalDate, today: LocalDate): boolean {
   return today <= addMonths(date, MONTHS_PER_YEAR);
+}
+
+export function hasBabyInFirstYear(babies: readonly Baby[], today: LocalDate): boolean {
+  return babies.some(({ birthDate }) => isWithinYearAfter(birthDate, today));
 }
 
 /** True in the pregnancy and postpartum modes, and for a year after any birth or end of a pregnancy. */

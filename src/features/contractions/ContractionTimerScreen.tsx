@@ -72,7 +72,7 @@ function ContractionTimer({ pregnancy }: { pregnancy: Pregnancy }): ReactElement
           ))}
         </ListGroup>
       )}
-      <WarningSignsLink isPregnant />
+      <WarningSignsLink topic="pregnancy" />
       <Text
         variant="caption"
         color="textMuted"

@@ -1,12 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
-import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import type { ReactElement } from 'react';
 
-import { hasPersistentLowMood } from '@/domain/baby/hasPersistentLowMood';
 import { type DayLog, isBleedingFlow } from '@/domain/dayLog/dayLog';
 import { useToday } from '@/services/TodayProvider';
-import { useBleedingContext, useCycleHistory } from '@/storage/cycleHooks';
+import { useBleedingContext } from '@/storage/cycleHooks';
 import { useRecord } from '@/storage/readHooks';
 import { useUpdateDayLogs } from '@/storage/useUpdateDayLogs';
 import { Card } from '@/ui/Card';
@@ -15,15 +13,13 @@ import { FlowTiles } from '@/ui/dayLog/FlowTiles';
 import { MoodTiles } from '@/ui/dayLog/MoodTiles';
 import { InlineAction } from '@/ui/InlineAction';
 import { LabeledControl } from '@/ui/LabeledControl';
-import { Notice } from '@/ui/Notice';
 import { Text } from '@/ui/Text';
 
-/** Today's bleeding and mood, each saved with one tap, and the advice that follows from them. */
+/** Today's bleeding and mood, each saved with one tap. */
 export function RecoveryLog(): ReactElement {
   const { t } = useLingui();
   const navigation = useNavigation();
   const today = useToday();
-  const history = useCycleHistory();
   const updateDayLogs = useUpdateDayLogs();
   const { flow, mood, periodOverride } = useRecord('dayLogs', today) ?? {};
   const bleedingContext = useBleedingContext(today);
@@ -33,44 +29,35 @@ export function RecoveryLog(): ReactElement {
   }
 
   return (
-    <>
-      <Card
-        title={t`How are you today?`}
-        accessory={
-          <InlineAction
-            label={t`More`}
-            spokenLabel={t`Edit today’s log`}
-            onPress={() => navigation.navigate('DayLog', { date: today })}
-          />
-        }
-      >
-        <LabeledControl label={t`Bleeding`}>
-          <FlowTiles
-            label={t`Bleeding`}
-            value={flow}
-            onChange={(value) =>
-              saveFields({ flow: value, periodOverride: isBleedingFlow(value) ? periodOverride : undefined })
-            }
-          />
-          {flow === 'unspecified' && (
-            <Text
-              variant="caption"
-              color="textMuted"
-            >{t`Marked as a bleeding day. Add how heavy it was, if you like.`}</Text>
-          )}
-        </LabeledControl>
-        {bleedingContext && isBleedingFlow(flow) && <BleedingAdvice context={bleedingContext} />}
-        <LabeledControl label={t`Mood`}>
-          <MoodTiles value={mood} onChange={(value) => saveFields({ mood: value })} />
-        </LabeledControl>
-      </Card>
-      {hasPersistentLowMood(history.dayLogs, today) && (
-        <Notice
-          icon={HeartHandshake}
-          title={t`You don’t have to manage this alone`}
-          message={t`You’ve logged feeling sad or anxious on several days. Talk to your doctor or midwife this week. If you think of harming yourself or anyone else, call emergency services now.`}
+    <Card
+      title={t`How are you today?`}
+      accessory={
+        <InlineAction
+          label={t`More`}
+          spokenLabel={t`Edit today’s log`}
+          onPress={() => navigation.navigate('DayLog', { date: today })}
         />
-      )}
-    </>
+      }
+    >
+      <LabeledControl label={t`Bleeding`}>
+        <FlowTiles
+          label={t`Bleeding`}
+          value={flow}
+          onChange={(value) =>
+            saveFields({ flow: value, periodOverride: isBleedingFlow(value) ? periodOverride : undefined })
+          }
+        />
+        {flow === 'unspecified' && (
+          <Text
+            variant="caption"
+            color="textMuted"
+          >{t`Marked as a bleeding day. Add how heavy it was, if you like.`}</Text>
+        )}
+      </LabeledControl>
+      {bleedingContext && isBleedingFlow(flow) && <BleedingAdvice context={bleedingContext} />}
+      <LabeledControl label={t`Mood`}>
+        <MoodTiles value={mood} onChange={(value) => saveFields({ mood: value })} />
+      </LabeledControl>
+    </Card>
   );
 }

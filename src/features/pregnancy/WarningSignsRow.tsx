@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { areWarningSignsRelevant } from '@/domain/pregnancy/warningSigns';
+import { areWarningSignsRelevant, hasBabyInFirstYear } from '@/domain/pregnancy/warningSigns';
 import { useToday } from '@/services/TodayProvider';
 import { useCycleAnalysis, useCycleHistory } from '@/storage/cycleHooks';
 import { WarningSignsLink } from '@/ui/pregnancy/WarningSignsLink';
@@ -10,7 +10,13 @@ export function WarningSignsRow(): ReactElement | null {
   const today = useToday();
   // A deleted pregnancy leaves no date to count from, only the wait for the next period.
   const isAwaitingPeriod = useCycleAnalysis().pauseReason === 'afterPregnancy';
-  return isAwaitingPeriod || areWarningSignsRelevant(history, today) ? (
-    <WarningSignsLink isPregnant={history.profile.mode === 'pregnancy'} />
-  ) : null;
+  if (!isAwaitingPeriod && !areWarningSignsRelevant(history, today)) {
+    return null;
+  }
+  const { mode } = history.profile;
+  if (mode === 'pregnancy') {
+    return <WarningSignsLink topic="pregnancy" />;
+  }
+  const isBabyShown = mode === 'postpartum' && hasBabyInFirstYear(history.babies, today);
+  return <WarningSignsLink topic={isBabyShown ? 'infant' : 'recovery'} />;
 }

@@ -24,7 +24,7 @@ import Wind from 'lucide-react-native/icons/wind';
 import Zap from 'lucide-react-native/icons/zap';
 
 import { FEVER_MILLICELSIUS } from '@/domain/ovulation/findTemperatureRise';
-import { isWithinYearAfter } from '@/domain/pregnancy/warningSigns';
+import { hasBabyInFirstYear } from '@/domain/pregnancy/warningSigns';
 import { fromMillicelsius } from '@/domain/units/temperature';
 import { UNIT_SYMBOLS } from '@/i18n/createNumberFormats';
 import { useFormats } from '@/i18n/LocaleProvider';
@@ -42,7 +42,7 @@ export function useWarningSignGroups(isPregnant: boolean): WarningSignGroup[] {
   const { t } = useLingui();
   const { formatNumber, temperatureUnit } = useFormats();
   const today = useToday();
-  const hasInfant = useRecords('babies').some(({ birthDate }) => isWithinYearAfter(birthDate, today));
+  const hasInfant = hasBabyInFirstYear(useRecords('babies'), today);
 
   function formatThreshold(millicelsius: number): string {
     return `${formatNumber(fromMillicelsius(millicelsius, temperatureUnit), 1)}\u00A0${UNIT_SYMBOLS[temperatureUnit]}`;

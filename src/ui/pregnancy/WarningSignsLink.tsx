@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
 import Phone from 'lucide-react-native/icons/phone';
@@ -5,16 +6,22 @@ import type { ReactElement } from 'react';
 
 import { ListRow } from '@/ui/ListRow';
 
-/** Unless `isPregnant`, the wording mentions neither a pregnancy nor a baby, so it also suits a loss. */
-export function WarningSignsLink({ isPregnant }: { isPregnant: boolean }): ReactElement {
-  const { t } = useLingui();
+const SUBTITLES = {
+  pregnancy: msg`Bleeding, fluid, pain, less movement`,
+  infant: msg`For you and for your baby`,
+  // Mentions neither a pregnancy nor a baby, so that it also suits a loss.
+  recovery: msg`Heavy bleeding, fever, severe pain`,
+};
+
+export function WarningSignsLink({ topic }: { topic: keyof typeof SUBTITLES }): ReactElement {
+  const { t, i18n } = useLingui();
   const navigation = useNavigation();
   return (
     <ListRow
       icon={Phone}
       tone="warning"
       title={t`When to call right away`}
-      subtitle={isPregnant ? t`Bleeding, fluid, pain, less movement` : t`Heavy bleeding, fever, severe pain`}
+      subtitle={i18n._(SUBTITLES[topic])}
       onPress={() => navigation.navigate('WarningSigns')}
     />
   );

@@ -1,20 +1,22 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 
-import type { Diaper } from '@/domain/baby/baby';
+import { type Diaper, DIAPER_TYPES } from '@/domain/baby/baby';
 import { findDiaperError } from '@/domain/baby/entryValidation';
-import { useDiaperOptions } from '@/features/baby/useDiaperOptions';
+import { DiaperIllustration } from '@/features/baby/DiaperIllustration';
+import { DIAPER_TYPE_LABELS } from '@/i18n/babyLabels';
 import type { ScreenProps } from '@/services/routes/routeTypes';
-import { ChoiceList } from '@/ui/ChoiceList';
+import { Card } from '@/ui/Card';
+import { Column } from '@/ui/layout';
 import { InstantField } from '@/ui/PickerFields';
+import { SegmentedControl } from '@/ui/SegmentedControl';
 
 import { EntryForm } from './EntryForm';
 import { useEntryDateLimits } from './useEntryDateLimits';
 import { useEntryDraft } from './useEntryDraft';
 
 export function DiaperFormScreen({ route }: ScreenProps<'DiaperForm'>): ReactElement {
-  const { t } = useLingui();
-  const options = useDiaperOptions();
+  const { t, i18n } = useLingui();
   const dateLimits = useEntryDateLimits(route.params.babyId);
   const draft = useEntryDraft(
     'diapers',
@@ -23,13 +25,24 @@ export function DiaperFormScreen({ route }: ScreenProps<'DiaperForm'>): ReactEle
   );
   const { entry: diaper, setEntry: setDiaper } = draft;
   return (
-    <EntryForm title={t`Diaper`} tone="fertile" draft={draft} findError={findDiaperError}>
-      <ChoiceList
-        label={t`Diaper`}
-        options={options}
-        value={diaper.type}
-        onChange={(type) => setDiaper({ ...diaper, type })}
-      />
+    <EntryForm
+      title={t`Diaper`}
+      tone="fertile"
+      draft={draft}
+      notePlaceholder={t`Color, a rash, or anything unusual`}
+      findError={findDiaperError}
+    >
+      <Card gap={16}>
+        <Column align="center">
+          <DiaperIllustration type={diaper.type} size={168} />
+        </Column>
+        <SegmentedControl
+          label={t`Diaper`}
+          options={DIAPER_TYPES.map((value) => ({ value, label: i18n._(DIAPER_TYPE_LABELS[value]) }))}
+          value={diaper.type}
+          onChange={(type) => setDiaper({ ...diaper, type })}
+        />
+      </Card>
       <InstantField
         label={t`Date`}
         value={diaper.changedAt}

@@ -33,7 +33,7 @@ export function BabyDashboard({ titleAccessory, notices }: BabyDashboardProps): 
   }
   const hasSeveralBabies = babies.length > 1;
   const isTimelineLeading = !hasSeveralBabies && height / fontScale >= LEADING_TIMELINE_MINIMUM_HEIGHT;
-  const timelineCard = <WeekTimelineCard babyId={baby.id} />;
+  const timelineCard = <WeekTimelineCard baby={baby} />;
   return (
     <>
       <PageTitle

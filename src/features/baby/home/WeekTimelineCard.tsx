@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Baby } from '@/domain/baby/baby';
 import type { CareDay } from '@/domain/baby/describeCareDay';
 import { DAYS_PER_WEEK } from '@/domain/dates/localDate';
 import { useRecentCareDays } from '@/features/baby/babyHooks';
@@ -62,9 +63,9 @@ function TimelineRow({ day }: { day: CareDay }): ReactElement {
   );
 }
 
-export function WeekTimelineCard({ babyId }: { babyId: string }): ReactElement {
+export function WeekTimelineCard({ baby }: { baby: Baby }): ReactElement {
   const { t } = useLingui();
-  const days = useRecentCareDays(babyId, DAYS_PER_WEEK);
+  const days = useRecentCareDays(baby.id, DAYS_PER_WEEK).filter((day) => day.date >= baby.birthDate);
   return (
     <Card title={t`Last 7 days`} accessory={<TimelineLegend />} gap={6} style={{ paddingTop: 14, paddingBottom: 12 }}>
       <View>
