@@ -46,7 +46,13 @@ describe('the planner', () => {
   test('a distant yes says why its chance is lower', async () => {
     await openForecast('regular-cycles', PREMIUM);
     await pickValue(/^From,/, '2027-10-15');
-    expect(await screen.findByText('The timing can shift, so the chance is about 5 in 10.')).toBeVisible();
+    expect(await screen.findByText(/overlaps your dates, but it could come 7 days earlier or later\.$/)).toBeVisible();
+  });
+
+  test('a yes with a chance under 7 in 10 is worded as a condition', async () => {
+    await openForecast('regular-cycles', PREMIUM);
+    await pickValue(/^From,/, '2027-10-15');
+    expect(await screen.findByRole('heading', { name: 'Yes, if the prediction holds' })).toBeVisible();
   });
 
   test('a start after the end moves the end', async () => {

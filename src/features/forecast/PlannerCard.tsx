@@ -43,7 +43,7 @@ export function PlannerCard(): ReactElement {
       <Text variant="heading" role="heading">
         {hormonalCourse ? t`Will I be bleeding?` : t`Will I have my period?`}
       </Text>
-      <Grid gap={8} minimumItemWidth={118}>
+      <Grid gap={8}>
         <DateField
           label={t({ message: 'From', context: 'date range' })}
           value={range.startDate}

@@ -18,13 +18,25 @@ import { CONTROL_RADIUS } from '@/ui/theme/metrics';
 import { type Tone, TONES } from '@/ui/theme/palette';
 import { useAnnouncement } from '@/ui/useAnnouncement';
 
+import { ChanceMeter } from './ChanceMeter';
 import { PlannerChart } from './PlannerChart';
-import { ANSWER_STYLES, getChanceMessage, getExplanationMessage, UNKNOWN_MESSAGES } from './plannerMessages';
+import {
+  getAnswerStyle,
+  getChanceMessage,
+  getChanceTenths,
+  getExplanationMessage,
+  UNKNOWN_MESSAGES,
+} from './plannerMessages';
 
-type OutcomePanelProps = PropsWithChildren<{ title: string; chance?: string; message: string; tone: Tone }>;
+type OutcomePanelProps = PropsWithChildren<{
+  title: string;
+  chance?: { tenths: number; text: string };
+  message: string;
+  tone: Tone;
+}>;
 
 function OutcomePanel({ title, chance, message, tone, children }: OutcomePanelProps): ReactElement {
-  useAnnouncement(joinLabels(title, message, chance));
+  useAnnouncement(joinLabels(title, message, chance?.text));
   return (
     <Card tone={tone} gap={8} style={{ borderRadius: CONTROL_RADIUS, padding: 14 }}>
       <Column gap={2}>
@@ -32,8 +44,13 @@ function OutcomePanel({ title, chance, message, tone, children }: OutcomePanelPr
           {title}
         </Text>
         <Text>{message}</Text>
-        {chance !== undefined && <Text variant="label">{chance}</Text>}
       </Column>
+      {chance && (
+        <Column gap={6} style={{ marginTop: 4 }}>
+          <ChanceMeter tenths={chance.tenths} tone={tone} />
+          <Text variant="label">{chance.text}</Text>
+        </Column>
+      )}
       {children}
     </Card>
   );
@@ -69,12 +86,13 @@ export function PlannerOutcome({ range }: { range: DateRange }): ReactElement {
     );
   }
 
-  const { title, tone } = ANSWER_STYLES[result.status];
+  const { title, tone } = getAnswerStyle(result);
+  const chance = { tenths: getChanceTenths(result), text: i18n._(getChanceMessage(result)) };
   const explanation = i18n._(getExplanationMessage(result, range, formatDateRange(result.period)));
   return (
     <>
       <PlannerChart chart={result.chart} range={range} />
-      <OutcomePanel tone={tone} title={i18n._(title)} message={explanation} chance={i18n._(getChanceMessage(result))}>
+      <OutcomePanel tone={tone} title={i18n._(title)} message={explanation} chance={chance}>
         {result.period.isRoughGuess && (
           <Text variant="caption">{t`With a margin this wide, the date is a rough guess.`}</Text>
         )}
