@@ -39,6 +39,10 @@ captureStates({
     launch: { scenario: 'health-notices', premium: true },
     route: ['CycleReview', { startDate: '2027-04-03' }],
   },
+  'insights-review-unlogged': {
+    launch: { scenario: 'missed-period', premium: true },
+    route: ['CycleReview', { startDate: '2027-03-29' }],
+  },
   'insights-review-missed-period': {
     launch: { scenario: 'missed-period', premium: true },
     route: ['CycleReview', { startDate: '2026-12-07' }],

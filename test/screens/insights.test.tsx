@@ -124,7 +124,15 @@ describe('the review', () => {
 
   test('says that pain, medication, energy and symptoms were not logged', async () => {
     await openReview('missed-period', PREMIUM);
-    expect(screen.getAllByText('Nothing logged')).toHaveLength(4);
+    expect(screen.getAllByLabelText(/^(Pain|Medication|Energy|Symptoms), Nothing logged$/)).toHaveLength(4);
+  });
+
+  test('shows a symptom that is added from it', async () => {
+    await openReview('missed-period', PREMIUM);
+    await pressButton('Add what you remember');
+    await pressControl('checkbox', 'Cramps');
+    await pressButton('Save');
+    expect(screen.getByText('Cramps · 1 day')).toBeVisible();
   });
 });
 

@@ -11,6 +11,8 @@ import { listNotablePoints, type NotablePoint } from './listNotablePoints';
 const FREQUENT_SYMPTOM_COUNT = 5;
 const FLOW_LEVELS: Partial<Record<Flow, number>> = { light: 1, medium: 2, heavy: 3 };
 
+export type ReviewTopic = 'pain' | 'medication' | 'energy' | 'symptoms';
+
 /** The Premium part of a review. Each `count` is a number of days. */
 type CycleReview = {
   heaviestCycleDay: number | null;
@@ -19,6 +21,7 @@ type CycleReview = {
   energyLevels: (number | null)[];
   frequentSymptoms: Occurrence<Symptom>[];
   notablePoints: NotablePoint[];
+  loggedDayCount: number;
 };
 
 type ReviewInput = { cycle: Cycle; cycles: readonly Cycle[]; dayLogs: readonly DayLog[]; today: LocalDate };
@@ -38,5 +41,15 @@ export function buildCycleReview({ cycle, cycles, dayLogs, today }: ReviewInput)
     energyLevels: days.map((day) => day?.energy ?? null),
     frequentSymptoms: countOccurrences(symptoms).slice(0, FREQUENT_SYMPTOM_COUNT),
     notablePoints: listNotablePoints({ cycle, cycles, cycleDayLogs, today }),
+    loggedDayCount: cycleDayLogs.length,
   };
+}
+
+export function listUnloggedTopics(review: CycleReview): ReviewTopic[] {
+  const topics: ReviewTopic[] = [];
+  if (review.highestPain === null) topics.push('pain');
+  if (review.medications.length === 0) topics.push('medication');
+  if (review.energyLevels.every((level) => level === null)) topics.push('energy');
+  if (review.frequentSymptoms.length === 0) topics.push('symptoms');
+  return topics;
 }

@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import Droplet from 'lucide-react-native/icons/droplet';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Pill from 'lucide-react-native/icons/pill';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
@@ -8,7 +9,7 @@ import type { Cycle } from '@/domain/cycle/cycleAnalysis';
 import { isWithdrawalBleed } from '@/domain/cycle/describeDay';
 import { MAXIMUM_ENERGY, MAXIMUM_PAIN } from '@/domain/dayLog/dayLog';
 import type { Peak } from '@/domain/insights/cycleDays';
-import { buildCycleReview } from '@/domain/review/buildCycleReview';
+import { buildCycleReview, listUnloggedTopics } from '@/domain/review/buildCycleReview';
 import { getCycleTimeline } from '@/domain/review/cycleTimeline';
 import { LevelCard } from '@/features/insights/LevelCard';
 import { getDayCountMessage } from '@/i18n/cycleLabels';
@@ -24,6 +25,7 @@ import { StatTile } from '@/ui/StatTile';
 import { Tag } from '@/ui/Tag';
 
 import { NotablePoints } from './NotablePoints';
+import { UnloggedTopicsCard } from './UnloggedTopicsCard';
 
 const MISSING_VALUE = '–';
 
@@ -41,28 +43,37 @@ function PeriodTile({ cycle, heaviestCycleDay }: { cycle: Cycle; heaviestCycleDa
   return <StatTile icon={Droplet} tone="period" label={label} {...content} />;
 }
 
-function PainTile({ peak }: { peak: Peak | null }): ReactElement {
+function PainTile({ peak: { level, cycleDay } }: { peak: Peak }): ReactElement {
   const { t } = useLingui();
-  const heading = { icon: Zap, tone: 'warning', label: t`Highest pain` } as const;
-  if (!peak) {
-    return <StatTile {...heading} value={MISSING_VALUE} caption={t`Nothing logged`} />;
-  }
-  const { level, cycleDay } = peak;
   return (
     <StatTile
-      {...heading}
+      icon={Zap}
+      tone="warning"
+      label={t`Highest pain`}
       value={t`${level} of ${MAXIMUM_PAIN}`}
       caption={level === 0 ? t`No pain` : t`On day ${cycleDay}`}
     />
   );
 }
 
+function LoggedDaysTile({ loggedDayCount, dayCount }: { loggedDayCount: number; dayCount: number }): ReactElement {
+  const { t } = useLingui();
+  return (
+    <StatTile
+      icon={NotebookPen}
+      label={t`Days logged`}
+      value={t`${loggedDayCount} of ${dayCount}`}
+      caption={t`In this cycle`}
+    />
+  );
+}
+
 type DayCountCardProps = { title: string; items: readonly { name: string; icon: IconComponent; dayCount: number }[] };
 
-function DayCountCard({ title, items }: DayCountCardProps): ReactElement {
-  const { t, i18n } = useLingui();
+function DayCountCard({ title, items }: DayCountCardProps): ReactElement | null {
+  const { i18n } = useLingui();
   if (items.length === 0) {
-    return <Card title={title} accessory={t`Nothing logged`} />;
+    return null;
   }
   return (
     <Card title={title}>
@@ -81,22 +92,30 @@ export function ReviewDetails({ cycle }: { cycle: Cycle }): ReactElement {
   const dayLogs = useRecords('dayLogs');
   const today = useToday();
   const review = buildCycleReview({ cycle, cycles, dayLogs, today });
+  const unloggedTopics = listUnloggedTopics(review);
+  const timeline = getCycleTimeline(cycle, today);
   return (
     <>
       <Grid>
         <PeriodTile cycle={cycle} heaviestCycleDay={review.heaviestCycleDay} />
-        <PainTile peak={review.highestPain} />
+        {review.highestPain ? (
+          <PainTile peak={review.highestPain} />
+        ) : (
+          <LoggedDaysTile loggedDayCount={review.loggedDayCount} dayCount={timeline.dayCount} />
+        )}
       </Grid>
       <DayCountCard
         title={t`Medication`}
         items={review.medications.map(({ value, count }) => ({ name: value, icon: Pill, dayCount: count }))}
       />
-      <LevelCard
-        title={t`Energy`}
-        levels={review.energyLevels}
-        maximumLevel={MAXIMUM_ENERGY}
-        periodDayCount={getCycleTimeline(cycle, today).periodDayCount}
-      />
+      {!unloggedTopics.includes('energy') && (
+        <LevelCard
+          title={t`Energy`}
+          levels={review.energyLevels}
+          maximumLevel={MAXIMUM_ENERGY}
+          periodDayCount={timeline.periodDayCount}
+        />
+      )}
       <DayCountCard
         title={t`Most frequent symptoms`}
         items={review.frequentSymptoms.map(({ value, count }) => ({
@@ -105,6 +124,7 @@ export function ReviewDetails({ cycle }: { cycle: Cycle }): ReactElement {
           dayCount: count,
         }))}
       />
+      {unloggedTopics.length > 0 && <UnloggedTopicsCard topics={unloggedTopics} startDate={cycle.startDate} />}
       <NotablePoints points={review.notablePoints} />
     </>
   );

@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import type { Cycle } from '@/domain/cycle/cycleAnalysis';
 import {
@@ -42,7 +43,9 @@ function LabeledTimeline({ label, timeline, scaleDays, isMuted }: LabeledTimelin
       {isPremium ? (
         <TimelineBar timeline={timeline} scaleDays={scaleDays} isMuted={isMuted} />
       ) : (
-        <ProgressBar label={label} fraction={timeline.dayCount / scaleDays} tone={isMuted ? 'neutral' : 'accent'} />
+        <View style={isMuted && { opacity: 0.5 }}>
+          <ProgressBar label={label} fraction={timeline.dayCount / scaleDays} />
+        </View>
       )}
     </Column>
   );
@@ -63,7 +66,7 @@ export function ReviewLength({ cycle }: { cycle: Cycle }): ReactElement {
     <>
       <Column gap={2} align="center" style={{ paddingBottom: 4 }}>
         <Text color="textMuted">{datesText}</Text>
-        <Text variant="display" role="heading" align="center">
+        <Text variant="display" role="heading" align="center" style={{ marginBottom: 4 }}>
           {i18n._(isCurrent ? getCycleDayMessage(timeline.dayCount) : getDayCountMessage(timeline.dayCount))}
         </Text>
         {differenceDays !== null && <Tag label={i18n._(getLengthDifferenceMessage(differenceDays))} />}
