@@ -77,7 +77,7 @@ async function stopPill(services) {
 
 async function logWithdrawalBleed(services) {
   await resumeOnDate(services, '2027-07-15');
-  await pressButton('Period started');
+  await pressButton('Log bleeding');
 }
 
 async function logPeriodAfterPill(services) {
