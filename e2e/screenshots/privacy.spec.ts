@@ -130,6 +130,11 @@ captureStates({
   },
   'privacy-delete-unreadable': { launch: { ...REGULAR, database: 'keyMissing' }, route: ['DeleteData'] },
   'privacy-overview': { launch: { scenario: 'analytics-on' }, route: ['Privacy'] },
+  'privacy-overview-statistics': {
+    launch: { scenario: 'analytics-on' },
+    route: ['Privacy'],
+    prepareState: (app) => app.pressButton('What statistics include'),
+  },
   'privacy-backup-suggestion': { launch: { scenario: 'backup-overdue' } },
   'privacy-settings': { launch: { scenario: 'backup-overdue' }, route: ['Tabs', { screen: 'Settings' }] },
 });

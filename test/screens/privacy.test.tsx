@@ -186,11 +186,23 @@ describe('analytics', () => {
   test('the privacy screen says when the build has no endpoint', async () => {
     const { analytics } = await renderApp({ data: ANALYTICS_ON });
     analytics.hasEndpoint = false;
-
     await openRoute('Privacy');
+
+    await pressButton('What statistics include');
 
     expect(screen.getByText(/has no statistics server/)).toBeVisible();
   });
+});
+
+test.each([
+  [true, /^Reminders, Neutral words/],
+  [false, /^Reminders, Full details/],
+])('with isDiscreet %p the privacy screen shows %p', async (isDiscreet, expectedName) => {
+  await renderApp({ data: { profile: { isDiscreet } } });
+
+  await openRoute('Privacy');
+
+  expect(screen.getByRole('button', { name: expectedName })).toBeVisible();
 });
 
 test('turning discreet mode off changes the preview', async () => {
