@@ -32,7 +32,8 @@ export function renderStyleSheet({ widthPoints, heightPoints, marginPoints }: Pa
     section:last-child { margin-bottom: 0; }
     .name-line { flex: 0 0 200px; border-top: 1px solid ${COLORS.textMuted}; padding-top: 2px; }
     .facts { display: flex; gap: 16px; margin-top: 10px; }
-    .facts > div { flex: 1 1 0; max-width: 33%; }
+    .facts > div { flex: 0 1 calc(25% - 12px); }
+    section:first-of-type dt { white-space: nowrap; }
     .value { font-size: 19px; font-weight: bold; line-height: 1.3; }
     .absent { font-size: 14px; line-height: 25px; color: ${COLORS.textMuted}; }
     .detail, .introduction, .name-line { font-size: 11px; color: ${COLORS.textMuted}; }

@@ -48,6 +48,14 @@ export function renderCycleChart(cycles: readonly ReportCycle[], style: ChartSty
     return `M${getX(index) - barWidth / 2} ${getY(0)}V${getY(dayCount)}h${barWidth}V${getY(0)}Z`;
   }
 
+  /** The rectangle hides a grid line that would strike through the digits. */
+  function renderLengthLabel(index: number, lengthDays: number): Markup {
+    const [x, y] = [getX(index), getY(lengthDays)];
+    return createMarkup`<rect x="${x - MINIMUM_LABELED_SLOT_WIDTH / 2}" y="${y - 14}"
+        width="${MINIMUM_LABELED_SLOT_WIDTH}" height="12" fill="${colors.surface}" />
+      <text x="${x}" y="${y - 4}" text-anchor="middle" font-size="11" fill="${colors.text}">${lengthDays}</text>`;
+  }
+
   return renderPlot(
     bars.map(({ lengthDays, periodLengthDays, isOnHormones }, index) => [
       createMarkup`<path d="${getBarPath(index, lengthDays)}" fill="${isOnHormones ? colors.surface : colors.accentSoft}"
@@ -55,9 +63,7 @@ export function renderCycleChart(cycles: readonly ReportCycle[], style: ChartSty
         stroke-dasharray="${isOnHormones ? '3 2' : 'none'}" />`,
       periodLengthDays !== null &&
         createMarkup`<path d="${getBarPath(index, periodLengthDays)}" fill="${colors.period}" />`,
-      slotWidth >= MINIMUM_LABELED_SLOT_WIDTH &&
-        createMarkup`<text x="${getX(index)}" y="${getY(lengthDays) - 4}" text-anchor="middle" font-size="11"
-          fill="${colors.text}">${lengthDays}</text>`,
+      slotWidth >= MINIMUM_LABELED_SLOT_WIDTH && renderLengthLabel(index, lengthDays),
     ]),
   );
 }
