@@ -53,6 +53,7 @@ const config: ExpoConfig = {
     ['expo-calendar', { remindersPermission: false }],
     ['expo-localization', { supportedLocales: Object.keys(permissionPrompts) }],
     'expo-iap',
+    ['react-native-permissions', { iosPermissions: ['Camera'] }],
     [
       'react-native-notify-kit',
       { android: { icons: [{ name: 'notification_icon', path: './assets/notification-icon.png', type: 'small' }] } },

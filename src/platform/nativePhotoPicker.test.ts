@@ -1,11 +1,14 @@
 import { ImageManipulator } from 'expo-image-manipulator';
+import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import { request } from 'react-native-permissions';
 
 import { nativePhotoPicker } from './nativePhotoPicker';
 
 const mockDeleteEntry = jest.fn();
 
 jest.mock('react-native-image-picker', () => ({ launchCamera: jest.fn(), launchImageLibrary: jest.fn() }));
+jest.mock('react-native-permissions', () => jest.requireActual('react-native-permissions/mock'));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },
@@ -26,6 +29,7 @@ function failDecoding() {
 
 beforeEach(() => {
   jest.clearAllMocks();
+  request.mockResolvedValue('granted');
   launchCamera.mockResolvedValue({ didCancel: true });
   launchImageLibrary.mockResolvedValue({ assets: [{ uri: 'file:///tmp/picked.heic' }] });
   ImageManipulator.manipulate.mockImplementation((_, { maxWidth, maxHeight }) => ({
@@ -79,4 +83,19 @@ test.each([
   launchCamera.mockResolvedValue(response);
 
   expect((await nativePhotoPicker.pickPhoto('camera')).status).toBe(expected);
+});
+
+test.each([
+  ['blocked', { ios: 'permissionDenied', android: 'cancelled' }],
+  ['unavailable', { ios: 'cameraUnavailable', android: 'cancelled' }],
+])('the camera permission %s stops the picker on iOS only', async (permissionStatus, expectedByPlatform) => {
+  request.mockResolvedValue(permissionStatus);
+
+  expect((await nativePhotoPicker.pickPhoto('camera')).status).toBe(expectedByPlatform[Platform.OS]);
+});
+
+test('the library needs no camera permission', async () => {
+  await nativePhotoPicker.pickPhoto('library');
+
+  expect(request).not.toHaveBeenCalled();
 });

@@ -1,6 +1,8 @@
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { Platform } from 'react-native';
 import { type ErrorCode, type ImagePickerResponse, launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import { PERMISSIONS, request } from 'react-native-permissions';
 
 import type { PhotoPicker, PhotoPickerFailure, PhotoPickerResult, PhotoSource } from '@/services/PhotoPicker';
 
@@ -18,6 +20,15 @@ const FAILURE_BY_ERROR_CODE: Record<ErrorCode, PhotoPickerFailure['status']> = {
   camera_unavailable: 'cameraUnavailable',
   others: 'unreadable',
 };
+
+/** On iOS the picker shows a black viewfinder instead of reporting a denial. Android's camera app needs no permission. */
+async function requestCameraAccess(): Promise<PhotoPickerFailure | null> {
+  const status = Platform.OS === 'ios' ? await request(PERMISSIONS.IOS.CAMERA) : 'granted';
+  if (status === 'granted') {
+    return null;
+  }
+  return { status: status === 'unavailable' ? 'cameraUnavailable' : 'permissionDenied', cause: status };
+}
 
 function launchPicker(source: PhotoSource): Promise<ImagePickerResponse> {
   return source === 'camera'
@@ -61,7 +72,8 @@ async function readResponse({
 export const nativePhotoPicker: PhotoPicker = {
   async pickPhoto(source) {
     try {
-      return await readResponse(await launchPicker(source));
+      const accessFailure = source === 'camera' ? await requestCameraAccess() : null;
+      return accessFailure ?? (await readResponse(await launchPicker(source)));
     } catch (cause) {
       return { status: 'unreadable', cause };
     } finally {
