@@ -12,12 +12,16 @@ export type EventFields = Pick<ContraceptionEvent, 'id' | 'type'> & { doseDate: 
 
 export type EventError = 'inFuture' | 'duplicate';
 
-/** Only a pill is stored under `doseDate`. Any other event is stored under the day on which it occurred. */
+/**
+ * Only a pill is stored under `doseDate`. Any other event is stored under the day on which it occurred. An edited event
+ * keeps its `dueAt`.
+ */
 export function createEvent(log: CourseLog, fields: EventFields, timeZone: string): ContraceptionEvent {
   const { course } = log;
   const { doseDate, ...sharedFields } = fields;
   if (course.method !== 'pill') {
-    return { ...sharedFields, courseId: course.id, date: toLocalDate(fields.occurredAt, timeZone) };
+    const dueAt = log.events.findLast(({ id, type }) => id === fields.id && type === fields.type)?.dueAt;
+    return { ...sharedFields, courseId: course.id, date: toLocalDate(fields.occurredAt, timeZone), dueAt };
   }
   const dueAt = listEventsOnDate(log, doseDate)[0]?.dueAt ?? getDueInstant(course, doseDate, timeZone);
   return { ...sharedFields, courseId: course.id, date: doseDate, dueAt };

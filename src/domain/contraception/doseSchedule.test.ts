@@ -1,6 +1,7 @@
 import { buildCourseLog, parseWallClock } from '@test/reminderBuilders';
 
 import { restartPack } from './courseDraft';
+import { createDoseEvent, createEvent } from './doseEvents';
 import { findDose, findDoseEvent, listDoses } from './doseSchedule';
 import { getDueTime, getZoneChangeGapMilliseconds, setDueTime } from './doseTime';
 import { getTimeInPlace } from './getTimeInPlace';
@@ -90,6 +91,37 @@ test('a patch change that was logged six days late does not log the next one ear
   const times = { dueAt: parseWallClock('2027-06-08 09:00'), occurredAt: parseWallClock('2027-06-14 12:00') };
   const log = { course, events: [{ ...events[0], ...times }] };
   expect(findDoseEvent(log, findDose(log, '2027-06-15'))).toBeUndefined();
+});
+
+describe('a checkup of 21 June', () => {
+  function logCheckup(occurredAt) {
+    const log = buildCourseLog({ method: 'copperIud', checkDate: '2027-06-21' });
+    const fields = { id: 'checkup', doseDate: '2027-06-21', occurredAt: parseWallClock(occurredAt) };
+    return { ...log, events: [createDoseEvent(log, fields, 'Europe/Berlin')] };
+  }
+
+  test('can be logged 14 days early', () => {
+    const log = logCheckup('2027-06-07 23:00');
+    expect(findDoseEvent(log, findDose(log, '2027-06-21')).id).toBe('checkup');
+  });
+
+  test('does not log a follow-up on 30 June', () => {
+    const { course, events } = logCheckup('2027-06-21 08:00');
+    const log = { course: { ...course, checkDate: '2027-06-30' }, events };
+    expect(findDoseEvent(log, findDose(log, '2027-06-30'))).toBeUndefined();
+  });
+});
+
+test('editing the time of a late patch change keeps the time at which it was due', () => {
+  const { course, events } = buildCourseLog({ method: 'patch' }, { '2027-06-14': 'changed' });
+  const event = { ...events[0], dueAt: parseWallClock('2027-06-08 09:00') };
+  const fields = {
+    id: event.id,
+    type: 'changed',
+    doseDate: event.date,
+    occurredAt: parseWallClock('2027-06-14 13:00'),
+  };
+  expect(createEvent({ course, events: [event] }, fields, 'Europe/Berlin').dueAt).toBe(event.dueAt);
 });
 
 test.each([

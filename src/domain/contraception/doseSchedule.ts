@@ -1,9 +1,16 @@
 import { findPartitionIndex } from '@/domain/collections/binarySearch';
-import { addDays, type DateRange, DAYS_PER_WEEK, listDates, type LocalDate } from '@/domain/dates/localDate';
+import {
+  addDays,
+  type DateRange,
+  DAYS_PER_WEEK,
+  getDaysBetween,
+  listDates,
+  type LocalDate,
+  MILLISECONDS_PER_DAY,
+} from '@/domain/dates/localDate';
 
 import type { ContraceptionCourse, ContraceptionEvent } from './contraception';
 import { type Dose, type DoseAction, LOGGING_RULES } from './dose';
-import { isEventLate } from './isEventLate';
 import { getPackDay, getPackRegimen } from './packSchedule';
 
 /** A course with the events of all courses, in ascending date order. */
@@ -72,6 +79,14 @@ export function findDose(log: CourseLog, date: LocalDate): Dose | undefined {
   return listDoses(log, { startDate: date, endDate: date }).find((dose) => dose.date === date);
 }
 
+/** True for an event before `dose.date` whose `dueAt` also lies before that date. */
+function isLoggedForEarlierDose({ date, occurredAt, dueAt }: ContraceptionEvent, dose: Dose): boolean {
+  if (date >= dose.date || occurredAt === undefined || dueAt === undefined) {
+    return false;
+  }
+  return Math.ceil((dueAt - occurredAt) / MILLISECONDS_PER_DAY) < getDaysBetween(date, dose.date);
+}
+
 /** The event that logs `dose`. A pill needs an event on its own date; any other dose can be logged late. */
 export function findDoseEvent({ course, events }: CourseLog, dose: Dose): ContraceptionEvent | undefined {
   const rule = LOGGING_RULES[dose.action];
@@ -82,8 +97,8 @@ export function findDoseEvent({ course, events }: CourseLog, dose: Dose): Contra
   const event = events
     .slice(findPartitionIndex(events, ({ date }) => date >= earliestDate))
     .filter(({ courseId, type }) => courseId === course.id && type === rule.eventType)
-    // The late event of one dose must not match as the early event of the next, which would cancel its reminder.
-    .find((candidate) => candidate.date >= dose.date || !isEventLate(course.method, candidate));
+    // The event of one dose must not match as the early event of the next, which would cancel its reminder.
+    .find((candidate) => !isLoggedForEarlierDose(candidate, dose));
   return course.method === 'pill' && event?.date !== dose.date ? undefined : event;
 }
 
