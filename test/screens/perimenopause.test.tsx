@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildCycles } from '@test/builders';
 import { readRecords } from '@test/committedData';
 import { openRoute, renderApp } from '@test/renderApp';
-import { pickValue, pressButton, pressControl } from '@test/userActions';
+import { chooseMode, pickValue, pressButton, pressControl } from '@test/userActions';
 
 const ADVICE_TITLE = 'See a doctor this week';
 
@@ -85,6 +85,14 @@ describe('spotting after a confirmed marker', () => {
     await logSpottingToday();
 
     expect(screen.getByLabelText('12 months without a period, Reached 28 Mar 2027')).toBeVisible();
+    expect(screen.getByText(ADVICE_TITLE)).toBeVisible();
+  });
+
+  test('keeps the advice on Home after a switch to cycle mode', async () => {
+    await renderConfirmedMarker([{ date: '2027-05-01', flow: 'spotting' }]);
+
+    await chooseMode(/^Track my cycle/);
+
     expect(screen.getByText(ADVICE_TITLE)).toBeVisible();
   });
 

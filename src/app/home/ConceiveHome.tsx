@@ -14,6 +14,7 @@ import { CycleTitle } from '@/features/cycle/CycleTitle';
 import { FertileWindowRow } from '@/features/cycle/FertileWindowRow';
 import { TodaySummaryCard } from '@/features/dayLog/TodaySummaryCard';
 import { ModeChip } from '@/features/modes/ModeChip';
+import { BleedingAfterMarkerNotice } from '@/features/perimenopause/BleedingAfterMarkerNotice';
 import { useToday } from '@/services/TodayProvider';
 import { useCycleAnalysis } from '@/storage/cycleHooks';
 import { Screen } from '@/ui/screen/Screen';
@@ -32,6 +33,7 @@ export function ConceiveHome(): ReactElement {
   return (
     <Screen glow="fertile">
       <CycleTitle accessory={<ModeChip />} />
+      <BleedingAfterMarkerNotice />
       {outlook ? (
         <>
           <FertilityOverview outlook={outlook} badge={<ConfidenceBadge />} />

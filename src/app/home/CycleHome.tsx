@@ -7,6 +7,7 @@ import { CycleTitle } from '@/features/cycle/CycleTitle';
 import { FertileWindowRow } from '@/features/cycle/FertileWindowRow';
 import { TodaySummaryCard } from '@/features/dayLog/TodaySummaryCard';
 import { ModeChip } from '@/features/modes/ModeChip';
+import { BleedingAfterMarkerNotice } from '@/features/perimenopause/BleedingAfterMarkerNotice';
 import { Screen } from '@/ui/screen/Screen';
 
 import { CycleInsightCards } from './CycleInsightCards';
@@ -17,6 +18,7 @@ export function CycleHome(): ReactElement {
   return (
     <Screen glow="accent">
       <CycleTitle accessory={<ModeChip />} />
+      <BleedingAfterMarkerNotice />
       <CycleOverview courseWheel={<CourseWheel />} />
       <HomeNotices />
       <ContraceptionCard />

@@ -14,10 +14,12 @@ import { Text } from '@/ui/Text';
 export function BleedingAfterMarkerNotice(): ReactElement | null {
   const { t } = useLingui();
   const { formatDate } = useFormats();
-  const bleeding = findBleedingAfterMarker(useCycleHistory(), useToday());
+  const history = useCycleHistory();
+  const bleeding = findBleedingAfterMarker(history, useToday());
   const dismissals = useRecords('noticeDismissals');
   const dismissNotice = useDismissNotice();
-  if (!bleeding) {
+  // In other modes, a year without entries is more likely a gap in the log.
+  if (!bleeding || (!bleeding.isMarkerConfirmed && history.profile.mode !== 'perimenopause')) {
     return null;
   }
   const noticeId = `bleedingAfterMarker:${bleeding.date}`;

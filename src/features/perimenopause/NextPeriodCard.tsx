@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement, ReactNode } from 'react';
 
+import { hasScheduledBreak } from '@/domain/contraception/packSchedule';
 import { findNextPeriodRange } from '@/domain/perimenopause/findNextPeriodRange';
 import { PAUSE_MESSAGES } from '@/i18n/cycleLabels';
 import { useFormats } from '@/i18n/LocaleProvider';
@@ -13,7 +14,7 @@ function useExplanation(): string {
   const { t, i18n } = useLingui();
   const { pauseReason, hormonalCourse, predictions } = useCycleAnalysis();
   if (pauseReason) return i18n._(PAUSE_MESSAGES[pauseReason]);
-  if (hormonalCourse) return t`Bleeding may be irregular or absent`;
+  if (hormonalCourse && !hasScheduledBreak(hormonalCourse)) return t`Bleeding may be irregular or absent`;
   if (!predictions[0]) return t`The expected dates have passed. Long gaps are common in perimenopause.`;
   if (predictions[0].isRoughGuess) return t`Your cycles vary a lot, so this range is a rough guess.`;
   return t`It will most likely start in this range, but it can skip.`;
