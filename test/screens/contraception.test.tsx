@@ -69,6 +69,11 @@ describe('Home', () => {
     ]);
   });
 
+  test('in postpartum mode, says that an implant can stop bleeding', async () => {
+    await renderApp({ scenario: 'implant', data: { profile: { mode: 'postpartum' } } });
+    expect(screen.getByText('Bleeding may be irregular or absent')).toBeVisible();
+  });
+
   test('invites to add a method in postpartum mode', async () => {
     await renderApp({ data: { profile: { mode: 'postpartum' } } });
     expect(screen.getByRole('button', { name: /^Birth control/ })).toBeVisible();

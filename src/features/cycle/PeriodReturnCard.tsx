@@ -42,6 +42,7 @@ export function PeriodReturnCard(): ReactElement {
   const { t, i18n } = useLingui();
   const analysis = useCycleAnalysis();
   const wheel = buildWheel(analysis, useToday());
+  const isUnpredictable = analysis.hormonalCourse !== null && analysis.pauseReason === null;
   return (
     <>
       <UnconfirmedBleedingNotice />
@@ -50,7 +51,11 @@ export function PeriodReturnCard(): ReactElement {
         <NextPeriodCard wheel={wheel} />
       ) : (
         <Card title={t`Your periods`}>
-          <Text color="textMuted">{i18n._(PAUSE_MESSAGES[analysis.pauseReason ?? 'afterPregnancy'])}</Text>
+          <Text color="textMuted">
+            {isUnpredictable
+              ? t`Bleeding may be irregular or absent`
+              : i18n._(PAUSE_MESSAGES[analysis.pauseReason ?? 'afterPregnancy'])}
+          </Text>
           <PeriodButton />
         </Card>
       )}
