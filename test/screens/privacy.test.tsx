@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { BACKUP_TABLE_IDS } from '@/storage/backup/backupTables';
 import { buildPeriods } from '@test/builders';
@@ -203,6 +204,14 @@ test.each([
   await openRoute('Privacy');
 
   expect(screen.getByRole('button', { name: expectedName })).toBeVisible();
+});
+
+test('the privacy screen names the system backup on iOS only', async () => {
+  await renderApp({ data: {} });
+
+  await openRoute('Privacy');
+
+  expect(screen.queryAllByText('Your iPhone’s own backup')).toHaveLength({ ios: 1, android: 0 }[Platform.OS]);
 });
 
 test('turning discreet mode off changes the preview', async () => {

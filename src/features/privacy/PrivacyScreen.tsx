@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import MegaphoneOff from 'lucide-react-native/icons/megaphone-off';
@@ -7,6 +8,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 
 import { Card } from '@/ui/Card';
 import { useDialog } from '@/ui/dialogs/useDialog';
@@ -30,7 +32,7 @@ function GuaranteesCard(): ReactElement {
   const { t } = useLingui();
   const guarantees = [
     { icon: KeyRound, text: t`The key stays on this phone` },
-    { icon: CloudOff, text: t`No account, no cloud` },
+    { icon: CloudOff, text: t`No account, no server` },
     { icon: MegaphoneOff, text: t`No ad networks` },
   ];
   return (
@@ -91,6 +93,15 @@ export function PrivacyScreen(): ReactElement {
           />
         </ListGroup>
       </Section>
+      {/* Android's system backup is disabled, and iOS offers Expo no way to exclude a file. */}
+      {Platform.OS === 'ios' && (
+        <Notice
+          tone="neutral"
+          icon={CloudUpload}
+          title={t`Your iPhone’s own backup`}
+          message={t`It can include the encrypted file, but no other phone can open that copy. To move to a new phone, make a backup in this app.`}
+        />
+      )}
       <Notice
         tone="neutral"
         icon={TriangleAlert}
