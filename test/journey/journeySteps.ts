@@ -128,6 +128,12 @@ async function startTwinPregnancy(services) {
   await pressButton('Save');
 }
 
+async function logMediumFlow() {
+  await pressButton(/^How is today/);
+  await pressControl('radio', 'Medium');
+  await pressButton('Save');
+}
+
 async function reportBirth(services) {
   await resumeOnDate(services, '2028-08-01');
   await pressButton(/^This pregnancy has ended/);
@@ -135,12 +141,12 @@ async function reportBirth(services) {
   await pressButton('Save and add a baby profile');
   await pressButton('Continue');
   await resumeOnDate(services, '2028-08-15');
-  await pressControl('radio', /Medium/);
+  await logMediumFlow();
 }
 
 async function logPeriodAfterBirth(services) {
   await resumeOnDate(services, '2029-02-05');
-  await pressControl('radio', /Medium/);
+  await logMediumFlow();
   await pressButton('Yes, my period');
 }
 

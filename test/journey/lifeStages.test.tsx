@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { readRecords } from '@test/committedData';
+import { pressButton } from '@test/userActions';
 
 import { advanceJourney } from './advanceJourney';
 import { readSchedule } from './readSchedule';
@@ -213,7 +214,10 @@ describe('one history through every life stage', () => {
   test('bleeding 2 weeks after the birth of twins starts no cycle', async () => {
     const services = await advanceJourney('reportBirth');
 
-    expectVisibleTexts('2 weeks old', 'Baby 2', 'Bleeding after birth isn’t a period');
+    expectVisibleTexts('2 weeks old', 'Baby 2');
+    await pressButton('Edit today’s log');
+    expectVisibleTexts('Bleeding after birth isn’t a period');
+    await pressButton('Close');
     expect(await readSchedule(services)).toEqual({
       ...PAUSED_SCHEDULE,
       calendar: ['15 August: Spotting or other bleeding'],
