@@ -30,7 +30,7 @@ export function buildCycles(input: BuildCyclesInput): Cycle[] {
       startDate,
       endDate,
       lengthDays: nextPeriod ? nextPeriod.startDay - period.startDay : null,
-      period: describePeriod(period, usualPeriodLengthDays, todayEpochDay),
+      period: describePeriod(period, usualPeriodLengthDays, todayEpochDay, nextPeriod?.startDay),
       exclusionReason: interruption?.type ?? (annotation.inclusion === 'excluded' ? 'excludedByUser' : null),
       annotation,
       ovulation: null,

@@ -17,9 +17,14 @@ function getRecordedLengthDays(period: LoggedPeriod): number | null {
   return lengthDays > 1 || getFirstFlowFreeDay(period) === period.startDay + 1 ? lengthDays : null;
 }
 
-export function describePeriod(period: LoggedPeriod, usualPeriodLengthDays: number, todayEpochDay: number): Period {
+export function describePeriod(
+  period: LoggedPeriod,
+  usualPeriodLengthDays: number,
+  todayEpochDay: number,
+  nextStartDay = Infinity,
+): Period {
   const { startDay, lastBleedingDay, lastBleedingDate } = period;
-  const usualEndDay = Math.min(startDay + usualPeriodLengthDays, getFirstFlowFreeDay(period)) - 1;
+  const usualEndDay = Math.min(startDay + usualPeriodLengthDays, getFirstFlowFreeDay(period), nextStartDay) - 1;
   const expectedEndDay = Math.max(lastBleedingDay, usualEndDay);
   const isStartOnly = period.isStartFlowUnspecified && lastBleedingDay === startDay;
   const hasEndedImplicitly = !isStartOnly && todayEpochDay >= lastBleedingDay + DAYS_UNTIL_IMPLICIT_END;
