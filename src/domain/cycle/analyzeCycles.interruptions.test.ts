@@ -49,6 +49,12 @@ describe('on a 21/7 pill from 1 March', () => {
 
     expect(predictions[0].startDate).toBe('2027-04-14');
   });
+
+  test('a break that fell within a pregnancy makes no bleed late', () => {
+    const pregnancies = [buildPregnancy({ gestationalStartDate: '2027-03-01', endDate: '2027-04-28' })];
+
+    expect(analyzeAfterRegularCycles('2027-04-29', { contraceptionCourses, pregnancies }).status).toBe('current');
+  });
 });
 
 describe('other methods', () => {

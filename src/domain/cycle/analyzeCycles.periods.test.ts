@@ -126,4 +126,19 @@ describe('period end', () => {
   ])('%s', (_title, dayLogs, today, expectedHasEnded) => {
     expect(analyzeLogs(dayLogs, today).cycles[0].period.hasEnded).toBe(expectedHasEnded);
   });
+
+  test('the next period ends a lone unspecified day early', () => {
+    const { cycles } = analyzeLogs([startOnly, buildFlow('2027-03-04', 'medium', 'newPeriod')], '2027-03-04');
+
+    expect(cycles[0].period).toMatchObject({ expectedEndDate: '2027-03-03', hasEnded: true });
+  });
+});
+
+test('the annotation of a period after today does not apply to the current cycle', () => {
+  const history = buildCycleHistory({
+    dayLogs: buildPeriods('2027-03-01', '2027-03-29'),
+    cycleAnnotations: [{ date: '2027-03-29', inclusion: 'excluded' }],
+  });
+
+  expect(analyzeCycles(history, '2027-03-28').cycles[0].exclusionReason).toBeNull();
 });

@@ -19,9 +19,10 @@ import { selectEligibleLengths } from './selectEligibleLengths';
 
 const PAUSED_FORECAST: Forecast = { status: 'paused', starts: [] };
 
-/** The entry point to the cycle rules. Day logs dated after `today` have no effect. */
+/** The entry point to the cycle rules. Day logs and annotations dated after `today` have no effect. */
 export function analyzeCycles(history: CycleHistory, today: LocalDate): CycleAnalysis {
-  const { profile, cycleAnnotations: annotations } = history;
+  const { profile } = history;
+  const annotations = history.cycleAnnotations.filter(({ date }) => date <= today);
   const todayEpochDay = toEpochDay(today);
   const interruptions = [...listInterruptions(history, today), ...listWithdrawalInterruptions(history, today)];
   const hormonalCourse = findHormonalCourse(history.contraceptionCourses, today);

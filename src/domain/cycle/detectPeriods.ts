@@ -26,6 +26,7 @@ export type LoggedPeriod = {
 type PeriodDetection = {
   periods: LoggedPeriod[];
   unconfirmedBleeding: DateRange | null;
+  /** Null when no bleeding was logged since the last pregnancy. */
   lastBleedingDate: LocalDate | null;
 };
 
@@ -77,7 +78,11 @@ export function detectPeriods(
     }
     detection.lastBleedingDate = date;
   }
-  return detection;
+  const { lastBleedingDate } = detection;
+  const isBeforePregnancy =
+    lastBleedingDate !== null &&
+    interruptions.some(({ type, endDate }) => type !== 'hormones' && endDate > lastBleedingDate);
+  return isBeforePregnancy ? { ...detection, lastBleedingDate: null } : detection;
 }
 
 /** Tracks only the earliest episode. Bleeding that continues from the pregnancy starts none. */
