@@ -73,6 +73,11 @@ describe('bleeding and pain', () => {
     expect(buildTestReport({ dayLogs }).nonMenstrualBleeding.betweenPeriods).toEqual(['2027-05-12']);
   });
 
+  test('spotting dated after the day of the report does not hide earlier spotting', () => {
+    const dayLogs = [...buildCycles([28, 28]), ...buildPeriod('2027-05-12', 6, 'spotting')];
+    expect(buildTestReport({ dayLogs }).nonMenstrualBleeding.betweenPeriods).toEqual(['2027-05-12']);
+  });
+
   test('spotting after the menopause marker counts only as bleeding after menopause', () => {
     const { nonMenstrualBleeding } = buildTestReport({
       profile: { menopauseMarkerDate: '2027-02-05' },

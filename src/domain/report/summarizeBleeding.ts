@@ -32,9 +32,10 @@ export function listNonMenstrualBleeding(
   const interruptions = listInterruptions(history, today);
   // With `today` as the end, the last days' spotting would be omitted as the possible start of the next period.
   const currentCycleEndDate = addDays(today, DAYS_PER_WEEK);
+  const elapsedDayLogs = history.dayLogs.filter(({ date }) => date <= today);
   const intermenstrualDates = new Set(
     cycles.flatMap((cycle) =>
-      isPregnancyCycle(cycle) ? [] : listIntermenstrualDates(cycle, history.dayLogs, currentCycleEndDate),
+      isPregnancyCycle(cycle) ? [] : listIntermenstrualDates(cycle, elapsedDayLogs, currentCycleEndDate),
     ),
   );
   const bleeding: NonMenstrualBleeding = { betweenPeriods: [], pregnancy: [], postpartum: [], afterMenopause: [] };
