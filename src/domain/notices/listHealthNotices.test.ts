@@ -48,6 +48,17 @@ describe('long bleeding', () => {
     expect(listNoticeTypes({ dayLogs, contraceptionCourses })).toEqual(expectedTypes);
   });
 
+  test('9 days of breakthrough bleeding give a notice when no period was ever logged', () => {
+    const contraceptionCourses = [buildContraceptionCourse({ startDate: '2027-04-20' })];
+    expect(listNoticeTypes({ dayLogs: buildPeriod('2027-05-01', 9), contraceptionCourses })).toEqual(['longBleeding']);
+  });
+
+  test('bleeding after a birth gives no notice once the first period is confirmed', () => {
+    const firstPeriod = buildDayLog({ date: '2027-05-10', flow: 'medium', periodOverride: 'newPeriod' });
+    const dayLogs = [...buildPeriod('2027-03-15', 20), firstPeriod];
+    expect(listNoticeTypes({ dayLogs, profile: { reportedBirthDate: '2027-03-15' } })).toEqual([]);
+  });
+
   test('a dismissal survives an edit of the start date', () => {
     const dismissals = [{ id: 'longBleeding:2027-04-26', date: '2027-05-05' }];
     expect(listNoticeTypes({ dayLogs: buildPeriod('2027-04-25', 10), dismissals })).toEqual([]);
@@ -89,6 +100,11 @@ describe('an absent period', () => {
   ])('%i days after stopping the %s give %j', (_dayCount, method, expectedTypes, today) => {
     const contraceptionCourses = [buildContraceptionCourse({ method, startDate: '2027-02-12', endDate: '2027-04-01' })];
     expect(listNoticeTypes({ dayLogs, contraceptionCourses, today })).toEqual(expectedTypes);
+  });
+
+  test('90 days after the removal of an implant give a notice when no period was ever logged', () => {
+    const course = buildContraceptionCourse({ method: 'implant', startDate: '2026-01-01', endDate: '2027-04-01' });
+    expect(listNoticeTypes({ contraceptionCourses: [course], today: '2027-06-30' })).toEqual(['absentPeriod']);
   });
 
   test('a copper IUD does not explain it', () => {

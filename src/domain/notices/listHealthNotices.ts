@@ -3,6 +3,7 @@ import { isHormonalMethod } from '@/domain/contraception/contraception';
 import type { Cycle, CycleAnalysis, CycleHistory } from '@/domain/cycle/cycleAnalysis';
 import { isInterruptedCycle, isPregnancyCycle } from '@/domain/cycle/cyclePredicates';
 import { findCycle } from '@/domain/cycle/describeDay';
+import { listInterruptions } from '@/domain/cycle/listInterruptions';
 import { sliceCycleDayLogs } from '@/domain/cycle/sliceCycleDayLogs';
 import { addDays, getDaysBetween, getLaterDate, type LocalDate } from '@/domain/dates/localDate';
 import { addMonths } from '@/domain/dates/months';
@@ -46,9 +47,11 @@ function findLongPeriod({ analysis, today }: NoticeInput): LocalDate | undefined
 function findLongBleedingRun({ history, analysis, today }: NoticeInput): LocalDate | undefined {
   const maximumDayCount = TYPICAL_PERIOD_LENGTH.maximum;
   const range = { startDate: addDays(today, -LONG_BLEEDING_RECENCY_DAYS), endDate: today };
+  const hasPregnancyHistory = listInterruptions(history, today).some(({ type }) => type !== 'hormones');
   const dates = sliceByDateRange(history.dayLogs, range).flatMap(({ date, flow }) => {
     const cycle = findCycle(analysis.cycles, date);
-    return isBleedingFlow(flow) && cycle && !isPregnancyCycle(cycle) ? [date] : [];
+    const isPregnancyRelated = cycle ? isPregnancyCycle(cycle) : hasPregnancyHistory;
+    return isBleedingFlow(flow) && !isPregnancyRelated ? [date] : [];
   });
   return dates.findLast(
     (date, index) =>
@@ -63,29 +66,28 @@ function findLongBleeding(input: NoticeInput): LocalDate | undefined {
 }
 
 /** Day 0 of the absence. Undefined while hormones explain it, as an injection does for months after its course ends. */
-function findAbsenceStart({ history, analysis }: NoticeInput, cycle: Cycle): LocalDate | undefined {
-  if (cycle.exclusionReason !== 'hormones') {
+function findAbsenceStart({ history, analysis }: NoticeInput, cycle: Cycle | undefined): LocalDate | undefined {
+  if (cycle && cycle.exclusionReason !== 'hormones') {
     return cycle.startDate;
   }
   const course = history.contraceptionCourses.findLast(({ method }) => isHormonalMethod(method));
   return analysis.hormonalCourse || !course?.endDate || course.method === 'injection'
     ? undefined
-    : getLaterDate(cycle.startDate, course.endDate);
+    : getLaterDate(cycle?.startDate ?? course.endDate, course.endDate);
 }
 
 function findAbsentPeriod(input: NoticeInput): LocalDate | undefined {
   const { history, analysis, today } = input;
   const { mode } = history.profile;
   const cycle = analysis.cycles.at(-1);
-  if (!cycle || isPregnancyCycle(cycle) || mode === 'perimenopause' || mode === 'postpartum') {
+  const startDate = findAbsenceStart(input, cycle);
+  if (!startDate || (cycle && isPregnancyCycle(cycle)) || mode === 'perimenopause' || mode === 'postpartum') {
     return undefined;
   }
-  const lastTestResult = sliceCycleDayLogs(history.dayLogs, cycle, today).findLast(
-    (dayLog) => dayLog.pregnancyTest,
-  )?.pregnancyTest;
-  const startDate = findAbsenceStart(input, cycle);
-  const thresholdDate = startDate && addDays(startDate, ABSENT_PERIOD_DAYS);
-  return thresholdDate && thresholdDate <= today && lastTestResult !== 'positive' ? thresholdDate : undefined;
+  const dayLogs = sliceByDateRange(history.dayLogs, { startDate: cycle?.startDate ?? startDate, endDate: today });
+  const lastTestResult = dayLogs.findLast((dayLog) => dayLog.pregnancyTest)?.pregnancyTest;
+  const thresholdDate = addDays(startDate, ABSENT_PERIOD_DAYS);
+  return thresholdDate <= today && lastTestResult !== 'positive' ? thresholdDate : undefined;
 }
 
 function findIntermenstrualBleeding({ history, analysis, today }: NoticeInput): LocalDate | undefined {
