@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
 import { readRecords } from '@test/committedData';
-import { pressButton } from '@test/userActions';
 
 import { advanceJourney } from './advanceJourney';
 import { readSchedule } from './readSchedule';
@@ -214,10 +213,7 @@ describe('one history through every life stage', () => {
   test('bleeding 2 weeks after the birth of twins starts no cycle', async () => {
     const services = await advanceJourney('reportBirth');
 
-    expectVisibleTexts('2 weeks old', 'Baby 2');
-    await pressButton('Edit today’s log');
-    expectVisibleTexts('Bleeding after birth isn’t a period');
-    await pressButton('Close');
+    expectVisibleTexts('2 weeks old', 'Baby 2', 'Bleeding after birth isn’t a period');
     expect(await readSchedule(services)).toEqual({
       ...PAUSED_SCHEDULE,
       calendar: ['15 August: Spotting or other bleeding'],

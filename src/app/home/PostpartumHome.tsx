@@ -12,6 +12,7 @@ import { getRecoveryMessage } from '@/features/postpartum/getRecoveryMessage';
 import { LowMoodNotice } from '@/features/postpartum/LowMoodNotice';
 import { RecoveryLog } from '@/features/postpartum/RecoveryLog';
 import { RecoveryOverview } from '@/features/postpartum/RecoveryOverview';
+import { TodayBleedingAdvice } from '@/features/postpartum/TodayBleedingAdvice';
 import { WarningSignsRow } from '@/features/pregnancy/WarningSignsRow';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/TodayProvider';
@@ -34,6 +35,7 @@ export function PostpartumHome(): ReactElement {
           <BabyDashboard titleAccessory={<ModeChip />} notices={<PostpartumNotices />} />
           <Section title={t`Your recovery`} subtitle={i18n._(getRecoveryMessage(birth.date, today))}>
             <TodaySummaryCard />
+            <TodayBleedingAdvice />
           </Section>
         </>
       ) : (

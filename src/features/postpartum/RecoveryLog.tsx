@@ -4,16 +4,16 @@ import type { ReactElement } from 'react';
 
 import { type DayLog, isBleedingFlow } from '@/domain/dayLog/dayLog';
 import { useToday } from '@/services/TodayProvider';
-import { useBleedingContext } from '@/storage/cycleHooks';
 import { useRecord } from '@/storage/readHooks';
 import { useUpdateDayLogs } from '@/storage/useUpdateDayLogs';
 import { Card } from '@/ui/Card';
-import { BleedingAdvice } from '@/ui/dayLog/BleedingAdvice';
 import { FlowTiles } from '@/ui/dayLog/FlowTiles';
 import { MoodTiles } from '@/ui/dayLog/MoodTiles';
 import { InlineAction } from '@/ui/InlineAction';
 import { LabeledControl } from '@/ui/LabeledControl';
 import { Text } from '@/ui/Text';
+
+import { TodayBleedingAdvice } from './TodayBleedingAdvice';
 
 /** Today's bleeding and mood, each saved with one tap. */
 export function RecoveryLog(): ReactElement {
@@ -22,7 +22,6 @@ export function RecoveryLog(): ReactElement {
   const today = useToday();
   const updateDayLogs = useUpdateDayLogs();
   const { flow, mood, periodOverride } = useRecord('dayLogs', today) ?? {};
-  const bleedingContext = useBleedingContext(today);
 
   function saveFields(fields: Partial<DayLog>): Promise<boolean> {
     return updateDayLogs([today], (dayLog) => ({ ...dayLog, ...fields }));
@@ -54,7 +53,7 @@ export function RecoveryLog(): ReactElement {
           >{t`Marked as a bleeding day. Add how heavy it was, if you like.`}</Text>
         )}
       </LabeledControl>
-      {bleedingContext && isBleedingFlow(flow) && <BleedingAdvice context={bleedingContext} />}
+      <TodayBleedingAdvice />
       <LabeledControl label={t`Mood`}>
         <MoodTiles value={mood} onChange={(value) => saveFields({ mood: value })} />
       </LabeledControl>
