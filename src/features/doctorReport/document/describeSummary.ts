@@ -14,13 +14,15 @@ import type { FactGroup, SummaryFact } from './summaryFact';
 
 type Summary = { title: string; subtitle: string; absentValueText: string; groups: FactGroup[] };
 
-function listCycleFacts({ cycleStatistics }: Report, { i18n }: ReportLocale): SummaryFact[] {
+function listCycleFacts({ cycleStatistics, cycles }: Report, { i18n }: ReportLocale): SummaryFact[] {
   const label = i18n._(msg`Completed cycles`);
   if (!cycleStatistics) {
     return [{ label }];
   }
+  const hormonalCount = cycles.filter(({ isOnHormones, lengthDays }) => isOnHormones && lengthDays !== null).length;
+  const detail = hormonalCount === 0 ? msg`Outliers included` : msg`Outliers included, ${hormonalCount} on hormones`;
   return [
-    { label, value: String(cycleStatistics.cycleCount), detail: i18n._(msg`Outliers included`) },
+    { label, value: String(cycleStatistics.cycleCount), detail: i18n._(detail) },
     { label: i18n._(msg`Median length`), value: i18n._(getDayCountMessage(cycleStatistics.medianDays)) },
     { label: i18n._(msg`Shortest cycle`), value: i18n._(getDayCountMessage(cycleStatistics.shortestDays)) },
     { label: i18n._(msg`Longest cycle`), value: i18n._(getDayCountMessage(cycleStatistics.longestDays)) },

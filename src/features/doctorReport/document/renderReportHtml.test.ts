@@ -79,6 +79,14 @@ describe('the summary page', () => {
     ]);
   });
 
+  test('says how many of the completed cycles were on hormones', () => {
+    const document = renderDocument({
+      dayLogs: buildCycles([28, 28, 28]),
+      contraceptionCourses: [buildContraceptionCourse({ method: 'implant', startDate: '2027-04-05' })],
+    });
+    expect(getFact(document, 'Completed cycles')).toEqual(['3', 'Outliers included, 1 on hormones']);
+  });
+
   test('uses the Polish form for a fractional median', () => {
     expect(getFact(renderDocument({ dayLogs: buildCycles([28, 29]) }, 'pl'), 'Mediana długości')[0]).toBe('28,5 dnia');
   });
