@@ -9,6 +9,7 @@ import { BUTTON_HEIGHT, MINIMUM_TOUCH_SIZE } from './theme/metrics';
 import { type ColorRole, type Tone, TONES } from './theme/palette';
 import { useTheme } from './theme/ThemeContext';
 import { type PressHandler, Touchable } from './Touchable';
+import { useHasLargeText } from './useHasLargeText';
 
 type ButtonVariant = 'filled' | 'soft' | 'outline' | 'text';
 
@@ -46,6 +47,7 @@ export function Button(props: ButtonProps): ReactElement {
   const { label, variant = 'filled', tone = 'accent', size = 'regular', icon, trailingIcon, isBusy } = props;
   const { colors } = useTheme();
   const isInButtonRow = use(IsInButtonRowContext);
+  const hasLargeText = useHasLargeText();
   const { foreground, background } = getButtonRoles(variant, tone);
   return (
     <Touchable
@@ -65,7 +67,7 @@ export function Button(props: ButtonProps): ReactElement {
       {isBusy ? (
         <ActivityIndicator color={colors[foreground]} />
       ) : (
-        icon && <Icon icon={icon} size={19} color={foreground} />
+        icon && !hasLargeText && <Icon icon={icon} size={19} color={foreground} />
       )}
       <Text
         variant={variant === 'outline' && size === 'small' ? 'bodyStrong' : 'label'}
@@ -91,10 +93,13 @@ export function ButtonRow({ children }: PropsWithChildren): ReactElement {
 
 type IconButtonProps = Pick<ButtonProps, 'label' | 'onPress' | 'variant' | 'tone' | 'isDisabled'> & {
   icon: IconComponent;
+  /** The value that a press changes. Screen readers speak it after the label. */
+  spokenValue?: string;
 };
 
 export function IconButton({
   label,
+  spokenValue,
   icon,
   onPress,
   variant = 'text',
@@ -106,6 +111,7 @@ export function IconButton({
   return (
     <Touchable
       label={label}
+      aria-valuetext={spokenValue}
       disabled={isDisabled}
       onPress={() => onPress()}
       style={[styles.iconButton, background && { backgroundColor: colors[background] }]}

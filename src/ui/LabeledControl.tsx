@@ -3,11 +3,11 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { Column } from './layout';
 import { Text } from './Text';
 
-/** Draws `label` above a control that already has it as its spoken label. */
+/** Draws `label` above a group of options. It stays readable, because VoiceOver skips the label of a radio group. */
 export function LabeledControl({ label, children }: PropsWithChildren<{ label: string }>): ReactElement {
   return (
     <Column gap={6}>
-      <Text variant="captionStrong" color="textMuted" aria-hidden>
+      <Text variant="captionStrong" color="textMuted">
         {label}
       </Text>
       {children}

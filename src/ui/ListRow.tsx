@@ -35,7 +35,7 @@ export function RowContent({ title, subtitle, value, icon, tone }: RowContentPro
 
 type ListRowProps = RowContentProps & {
   onPress?: PressHandler;
-  /** Replaces the chevron. It may contain a control only when the row has no `onPress`. */
+  /** Replaces the chevron. It must not contain a control, because the row is one element for screen readers. */
   trailing?: ReactNode;
 };
 
@@ -43,7 +43,7 @@ export function ListRow({ onPress, trailing, ...content }: ListRowProps): ReactE
   const rowStyle = useRowStyle();
   if (!onPress) {
     return (
-      <View style={rowStyle}>
+      <View accessible style={rowStyle}>
         <RowContent {...content} />
         {trailing}
       </View>

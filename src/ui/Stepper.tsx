@@ -34,6 +34,7 @@ function StepperControl(props: StepperProps & { valueVariant: 'title' | 'heading
     <Row gap={4} justify="space-between">
       <IconButton
         label={t`Decrease: ${label}`}
+        spokenValue={valueText}
         icon={Minus}
         variant="soft"
         tone="accent"
@@ -45,6 +46,7 @@ function StepperControl(props: StepperProps & { valueVariant: 'title' | 'heading
       </Text>
       <IconButton
         label={t`Increase: ${label}`}
+        spokenValue={valueText}
         icon={Plus}
         variant="soft"
         tone="accent"

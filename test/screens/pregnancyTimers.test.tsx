@@ -24,6 +24,12 @@ describe('kick counter', () => {
     expect(screen.getByRole('button', { name: 'I felt a kick' })).toBeDisabled();
   });
 
+  test('the kick button speaks the count', async () => {
+    await logKicks(await openTool('KickCounter'), 2);
+
+    expect(screen.getByRole('button', { name: 'I felt a kick' })).toHaveAccessibilityValue({ text: '2 of 10 kicks' });
+  });
+
   test('a count ends at 120 minutes with the advice', async () => {
     const services = await openTool('KickCounter');
 

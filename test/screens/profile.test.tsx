@@ -97,6 +97,16 @@ describe('settings', () => {
     expect(screen.getByRole('button', { name: 'Increase: Usual cycle length' })).toBeDisabled();
   });
 
+  test('a stepper button speaks the new value', async () => {
+    const name = 'Increase: Usual cycle length';
+    await renderApp({ data: { profile: { usualCycleLengthDays: 30 } } });
+    await openRoute('CycleSettings');
+
+    await pressButton(name);
+
+    expect(screen.getByRole('button', { name })).toHaveAccessibilityValue({ text: '31 days' });
+  });
+
   test('hiding fertile days removes them from Home', async () => {
     await renderApp({ scenario: 'regular-cycles' });
     await openRoute('CycleSettings');

@@ -20,7 +20,8 @@ type KickControlsProps = {
 export function KickControls({ pregnancyId, session, onReset }: KickControlsProps): ReactElement {
   const { t } = useLingui();
   const { logKick, startSession, undoKick, stopSession } = useKickActions(pregnancyId);
-  const isCompleted = session?.kickInstants.length === TARGET_KICK_COUNT;
+  const kickCount = session?.kickInstants.length ?? 0;
+  const isCompleted = kickCount === TARGET_KICK_COUNT;
   return (
     <>
       {session ? (
@@ -31,7 +32,7 @@ export function KickControls({ pregnancyId, session, onReset }: KickControlsProp
             icon={Undo2}
             variant="outline"
             size="small"
-            isDisabled={session.kickInstants.length === 0}
+            isDisabled={kickCount === 0}
             onPress={() => undoKick(session)}
           />
           <Button
@@ -52,6 +53,7 @@ export function KickControls({ pregnancyId, session, onReset }: KickControlsProp
       )}
       <LargeButton
         label={t`I felt a kick`}
+        spokenValue={t`${kickCount} of 10 kicks`}
         icon={Footprints}
         tone="fertile"
         isDisabled={isCompleted}

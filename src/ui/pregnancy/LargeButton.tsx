@@ -7,14 +7,23 @@ import { type Tone, TONES } from '@/ui/theme/palette';
 import { useTheme } from '@/ui/theme/ThemeContext';
 import { type PressHandler, Touchable } from '@/ui/Touchable';
 
-type LargeButtonProps = { label: string; icon: IconComponent; tone: Tone; isDisabled?: boolean; onPress: PressHandler };
+type LargeButtonProps = {
+  label: string;
+  /** The value that a press changes. Screen readers speak it after the label. */
+  spokenValue?: string;
+  icon: IconComponent;
+  tone: Tone;
+  isDisabled?: boolean;
+  onPress: PressHandler;
+};
 
 /** The main control of a timer, tall enough to press without looking. */
-export function LargeButton({ label, icon, tone, isDisabled, onPress }: LargeButtonProps): ReactElement {
+export function LargeButton({ label, spokenValue, icon, tone, isDisabled, onPress }: LargeButtonProps): ReactElement {
   const { colors } = useTheme();
   return (
     <Touchable
       label={label}
+      aria-valuetext={spokenValue}
       disabled={isDisabled}
       onPress={() => onPress()}
       style={[styles.button, { backgroundColor: colors[TONES[tone].strong] }]}
