@@ -71,7 +71,7 @@ export function ChipGroup<Value extends string | number>({
   onChange,
 }: ChipGroupProps<Value>): ReactElement {
   return (
-    <Row isWrapping gap={8} role="radiogroup" aria-label={label}>
+    <Row isWrapping gap={8} role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => (
         <Chip
           key={option.value}
@@ -88,6 +88,7 @@ export function ChipGroup<Value extends string | number>({
 }
 
 const styles = StyleSheet.create({
+  group: { maxWidth: '100%' },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -14,9 +14,11 @@ import { getReminderText } from '@/i18n/reminderTexts';
 import { useTimeZone, useToday } from '@/services/TodayProvider';
 
 import { Card } from './Card';
+import { FontScaleLimitContext } from './FontScaleLimitContext';
 import { IconTile } from './Icon';
 import { Column, Row } from './layout';
 import { Text } from './Text';
+import { COMPACT_FONT_SCALE } from './theme/metrics';
 import { useTheme } from './theme/ThemeContext';
 
 const EXAMPLE_DAY_COUNT = 2;
@@ -103,8 +105,10 @@ export function DiscreetPreview({ isDiscreet, only, reminder, date }: DiscreetPr
           <Path d="M0 62C70 34 130 66 200 72S300 66 350 48V90H0Z" fill={colors.accent} opacity={0.55} />
         </Svg>
       </View>
-      {only !== 'calendarEvent' && <NotificationExample content={content} isDiscreet={isDiscreet} />}
-      {only !== 'notification' && <EventExample date={startDate} isDiscreet={isDiscreet} />}
+      <FontScaleLimitContext value={COMPACT_FONT_SCALE}>
+        {only !== 'calendarEvent' && <NotificationExample content={content} isDiscreet={isDiscreet} />}
+        {only !== 'notification' && <EventExample date={startDate} isDiscreet={isDiscreet} />}
+      </FontScaleLimitContext>
     </Card>
   );
 }

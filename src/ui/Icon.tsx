@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { MAXIMUM_FONT_SCALE } from './theme/metrics';
+import { FontScaleLimitContext } from './FontScaleLimitContext';
 import { type ColorRole, type Tone, TONES } from './theme/palette';
 import { useTheme } from './theme/ThemeContext';
 import { TEXT_STYLES, type TextVariant } from './theme/typography';
@@ -27,7 +27,7 @@ export function LeadingIcon({
   ...props
 }: IconProps & { textVariant?: TextVariant }): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const height = TEXT_STYLES[textVariant].lineHeight * Math.min(fontScale, MAXIMUM_FONT_SCALE);
+  const height = TEXT_STYLES[textVariant].lineHeight * Math.min(fontScale, use(FontScaleLimitContext));
   return (
     <View style={{ height, justifyContent: 'center' }}>
       <Icon {...props} />

@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { MAXIMUM_FONT_SCALE } from './theme/metrics';
+import { FontScaleLimitContext } from './FontScaleLimitContext';
 import type { ColorRole } from './theme/palette';
 import { useTheme } from './theme/ThemeContext';
 import { TEXT_STYLES, type TextVariant } from './theme/typography';
@@ -12,9 +12,10 @@ export type TextProps = NativeTextProps & { variant?: TextVariant; color?: Color
 
 export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps): ReactElement {
   const { colors } = useTheme();
+  const fontScaleLimit = use(FontScaleLimitContext);
   return (
     <NativeText
-      maxFontSizeMultiplier={MAXIMUM_FONT_SCALE_BY_VARIANT[variant] ?? MAXIMUM_FONT_SCALE}
+      maxFontSizeMultiplier={Math.min(fontScaleLimit, MAXIMUM_FONT_SCALE_BY_VARIANT[variant] ?? fontScaleLimit)}
       style={[TEXT_STYLES[variant], { color: colors[color], textAlign: align, flexShrink: 1 }, style]}
       {...props}
     />

@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, type TextInputProps, useWindowDimensions } from 'react-native';
 
 import { FieldError } from './FieldError';
 import { Column, Row } from './layout';
@@ -7,6 +7,8 @@ import { Text } from './Text';
 import { COMPACT_FONT_SCALE, CONTROL_RADIUS, MAXIMUM_FONT_SCALE } from './theme/metrics';
 import { useTheme } from './theme/ThemeContext';
 import { FONT_FAMILIES } from './theme/typography';
+
+const MULTILINE_HEIGHT = 108;
 
 type TextFieldProps = Omit<TextInputProps, 'style'> & {
   label: string;
@@ -32,6 +34,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const { colors, isDark } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.accent : colors.border;
   return (
@@ -60,7 +63,10 @@ export function TextField({
           }}
           style={[
             styles.input,
-            inputProps.multiline && styles.multiline,
+            inputProps.multiline && [
+              styles.multiline,
+              { minHeight: MULTILINE_HEIGHT * Math.min(fontScale, MAXIMUM_FONT_SCALE) },
+            ],
             isProminent && styles.prominent,
             { color: colors.text, fontSize },
           ]}
@@ -95,7 +101,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  multiline: { minHeight: 108, paddingVertical: 14, textAlignVertical: 'top' },
+  multiline: { paddingVertical: 14, textAlignVertical: 'top' },
   prominent: { paddingVertical: 11, fontFamily: FONT_FAMILIES.serif },
   unit: { flexShrink: 0 },
 });

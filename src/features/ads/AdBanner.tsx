@@ -15,6 +15,7 @@ import { Text } from '@/ui/Text';
 import { CARD_PADDING, CARD_RADIUS } from '@/ui/theme/metrics';
 import { useTheme } from '@/ui/theme/ThemeContext';
 import { Touchable } from '@/ui/Touchable';
+import { useHasLargeText } from '@/ui/useHasLargeText';
 
 import { useVisibleAd } from './useVisibleAd';
 
@@ -26,6 +27,7 @@ export function AdBanner(): ReactElement | null {
   const { adProvider } = useServices();
   const navigation = useNavigation();
   const ad = useVisibleAd();
+  const hasLargeText = useHasLargeText();
 
   async function openDestination({ destination }: Ad): Promise<void> {
     if (destination.type === 'link') {
@@ -40,16 +42,20 @@ export function AdBanner(): ReactElement | null {
   }
   const { title, message } = ad.textByLanguage[language];
   const label = t({ message: 'Ad', comment: 'Labels an advertisement.' });
+  const tag = (
+    <Text variant="footnote" color="textMuted" style={[styles.label, { backgroundColor: colors.surfaceMuted }]}>
+      {label}
+    </Text>
+  );
   return (
     <Touchable
       label={joinLabels(label, title, message)}
       onPress={() => openDestination(ad)}
       style={[styles.banner, { borderColor: colors.border }]}
     >
-      <Text variant="footnote" color="textMuted" style={[styles.label, { backgroundColor: colors.surfaceMuted }]}>
-        {label}
-      </Text>
-      <Column gap={0} isFlexible>
+      {!hasLargeText && tag}
+      <Column gap={0} align="flex-start" isFlexible>
+        {hasLargeText && tag}
         <Text variant="captionStrong">{title}</Text>
         <Text variant="caption" color="textMuted">
           {message}

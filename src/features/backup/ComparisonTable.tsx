@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { joinLabels } from '@/i18n/joinLabels';
 import type { RowCategory, RowComparison } from '@/storage/backup/compareRows';
 import { Card } from '@/ui/Card';
+import { FontScaleLimitContext } from '@/ui/FontScaleLimitContext';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { COMPACT_FONT_SCALE } from '@/ui/theme/metrics';
@@ -33,47 +34,37 @@ export function ComparisonTable({ counts, hasCurrentColumn }: ComparisonTablePro
   } as const;
   const columns = hasCurrentColumn ? [currentColumn, backupColumn] : [backupColumn];
   return (
-    <Card gap={10}>
-      <Row aria-hidden gap={4}>
-        <Text
-          variant="captionStrong"
-          color="textMuted"
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          style={styles.label}
-        >{t`Entries`}</Text>
-        {columns.map(({ field, title, color }) => (
-          <Text
-            key={field}
-            variant="captionStrong"
-            color={color}
-            align="right"
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-            style={styles.count}
-          >
-            {title}
-          </Text>
-        ))}
-      </Row>
-      {counts.map((row) => {
-        const label = i18n._(CATEGORY_LABELS[row.category]);
-        return (
-          <Row
-            key={row.category}
-            accessible
-            aria-label={joinLabels(label, ...columns.map(({ field, title }) => `${title} ${row[field]}`))}
-            gap={4}
-            style={[styles.row, { borderColor: colors.border }]}
-          >
-            <Text style={styles.label}>{label}</Text>
-            {columns.map(({ field, color }) => (
-              <Text key={field} variant="heading" color={color} align="right" style={styles.count}>
-                {row[field]}
-              </Text>
-            ))}
-          </Row>
-        );
-      })}
-    </Card>
+    <FontScaleLimitContext value={COMPACT_FONT_SCALE}>
+      <Card gap={10}>
+        <Row aria-hidden gap={4}>
+          <Text variant="captionStrong" color="textMuted" style={styles.label}>{t`Entries`}</Text>
+          {columns.map(({ field, title, color }) => (
+            <Text key={field} variant="captionStrong" color={color} align="right" style={styles.count}>
+              {title}
+            </Text>
+          ))}
+        </Row>
+        {counts.map((row) => {
+          const label = i18n._(CATEGORY_LABELS[row.category]);
+          return (
+            <Row
+              key={row.category}
+              accessible
+              aria-label={joinLabels(label, ...columns.map(({ field, title }) => `${title} ${row[field]}`))}
+              gap={4}
+              style={[styles.row, { borderColor: colors.border }]}
+            >
+              <Text style={styles.label}>{label}</Text>
+              {columns.map(({ field, color }) => (
+                <Text key={field} variant="heading" color={color} align="right" style={styles.count}>
+                  {row[field]}
+                </Text>
+              ))}
+            </Row>
+          );
+        })}
+      </Card>
+    </FontScaleLimitContext>
   );
 }
 

@@ -9,7 +9,9 @@ import type { ReactElement } from 'react';
 import { useServices } from '@/services/ServicesContext';
 import { Button, ButtonRow } from '@/ui/Button';
 import { useDiscardGuard } from '@/ui/dialogs/useDiscardGuard';
+import { FontScaleLimitContext } from '@/ui/FontScaleLimitContext';
 import { Notice } from '@/ui/Notice';
+import { COMPACT_FONT_SCALE } from '@/ui/theme/metrics';
 
 import { type PhotoImportState, usePhotoImport } from './usePhotoImport';
 
@@ -30,19 +32,21 @@ export function PhotoImportControls({ pregnancyId }: { pregnancyId: string }): R
   return (
     <>
       {failureMessage && (
-        <Notice tone="warning" icon={ImageOff} message={i18n._(failureMessage)}>
-          {state.status === 'permissionDenied' && (
-            <Button
-              label={t`Open settings`}
-              variant="outline"
-              size="small"
-              onPress={() => appLifecycle.openSystemSettings()}
-            />
-          )}
-          {hasUnsavedPhoto && (
-            <Button label={t`Try again`} variant="outline" size="small" onPress={() => savePhoto(state.photo)} />
-          )}
-        </Notice>
+        <FontScaleLimitContext value={COMPACT_FONT_SCALE}>
+          <Notice tone="warning" icon={ImageOff} message={i18n._(failureMessage)}>
+            {state.status === 'permissionDenied' && (
+              <Button
+                label={t`Open settings`}
+                variant="outline"
+                size="small"
+                onPress={() => appLifecycle.openSystemSettings()}
+              />
+            )}
+            {hasUnsavedPhoto && (
+              <Button label={t`Try again`} variant="outline" size="small" onPress={() => savePhoto(state.photo)} />
+            )}
+          </Notice>
+        </FontScaleLimitContext>
       )}
       <ButtonRow>
         <Button

@@ -18,6 +18,7 @@ import { LockedRow } from '@/ui/LockedRow';
 import { Section } from '@/ui/Section';
 import { Subtitle } from '@/ui/Subtitle';
 import { Text } from '@/ui/Text';
+import { useHasLargeText } from '@/ui/useHasLargeText';
 import { useIsCompact } from '@/ui/useIsCompact';
 
 import { BAND_HEIGHT, MarginBand } from './MarginBand';
@@ -31,6 +32,7 @@ function PredictionRow({ prediction, scaleDays }: { prediction: Prediction; scal
   const { usualPeriodLengthDays } = useCycleAnalysis();
   const rowStyle = useRowStyle();
   const isCompact = useIsCompact();
+  const hasLargeText = useHasLargeText();
   const today = useToday();
   const { marginDays } = prediction;
   const year = getYear(prediction.startDate);
@@ -51,10 +53,12 @@ function PredictionRow({ prediction, scaleDays }: { prediction: Prediction; scal
         <Text variant="label">{formatDateRange(prediction)}</Text>
         <Subtitle text={caption} />
       </Column>
-      <View style={{ flex: 5, height: BAND_HEIGHT }}>
-        <MarginBand fraction={(usualPeriodLengthDays + 2 * marginDays) / scaleDays} color="periodSoft" />
-        <MarginBand fraction={usualPeriodLengthDays / scaleDays} color="period" />
-      </View>
+      {!hasLargeText && (
+        <View style={{ flex: 5, height: BAND_HEIGHT }}>
+          <MarginBand fraction={(usualPeriodLengthDays + 2 * marginDays) / scaleDays} color="periodSoft" />
+          <MarginBand fraction={usualPeriodLengthDays / scaleDays} color="period" />
+        </View>
+      )}
       {!isCompact && (
         <Text variant="caption" color="textMuted" align="right" style={{ flex: 3.2 }}>
           {marginText}

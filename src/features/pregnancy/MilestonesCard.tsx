@@ -43,12 +43,12 @@ export function MilestonesCard({ pregnancy }: { pregnancy: Pregnancy }): ReactEl
         return (
           <Row key={gestationalDay} accessible gap={10}>
             <Icon icon={isReached ? CircleCheck : CircleDashed} color={isReached ? 'accent' : 'textMuted'} />
-            <Text variant="bodyStrong" style={{ flex: 1 }}>
-              {i18n._(label)}
-            </Text>
-            <Text color="textMuted">
-              {formatDate(addDays(pregnancy.gestationalStartDate, gestationalDay), 'short')}
-            </Text>
+            <Row isFlexible isWrapping justify="space-between" gap={10} style={{ rowGap: 0 }}>
+              <Text variant="bodyStrong">{i18n._(label)}</Text>
+              <Text color="textMuted">
+                {formatDate(addDays(pregnancy.gestationalStartDate, gestationalDay), 'short')}
+              </Text>
+            </Row>
           </Row>
         );
       })}

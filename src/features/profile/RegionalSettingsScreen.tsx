@@ -11,7 +11,8 @@ import { useProfile } from '@/storage/readHooks';
 import { usePatchSettings } from '@/storage/usePatchSettings';
 import { Button } from '@/ui/Button';
 import { useOptionPicker } from '@/ui/dialogs/useOptionPicker';
-import { ListGroup } from '@/ui/ListGroup';
+import { Row } from '@/ui/layout';
+import { ListGroup, useRowStyle } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import type { Option } from '@/ui/option';
 import { Screen } from '@/ui/screen/Screen';
@@ -33,16 +34,19 @@ function PreferenceRow({
 }): ReactElement {
   const patchProfile = usePatchSettings('profile');
   const value = useFormats()[field];
-  const control = (
-    <SegmentedControl
-      isInline
-      label={title}
-      options={options}
-      value={value}
-      onChange={(newValue) => patchProfile({ [field]: newValue })}
-    />
+  const rowStyle = useRowStyle();
+  return (
+    <Row isWrapping justify="space-between" style={rowStyle}>
+      <Text variant="label">{title}</Text>
+      <SegmentedControl
+        isInline
+        label={title}
+        options={options}
+        value={value}
+        onChange={(newValue) => patchProfile({ [field]: newValue })}
+      />
+    </Row>
   );
-  return <ListRow title={title} trailing={control} />;
 }
 
 function FirstWeekdayRow(): ReactElement {

@@ -6,9 +6,10 @@ import { useShowToast } from '@/services/ToastProvider';
 import { useHasSaveFailed } from '@/storage/readHooks';
 import { useStore } from '@/storage/StoreProvider';
 import { Button } from '@/ui/Button';
+import { FontScaleLimitContext } from '@/ui/FontScaleLimitContext';
 import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
-import { SCREEN_GUTTER } from '@/ui/theme/metrics';
+import { COMPACT_FONT_SCALE, SCREEN_GUTTER } from '@/ui/theme/metrics';
 import { useAnnouncement } from '@/ui/useAnnouncement';
 
 function SaveFailureNotice(): ReactElement {
@@ -24,14 +25,16 @@ function SaveFailureNotice(): ReactElement {
 
   return (
     <Column style={{ paddingHorizontal: SCREEN_GUTTER, paddingVertical: 8 }}>
-      <Notice
-        tone="period"
-        icon={TriangleAlert}
-        title={t`Not saved yet`}
-        message={t`Your phone’s storage may be full. What you entered is kept while the app stays open.`}
-      >
-        <Button label={t`Try again`} tone="period" size="small" onPress={retrySave} />
-      </Notice>
+      <FontScaleLimitContext value={COMPACT_FONT_SCALE}>
+        <Notice
+          tone="period"
+          icon={TriangleAlert}
+          title={t`Not saved yet`}
+          message={t`Your phone’s storage may be full. What you entered is kept while the app stays open.`}
+        >
+          <Button label={t`Try again`} tone="period" size="small" onPress={retrySave} />
+        </Notice>
+      </FontScaleLimitContext>
     </Column>
   );
 }

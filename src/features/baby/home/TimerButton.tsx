@@ -55,6 +55,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minHeight: 58,
     paddingHorizontal: 2,
+    paddingVertical: 6,
     borderRadius: PILL_RADIUS,
     alignItems: 'center',
     justifyContent: 'center',
