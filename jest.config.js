@@ -12,7 +12,6 @@ const ESM_PACKAGES = [
   '@wuba',
   'echarts',
   'zrender',
-  '@shopify/flash-list',
   'lucide-react-native',
   'memoize-one',
   '@zip.js',

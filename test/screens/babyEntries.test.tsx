@@ -20,6 +20,17 @@ describe('the log', () => {
     expect(screen.getAllByText('1 h 30 min of sleep')).toHaveLength(2);
   });
 
+  test('opened on an earlier day starts at that day', async () => {
+    await renderRoute('CareLog', { category: 'sleeps', date: '2027-05-11' }, { sleeps: [NIGHT_SLEEP] });
+    expect(screen.queryByRole('heading', { name: 'Today' })).toBeNull();
+  });
+
+  test('opened on an earlier day offers the later days', async () => {
+    await renderRoute('CareLog', { category: 'sleeps', date: '2027-05-11' }, { sleeps: [NIGHT_SLEEP] });
+    await pressButton('Show later days');
+    expect(screen.getByRole('heading', { name: 'Today' })).toBeVisible();
+  });
+
   test('shows an edit at once', async () => {
     await renderRoute('CareLog', { category: 'feeds' }, { feeds: [BOTTLE] });
     await pressButton(/^Bottle, 06:10/);

@@ -1,6 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import Camera from 'lucide-react-native/icons/camera';
 import Columns2 from 'lucide-react-native/icons/columns-2';
 import type { ReactElement } from 'react';
@@ -16,6 +15,7 @@ import { useRecord } from '@/storage/readHooks';
 import { EmptyState } from '@/ui/EmptyState';
 import { ListRow } from '@/ui/ListRow';
 import { Screen } from '@/ui/screen/Screen';
+import { ScreenList } from '@/ui/screen/ScreenList';
 import { UnavailableScreen } from '@/ui/screen/UnavailableScreen';
 import { SCREEN_GUTTER } from '@/ui/theme/metrics';
 import { Touchable } from '@/ui/Touchable';
@@ -51,12 +51,13 @@ export function BumpPhotosScreen({ route, navigation }: ScreenProps<'BumpPhotos'
       isScrollable={false}
       footer={!hasPregnancyEnded(pregnancy) && <PhotoImportControls pregnancyId={pregnancyId} />}
     >
-      <FlashList
+      <ScreenList
+        visibleRowCount={3}
         data={[...photos].reverse()}
         numColumns={2}
         keyExtractor={(photo) => photo.id}
         renderItem={({ item }) => <PhotoCell photo={item} pregnancy={pregnancy} />}
-        ListHeaderComponent={photos.length > 1 ? comparisonRow : null}
+        ListHeaderComponent={photos.length > 1 ? comparisonRow : undefined}
         ListEmptyComponent={
           <EmptyState
             icon={Camera}
@@ -65,7 +66,6 @@ export function BumpPhotosScreen({ route, navigation }: ScreenProps<'BumpPhotos'
             message={t`The same spot and pose show the change best. Photos taken here are encrypted and stay out of your camera roll.`}
           />
         }
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
       />
     </Screen>
@@ -80,7 +80,7 @@ function PhotoCell({ photo, pregnancy }: { photo: BumpPhoto; pregnancy: Pregnanc
     <Touchable
       label={joinLabels(t`Bump photo`, formatGestationalAge(i18n, age))}
       onPress={() => navigation.navigate('BumpPhoto', { pregnancyId: pregnancy.id, photoId: photo.id })}
-      style={styles.cell}
+      style={[styles.cell, styles.photoCell]}
     >
       <PhotoFrame photoId={photo.id} variant="thumbnail" fit="cover" />
       <PhotoCaption age={age} />
@@ -91,4 +91,5 @@ function PhotoCell({ photo, pregnancy }: { photo: BumpPhoto; pregnancy: Pregnanc
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SCREEN_GUTTER - CELL_PADDING },
   cell: { padding: CELL_PADDING, paddingBottom: 10, gap: 6 },
+  photoCell: { width: '50%' },
 });

@@ -32,6 +32,6 @@ export function usePhotoUri(photoId: string, variant: PhotoVariant): PhotoUriSta
       isCurrent = false;
     };
   }, [photoRepository, photoId, variant]);
-  // A recycled list cell still holds the result for its previous photo.
+  // After `photoId` changes, `result` still belongs to the previous photo.
   return result?.photoId === photoId ? result.state : { status: 'loading' };
 }

@@ -1,6 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import TestTube from 'lucide-react-native/icons/test-tube-diagonal';
 import type { ReactElement } from 'react';
@@ -17,8 +16,8 @@ import { EmptyState } from '@/ui/EmptyState';
 import { Column } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
 import { Screen } from '@/ui/screen/Screen';
+import { ScreenList } from '@/ui/screen/ScreenList';
 import { Section } from '@/ui/Section';
-import { SCREEN_GUTTER } from '@/ui/theme/metrics';
 
 import { TestStrip } from './TestStrip';
 
@@ -64,11 +63,10 @@ export function OvulationTestsScreen({ navigation }: ScreenProps<'OvulationTests
       isScrollable={false}
       footer={<Button label={t`Add a test`} icon={Plus} onPress={() => navigation.navigate('OvulationTestForm')} />}
     >
-      <FlashList
+      <ScreenList
+        visibleRowCount={9}
         data={tests}
         keyExtractor={(test) => test.date}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingHorizontal: SCREEN_GUTTER }}
         renderItem={({ item, index }) => (
           <TestRow test={item} isFirstOfCycle={index === 0 || tests[index - 1]?.cycle !== item.cycle} />
         )}

@@ -1,6 +1,5 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { FlashList } from '@shopify/flash-list';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
@@ -16,8 +15,8 @@ import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { Column } from '@/ui/layout';
 import { Screen } from '@/ui/screen/Screen';
+import { ScreenList } from '@/ui/screen/ScreenList';
 import { UnavailableScreen } from '@/ui/screen/UnavailableScreen';
-import { SCREEN_GUTTER } from '@/ui/theme/metrics';
 
 import { formatCourseSummary } from './courseLabels';
 import { CourseLogMonth } from './CourseLogMonth';
@@ -63,12 +62,14 @@ export function CourseLogScreen({ route, navigation }: ScreenProps<'Contraceptio
         />
       }
     >
-      <FlashList
+      <ScreenList
+        visibleRowCount={2}
         data={monthStarts}
         keyExtractor={(monthStart) => monthStart}
-        contentContainerStyle={{ paddingHorizontal: SCREEN_GUTTER, paddingVertical: 8 }}
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={events.length > 0 ? <LogHeader course={log.course} entryCount={events.length} /> : null}
+        contentContainerStyle={{ paddingVertical: 8 }}
+        ListHeaderComponent={
+          events.length > 0 ? <LogHeader course={log.course} entryCount={events.length} /> : undefined
+        }
         ListEmptyComponent={
           <EmptyState
             icon={ListChecks}

@@ -9,7 +9,7 @@ export type BabyRouteParams = {
   Babies: undefined;
   /** Without `babyId`, the form adds a baby. */
   BabyProfile: { babyId: string } | undefined;
-  /** Opens scrolled to `date`, or to the latest day. */
+  /** The list starts at `date`, or at the latest day. */
   CareLog: { babyId: string; category: CareCategory; date?: LocalDate };
   Growth: { babyId: string };
   FeedForm: BabyEntryParams;

@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ScreenList } from '@/ui/screen/ScreenList';
 import { Text } from '@/ui/Text';
-import { SCREEN_GUTTER } from '@/ui/theme/metrics';
 
 type EntryListProps<Entry> = {
   entries: readonly Entry[];
@@ -34,20 +33,20 @@ export function EntryList<Entry extends { id: string }>(props: EntryListProps<En
   }
 
   return (
-    <FlashList
+    <ScreenList
+      visibleRowCount={8}
       data={entries}
       keyExtractor={(entry) => entry.id}
       renderItem={renderItem}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SCREEN_GUTTER, paddingVertical: 8 },
+  content: { paddingVertical: 8 },
   item: { paddingBottom: 8 },
   heading: { marginTop: 14, marginBottom: 10 },
 });

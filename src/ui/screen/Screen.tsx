@@ -25,7 +25,7 @@ type ScreenLayoutProps = PropsWithChildren<{
   /** Fixed below the content and above the keyboard. */
   footer?: ReactNode;
   glow?: Tone;
-  /** False when `children` is a virtualized list, which then applies `SCREEN_GUTTER` itself. */
+  /** False when `children` is a `ScreenList`. */
   isScrollable?: boolean;
   /** Use `top` when the main controls are at the bottom of the content, where the toast would cover them. */
   toastEdge?: 'top' | 'bottom';

@@ -1,6 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import ChartSpline from 'lucide-react-native/icons/chart-spline';
 import Plus from 'lucide-react-native/icons/plus';
 import Ruler from 'lucide-react-native/icons/ruler';
@@ -19,8 +18,9 @@ import { EmptyState } from '@/ui/EmptyState';
 import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/screen/Screen';
+import { ScreenList } from '@/ui/screen/ScreenList';
 import { Text } from '@/ui/Text';
-import { SCREEN_GUTTER, SECTION_GAP } from '@/ui/theme/metrics';
+import { SECTION_GAP } from '@/ui/theme/metrics';
 
 import { GrowthCard } from './GrowthCard';
 import { MeasurementCard } from './MeasurementCard';
@@ -57,12 +57,12 @@ function MeasurementList({ baby }: { baby: Baby }): ReactElement {
     </Column>
   );
   return (
-    <FlashList
+    <ScreenList
+      visibleRowCount={4}
       data={[...measurements].reverse()}
       keyExtractor={(measurement) => measurement.id}
-      maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item }) => <MeasurementCard baby={baby} measurement={item} />}
-      ListHeaderComponent={measurements.length > 0 ? header : null}
+      ListHeaderComponent={measurements.length > 0 ? header : undefined}
       ListEmptyComponent={
         <EmptyState
           icon={Ruler}
@@ -82,7 +82,6 @@ function MeasurementList({ baby }: { baby: Baby }): ReactElement {
           {t`Curves: WHO Child Growth Standards, World Health Organization, 2006–2007, from birth to 24 months.`}
         </Text>
       }
-      contentContainerStyle={{ paddingHorizontal: SCREEN_GUTTER }}
     />
   );
 }

@@ -18,15 +18,14 @@ import { DiaperRow, FeedRow, SleepRow } from './entryRows';
 
 type CareDaySectionProps = { day: CareDay; category: CareCategory; now: Instant };
 
-// Index keys let the list recycle the rows of one day for another day.
 function renderEntryRows({ day, category, now }: CareDaySectionProps): ReactElement[] {
   switch (category) {
     case 'feeds':
-      return day.feeds.map((feed, index) => <FeedRow key={index} feed={feed} />);
+      return day.feeds.map((feed) => <FeedRow key={feed.id} feed={feed} />);
     case 'diapers':
-      return day.diapers.map((diaper, index) => <DiaperRow key={index} diaper={diaper} />);
+      return day.diapers.map((diaper) => <DiaperRow key={diaper.id} diaper={diaper} />);
     case 'sleeps':
-      return day.sleeps.map((sleep, index) => <SleepRow key={index} sleep={sleep} day={day} now={now} />);
+      return day.sleeps.map((sleep) => <SleepRow key={sleep.id} sleep={sleep} day={day} now={now} />);
   }
 }
 

@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { FlashList } from '@shopify/flash-list';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
@@ -13,20 +13,30 @@ import { useRecord } from '@/storage/readHooks';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { Screen } from '@/ui/screen/Screen';
+import { ScreenList } from '@/ui/screen/ScreenList';
 import { SegmentedControl } from '@/ui/SegmentedControl';
-import { SCREEN_GUTTER } from '@/ui/theme/metrics';
 
 import { CareDaySection } from './CareDaySection';
 
 export function CareLogScreen({ route, navigation }: ScreenProps<'CareLog'>): ReactElement {
   const { t, i18n } = useLingui();
-  const { babyId, category, date: initialDate } = route.params;
+  const { babyId, category, date: latestDate } = route.params;
   const { icon, tone, addLabel, emptyMessage, formRouteName } = CATEGORY_DEFINITIONS[category];
   const baby = useRecord('babies', babyId);
   const entries = useCareEntries(babyId);
   const clock = useClockReading();
   const dates = listEntryDates(entries, category, clock);
-  const initialIndex = initialDate === undefined ? 0 : dates.findIndex((date) => date <= initialDate);
+  const visibleDates = dates.filter((date) => latestDate === undefined || date <= latestDate);
+
+  function showLaterDays(): void {
+    navigation.setParams({ date: undefined });
+  }
+
+  function addEntry(): void {
+    showLaterDays();
+    navigation.navigate(formRouteName, { babyId });
+  }
+
   return (
     <Screen
       title={baby ? getBabyName(i18n, baby) : t`Baby`}
@@ -39,24 +49,24 @@ export function CareLogScreen({ route, navigation }: ScreenProps<'CareLog'>): Re
           onChange={(value) => navigation.setParams({ category: value })}
         />
       }
-      footer={
-        <Button label={i18n._(addLabel)} icon={Plus} onPress={() => navigation.navigate(formRouteName, { babyId })} />
-      }
+      footer={<Button label={i18n._(addLabel)} icon={Plus} onPress={addEntry} />}
     >
-      <FlashList
+      <ScreenList
+        visibleRowCount={2}
         key={category}
-        data={dates}
+        data={visibleDates}
         keyExtractor={(date) => date}
-        initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
-        // A new day is inserted at the top, where it should become visible.
-        maintainVisibleContentPosition={{ autoscrollToTopThreshold: SCREEN_GUTTER }}
+        ListHeaderComponent={
+          visibleDates.length < dates.length ? (
+            <Button label={t`Show later days`} icon={ChevronUp} variant="text" onPress={showLaterDays} />
+          ) : undefined
+        }
         renderItem={({ item: date }) => (
           <CareDaySection day={describeCareDay(entries, date, clock)} category={category} now={clock.now} />
         )}
         ListEmptyComponent={
           <EmptyState icon={icon} tone={tone} title={t`Nothing logged yet`} message={i18n._(emptyMessage)} />
         }
-        contentContainerStyle={{ paddingHorizontal: SCREEN_GUTTER }}
       />
     </Screen>
   );

@@ -1,5 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import { FlashList } from '@shopify/flash-list';
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -14,6 +13,7 @@ import { AddPeriodDatesButton } from '@/ui/dayLog/AddPeriodDatesButton';
 import { EmptyState } from '@/ui/EmptyState';
 import { Column } from '@/ui/layout';
 import { Screen } from '@/ui/screen/Screen';
+import { ScreenList } from '@/ui/screen/ScreenList';
 import { Text } from '@/ui/Text';
 import { SCREEN_GUTTER } from '@/ui/theme/metrics';
 
@@ -48,7 +48,8 @@ export function CycleHistoryScreen(): ReactElement {
   }
   return (
     <Screen title={t`Cycle history`} isScrollable={false}>
-      <FlashList
+      <ScreenList
+        visibleRowCount={8}
         data={[...cycles].reverse()}
         keyExtractor={(cycle) => cycle.startDate}
         renderItem={({ item }) => <HistoryItem cycle={item} scaleDays={scaleDays} />}
@@ -68,7 +69,7 @@ export function CycleHistoryScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SCREEN_GUTTER, paddingBottom: SCREEN_GUTTER },
+  content: { paddingBottom: SCREEN_GUTTER },
   header: { paddingTop: 4, paddingBottom: 16 },
   item: { paddingBottom: 8 },
 });
