@@ -14,6 +14,7 @@ test('a device has one segment per year, and the current year is split at today'
 });
 
 test.each([
+  ['2027-05-31', 1],
   ['2028-05-31', 1],
   ['2028-06-01', 2],
 ])('on %s a device is in year %i', (today, expectedNumber) => {

@@ -40,7 +40,9 @@ function getProgress(log: CourseLog, today: LocalDate): Progress & Pick<CourseRi
 
 /** The time until the next injection or the replacement. Without a replacement date, the ring ends with this year. */
 export function buildCourseRing(log: CourseLog, today: LocalDate): CourseRing {
-  const { elapsedUnitCount, unitCount, unitsPerInterval, dueDate } = getProgress(log, today);
+  const { unitCount, unitsPerInterval, dueDate, ...progress } = getProgress(log, today);
+  // After travel to the west, `today` can precede the date that was logged.
+  const elapsedUnitCount = Math.max(0, progress.elapsedUnitCount);
   const elapsedType = dueDate !== undefined && today >= dueDate ? 'overdue' : 'elapsed';
   const types = Array.from({ length: unitCount }, (_, index): WheelDayType =>
     index <= elapsedUnitCount ? elapsedType : 'hormones',

@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 
+import { buildCourseRing } from '@/domain/contraception/buildCourseRing';
 import { type CourseLog, getInjectionIntervalDays, getInjectionRange } from '@/domain/contraception/doseSchedule';
 import { DAYS_PER_WEEK, getDaysBetween } from '@/domain/dates/localDate';
 import { getDayCountMessage } from '@/i18n/cycleLabels';
@@ -17,7 +18,7 @@ export function InjectionCountdown({ log }: { log: CourseLog }): ReactElement {
   const today = useToday();
   const { startDate, endDate } = getInjectionRange(log);
   const weekCount = Math.ceil(getInjectionIntervalDays(log.course) / DAYS_PER_WEEK);
-  const weekNumber = Math.floor(getDaysBetween(startDate, today) / DAYS_PER_WEEK) + 1;
+  const weekNumber = buildCourseRing(log, today).intervalNumber;
   const lastDate = formatDate(startDate, 'long');
   const dueDate = formatDate(endDate, 'long');
 
