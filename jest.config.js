@@ -69,5 +69,7 @@ module.exports = {
   testTimeout: 180_000,
   passWithNoTests: false,
   workerIdleMemoryLimit: '2GB',
+  // A worker that has run screen tests needs longer than the default 500 ms to exit.
+  workerGracefulExitTimeout: 15_000,
   projects: [nodeProject, ...['ios', 'android'].map(createPlatformProject)],
 };
