@@ -6,7 +6,8 @@ require('react-native-reanimated').setUpTests();
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 15_000 });
 
 // These components set private state from a timer (32 and 50 ms), which can expire between two steps of a test.
-const LIBRARY_TIMER_WARNING_PATTERN = /^An update to (BottomTabView|VirtualizedList) inside a test was not wrapped in act/;
+const LIBRARY_TIMER_WARNING_PATTERN =
+  /^An update to (BottomTabView|VirtualizedList) inside a test was not wrapped in act/;
 
 let consoleErrorSpy;
 

@@ -5,7 +5,7 @@ import { parseLocalDate } from '@/domain/dates/localDate';
 import { getMonthStart } from '@/domain/dates/months';
 import type { DatePickerProps } from '@/services/NativeViews';
 import { DaySelector } from '@/ui/calendar/DaySelector';
-import { TextField } from '@/ui/TextField';
+import { TextField } from '@/ui/forms/TextField';
 
 export const PICKER_INPUT_LABEL = 'System picker value';
 

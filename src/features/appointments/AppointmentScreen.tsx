@@ -15,12 +15,12 @@ import { useRecord } from '@/storage/readHooks';
 import { useSaveChanges } from '@/storage/useSaveChanges';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
-import { ChipGroup } from '@/ui/Chip';
-import { DeleteButton } from '@/ui/DeleteButton';
 import { useDiscardGuard } from '@/ui/dialogs/useDiscardGuard';
-import { InstantField } from '@/ui/PickerFields';
+import { ChipGroup } from '@/ui/forms/Chip';
+import { DeleteButton } from '@/ui/forms/DeleteButton';
+import { InstantField } from '@/ui/forms/PickerFields';
+import { TextField } from '@/ui/forms/TextField';
 import { Screen } from '@/ui/screen/Screen';
-import { TextField } from '@/ui/TextField';
 
 import { DEFAULT_LEAD_MINUTES, ReminderLeadSection } from './ReminderLeadSection';
 

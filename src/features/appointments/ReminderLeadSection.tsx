@@ -5,9 +5,9 @@ import type { ReactElement } from 'react';
 import { type Instant, MILLISECONDS_PER_MINUTE } from '@/domain/dates/instant';
 import { useNow } from '@/services/useNow';
 import { Card } from '@/ui/Card';
-import { ChipGroup } from '@/ui/Chip';
+import { ChipGroup } from '@/ui/forms/Chip';
+import type { Option } from '@/ui/forms/option';
 import { Notice } from '@/ui/Notice';
-import type { Option } from '@/ui/option';
 
 export const DEFAULT_LEAD_MINUTES = 120;
 

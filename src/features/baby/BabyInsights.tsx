@@ -7,9 +7,9 @@ import type { Baby } from '@/domain/baby/baby';
 import { DAYS_PER_WEEK } from '@/domain/dates/localDate';
 import { getBabyName } from '@/i18n/babyLabels';
 import { EmptyState } from '@/ui/EmptyState';
+import { SegmentedControl } from '@/ui/forms/SegmentedControl';
 import { InlineAction } from '@/ui/InlineAction';
 import { Section } from '@/ui/Section';
-import { SegmentedControl } from '@/ui/SegmentedControl';
 
 import { useBabySelection, useRecentCareDays } from './babyHooks';
 import { CARE_CATEGORIES } from './careCategories';

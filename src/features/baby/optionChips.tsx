@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { MILK_TYPES, type MilkType, type Sex, SEXES } from '@/domain/baby/baby';
 import { MILK_TYPE_LABELS, SEX_LABELS } from '@/i18n/babyLabels';
-import { ChipGroup } from '@/ui/Chip';
+import { ChipGroup } from '@/ui/forms/Chip';
 
 type ChipsProps<Value> = { value: Value | undefined; onChange: (value: Value | undefined) => unknown };
 

@@ -6,7 +6,7 @@ import { type ReactElement, useState } from 'react';
 
 import { isPassphraseLongEnough, MINIMUM_PASSPHRASE_LENGTH, normalizePassphrase } from '@/domain/privacy/backupRules';
 import { Button } from '@/ui/Button';
-import { FieldError } from '@/ui/FieldError';
+import { FieldError } from '@/ui/forms/FieldError';
 import { PhoneScene } from '@/ui/illustrations/PhoneScene';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/screen/Screen';

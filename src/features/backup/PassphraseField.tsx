@@ -5,7 +5,7 @@ import { type ComponentProps, type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '@/ui/Button';
-import { TextField } from '@/ui/TextField';
+import { TextField } from '@/ui/forms/TextField';
 
 export function PassphraseField(props: ComponentProps<typeof TextField>): ReactElement {
   const { t } = useLingui();

@@ -11,7 +11,7 @@ import type { RowComparison } from '@/storage/backup/compareRows';
 import { useDatabaseState } from '@/storage/StoreProvider';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
-import { FieldError } from '@/ui/FieldError';
+import { FieldError } from '@/ui/forms/FieldError';
 import { Notice } from '@/ui/Notice';
 import { OrphanedCalendarNotice } from '@/ui/OrphanedCalendarNotice';
 import { Screen } from '@/ui/screen/Screen';

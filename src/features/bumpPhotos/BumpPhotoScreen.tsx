@@ -12,7 +12,7 @@ import { useSaveChanges } from '@/storage/useSaveChanges';
 import { useSaveDeletions } from '@/storage/useSaveDeletions';
 import { IconButton } from '@/ui/Button';
 import { useConfirmation } from '@/ui/dialogs/useConfirmation';
-import { DateField } from '@/ui/PickerFields';
+import { DateField } from '@/ui/forms/PickerFields';
 import { Screen } from '@/ui/screen/Screen';
 import { SwipeArea } from '@/ui/SwipeArea';
 

@@ -11,10 +11,10 @@ import { useFormats } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/TodayProvider';
 import { useCycleAnalysis } from '@/storage/cycleHooks';
 import { Button } from '@/ui/Button';
+import { SegmentedControl } from '@/ui/forms/SegmentedControl';
 import { ListRow } from '@/ui/ListRow';
 import { PageTitle } from '@/ui/screen/PageTitle';
 import { Screen } from '@/ui/screen/Screen';
-import { SegmentedControl } from '@/ui/SegmentedControl';
 
 import { DaySummaryCard } from './DaySummaryCard';
 import { ForecastLimitRow } from './ForecastLimitRow';

@@ -12,13 +12,13 @@ import { useCycleAnalysis } from '@/storage/cycleHooks';
 import { useProfile, useSettings } from '@/storage/readHooks';
 import { usePatchSettings } from '@/storage/usePatchSettings';
 import { Card } from '@/ui/Card';
-import { DiscreetModeRow } from '@/ui/DiscreetModeRow';
-import { DiscreetPreview } from '@/ui/DiscreetPreview';
+import { SwitchRow } from '@/ui/forms/SwitchRow';
 import { IconList } from '@/ui/IconList';
 import { ListGroup } from '@/ui/ListGroup';
 import { Notice } from '@/ui/Notice';
+import { DiscreetModeRow } from '@/ui/reminders/DiscreetModeRow';
+import { DiscreetPreview } from '@/ui/reminders/DiscreetPreview';
 import { Screen } from '@/ui/screen/Screen';
-import { SwitchRow } from '@/ui/SwitchRow';
 
 import { CalendarAccessNotice } from './CalendarAccessNotice';
 import { CalendarSyncNotice } from './CalendarSyncNotice';

@@ -6,10 +6,10 @@ import { useToday } from '@/services/TodayProvider';
 import { useRecord } from '@/storage/readHooks';
 import { useUpdateDayLogs } from '@/storage/useUpdateDayLogs';
 import { Button } from '@/ui/Button';
-import { DeleteButton } from '@/ui/DeleteButton';
 import { useDiscardGuard } from '@/ui/dialogs/useDiscardGuard';
+import { DeleteButton } from '@/ui/forms/DeleteButton';
+import { DateField } from '@/ui/forms/PickerFields';
 import { Notice } from '@/ui/Notice';
-import { DateField } from '@/ui/PickerFields';
 import { Screen } from '@/ui/screen/Screen';
 
 import { TestResultChoice } from './TestResultChoice';

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 
 import { useSettings } from '@/storage/readHooks';
 import { usePatchSettings } from '@/storage/usePatchSettings';
-import { TimedReminderRows } from '@/ui/TimedReminderRows';
+import { TimedReminderRows } from '@/ui/reminders/TimedReminderRows';
 
 export function TemperatureReminderRows(): ReactElement {
   const { t } = useLingui();

@@ -6,10 +6,10 @@ import { TEST_RESULTS, type TestResult } from '@/domain/dayLog/dayLog';
 import { TEST_RESULT_LABELS } from '@/i18n/dayLogLabels';
 import { joinLabels } from '@/i18n/joinLabels';
 import { useCardStyle } from '@/ui/Card';
-import { CheckIndicator } from '@/ui/CheckIndicator';
+import { CheckIndicator } from '@/ui/forms/CheckIndicator';
+import { Selectable } from '@/ui/forms/Selectable';
 import { Row } from '@/ui/layout';
 import { RowContent } from '@/ui/ListRow';
-import { Selectable } from '@/ui/Selectable';
 import { useTheme } from '@/ui/theme/ThemeContext';
 
 import { TestStrip } from './TestStrip';

@@ -10,7 +10,7 @@ import { findUnloggedPreviousPill } from '@/domain/contraception/getDoseStatus';
 import { useCurrentCourseLog } from '@/storage/contraceptionHooks';
 import { useProfile } from '@/storage/readHooks';
 import { Card } from '@/ui/Card';
-import { CheckIndicator } from '@/ui/CheckIndicator';
+import { CheckIndicator } from '@/ui/forms/CheckIndicator';
 import { ListRow } from '@/ui/ListRow';
 
 import { CardLink } from './CardLink';

@@ -8,9 +8,9 @@ import type { ReactElement } from 'react';
 import type { ContraceptionCourse } from '@/domain/contraception/contraception';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useSettings } from '@/storage/readHooks';
-import { DoseReminderRow } from '@/ui/DoseReminderRow';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
+import { DoseReminderRow } from '@/ui/reminders/DoseReminderRow';
 
 import { getMissedDoseAdvice } from './missedDoseAdvice';
 

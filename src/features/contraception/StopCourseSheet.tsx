@@ -9,8 +9,8 @@ import { PAUSE_MESSAGES } from '@/i18n/cycleLabels';
 import { useToday } from '@/services/TodayProvider';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
+import { DateField } from '@/ui/forms/PickerFields';
 import { IconList } from '@/ui/IconList';
-import { DateField } from '@/ui/PickerFields';
 import { Sheet } from '@/ui/screen/Sheet';
 
 type StopCourseSheetProps = { course: ContraceptionCourse; onConfirm: (endDate: LocalDate) => void };

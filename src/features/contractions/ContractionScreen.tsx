@@ -21,15 +21,15 @@ import { usePregnancyEntries } from '@/storage/pregnancyHooks';
 import { useRecord } from '@/storage/readHooks';
 import { useSaveChanges } from '@/storage/useSaveChanges';
 import { Button } from '@/ui/Button';
-import { DeleteButton } from '@/ui/DeleteButton';
 import { useDiscardGuard } from '@/ui/dialogs/useDiscardGuard';
-import { FieldError } from '@/ui/FieldError';
+import { DeleteButton } from '@/ui/forms/DeleteButton';
+import { FieldError } from '@/ui/forms/FieldError';
+import { InstantField } from '@/ui/forms/PickerFields';
+import { StepperRow } from '@/ui/forms/Stepper';
+import { SwitchRow } from '@/ui/forms/SwitchRow';
 import { ListGroup } from '@/ui/ListGroup';
-import { InstantField } from '@/ui/PickerFields';
 import { Screen } from '@/ui/screen/Screen';
 import { UnavailableScreen } from '@/ui/screen/UnavailableScreen';
-import { StepperRow } from '@/ui/Stepper';
-import { SwitchRow } from '@/ui/SwitchRow';
 
 import { ContractionPreview } from './ContractionPreview';
 

@@ -3,8 +3,8 @@ import { type ReactElement, useState } from 'react';
 
 import { MAXIMUM_SYMPTOM_NAME_LENGTH } from '@/domain/dayLog/symptoms';
 import { Button } from '@/ui/Button';
+import { TextField } from '@/ui/forms/TextField';
 import { Sheet } from '@/ui/screen/Sheet';
-import { TextField } from '@/ui/TextField';
 
 export function CustomSymptomSheet({ onSubmit }: { onSubmit: (name: string) => void }): ReactElement {
   const { t } = useLingui();

@@ -10,7 +10,7 @@ import { useSaveChanges } from '@/storage/useSaveChanges';
 import { Button } from '@/ui/Button';
 import { DeferredContent } from '@/ui/DeferredContent';
 import { useDiscardGuard } from '@/ui/dialogs/useDiscardGuard';
-import { FieldError } from '@/ui/FieldError';
+import { FieldError } from '@/ui/forms/FieldError';
 import { Screen } from '@/ui/screen/Screen';
 
 import { DayLogHeader } from './DayLogHeader';

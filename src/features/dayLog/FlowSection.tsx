@@ -4,10 +4,10 @@ import type { ReactElement } from 'react';
 
 import { hasBleedingOrSpotting, isBleedingFlow } from '@/domain/dayLog/dayLog';
 import { useBleedingContext } from '@/storage/cycleHooks';
-import { ChipGroup } from '@/ui/Chip';
 import { BleedingAdvice } from '@/ui/dayLog/BleedingAdvice';
 import { FlowTiles } from '@/ui/dayLog/FlowTiles';
 import type { DraftFieldsProps } from '@/ui/dayLog/TemperatureFields';
+import { ChipGroup } from '@/ui/forms/Chip';
 import { Text } from '@/ui/Text';
 import { TopicCard } from '@/ui/TopicCard';
 

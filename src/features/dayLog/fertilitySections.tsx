@@ -8,12 +8,12 @@ import type { ReactElement } from 'react';
 import { MUCUS_TYPES, type MucusType, TEST_RESULTS, type TestResult } from '@/domain/dayLog/dayLog';
 import { MUCUS_LABELS, TEST_RESULT_LABELS } from '@/i18n/dayLogLabels';
 import { joinLabels } from '@/i18n/joinLabels';
-import { ChipGroup } from '@/ui/Chip';
 import { type DraftFieldsProps, TemperatureFields } from '@/ui/dayLog/TemperatureFields';
+import { ChipGroup } from '@/ui/forms/Chip';
+import { SwitchRow } from '@/ui/forms/SwitchRow';
+import { TileGroup, type TileOption } from '@/ui/forms/TileGroup';
 import { Row } from '@/ui/layout';
-import { SwitchRow } from '@/ui/SwitchRow';
 import { Text } from '@/ui/Text';
-import { TileGroup, type TileOption } from '@/ui/TileGroup';
 import { TopicCard } from '@/ui/TopicCard';
 
 import { MucusGlyph } from './glyphs';

@@ -9,11 +9,11 @@ import { MAXIMUM_ENERGY, MAXIMUM_HOT_FLASH_COUNT, MAXIMUM_NOTE_LENGTH } from '@/
 import { MoodTiles } from '@/ui/dayLog/MoodTiles';
 import { SleepQualityControl } from '@/ui/dayLog/SleepQualityControl';
 import type { DraftFieldsProps } from '@/ui/dayLog/TemperatureFields';
+import { StepperRow } from '@/ui/forms/Stepper';
+import { SwitchRow } from '@/ui/forms/SwitchRow';
+import { TextField } from '@/ui/forms/TextField';
+import { TileGroup, type TileOption } from '@/ui/forms/TileGroup';
 import { ListGroup } from '@/ui/ListGroup';
-import { StepperRow } from '@/ui/Stepper';
-import { SwitchRow } from '@/ui/SwitchRow';
-import { TextField } from '@/ui/TextField';
-import { TileGroup, type TileOption } from '@/ui/TileGroup';
 import { TopicCard } from '@/ui/TopicCard';
 
 import { EnergyGlyph } from './glyphs';

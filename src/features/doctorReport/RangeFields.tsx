@@ -5,9 +5,9 @@ import type { DateRange } from '@/domain/dates/localDate';
 import { getRecentRange, getWholeRange } from '@/domain/report/reportOptions';
 import { useToday } from '@/services/TodayProvider';
 import { useCycleHistory } from '@/storage/cycleHooks';
+import { DateField } from '@/ui/forms/PickerFields';
+import { SegmentedControl } from '@/ui/forms/SegmentedControl';
 import { Grid } from '@/ui/layout';
-import { DateField } from '@/ui/PickerFields';
-import { SegmentedControl } from '@/ui/SegmentedControl';
 
 type RangeFieldsProps = { range: DateRange; onChange: (range: DateRange) => void };
 

@@ -8,7 +8,7 @@ import { listAvailableSections } from '@/domain/report/listAvailableSections';
 import { getDefaultSections, getRecentRange } from '@/domain/report/reportOptions';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { Button } from '@/ui/Button';
-import { FieldError } from '@/ui/FieldError';
+import { FieldError } from '@/ui/forms/FieldError';
 import { ListGroup } from '@/ui/ListGroup';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/screen/Screen';

@@ -14,9 +14,9 @@ import type { ReactElement } from 'react';
 import type { Report } from '@/domain/report/buildReport';
 import { listAvailableSections } from '@/domain/report/listAvailableSections';
 import type { ReportSection } from '@/domain/report/reportOptions';
+import { SwitchRow } from '@/ui/forms/SwitchRow';
 import { ListGroup } from '@/ui/ListGroup';
 import type { RowContentProps } from '@/ui/ListRow';
-import { SwitchRow } from '@/ui/SwitchRow';
 
 import { SECTION_TITLES } from './document/reportMessages';
 

@@ -12,8 +12,8 @@ import {
 import { useToday } from '@/services/TodayProvider';
 import { useCycleAnalysis } from '@/storage/cycleHooks';
 import { Card } from '@/ui/Card';
+import { DateField } from '@/ui/forms/PickerFields';
 import { Grid } from '@/ui/layout';
-import { DateField } from '@/ui/PickerFields';
 import { Text } from '@/ui/Text';
 
 import { PlannerOutcome } from './PlannerOutcome';

@@ -12,7 +12,7 @@ import { deleteRecord, putRecord } from '@/storage/changes';
 import { useRecord } from '@/storage/readHooks';
 import { useSaveChanges } from '@/storage/useSaveChanges';
 import { IconButton } from '@/ui/Button';
-import { DeleteButton } from '@/ui/DeleteButton';
+import { DeleteButton } from '@/ui/forms/DeleteButton';
 import { ListGroup, useRowStyle } from '@/ui/ListGroup';
 import { RowContent } from '@/ui/ListRow';
 import { Screen } from '@/ui/screen/Screen';

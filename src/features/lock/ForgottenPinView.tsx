@@ -5,8 +5,8 @@ import { type ReactElement, useState } from 'react';
 import { useDataDeletion } from '@/services/DataDeletionContext';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
+import { SwitchRow } from '@/ui/forms/SwitchRow';
 import { Column } from '@/ui/layout';
-import { SwitchRow } from '@/ui/SwitchRow';
 
 import { LockLayout } from './LockLayout';
 

@@ -7,12 +7,12 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 
 import { useSettings } from '@/storage/readHooks';
+import { SwitchRow } from '@/ui/forms/SwitchRow';
 import { PhoneScene } from '@/ui/illustrations/PhoneScene';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { Notice } from '@/ui/Notice';
 import { PageTitle } from '@/ui/screen/PageTitle';
-import { SwitchRow } from '@/ui/SwitchRow';
 
 import { useDeviceCredential } from './useDeviceCredential';
 import { useLockActions } from './useLockActions';

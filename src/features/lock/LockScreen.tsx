@@ -7,7 +7,7 @@ import { type ReactElement, useState } from 'react';
 import type { AuthenticationResult } from '@/services/Authenticator';
 import { useSettings } from '@/storage/readHooks';
 import { Button } from '@/ui/Button';
-import { FieldError } from '@/ui/FieldError';
+import { FieldError } from '@/ui/forms/FieldError';
 import { MoonOverHills } from '@/ui/illustrations/MoonOverHills';
 import { Column } from '@/ui/layout';
 import { Tag } from '@/ui/Tag';

@@ -7,9 +7,9 @@ import { Platform } from 'react-native';
 import { useSettings } from '@/storage/readHooks';
 import { usePatchSettings } from '@/storage/usePatchSettings';
 import { Card } from '@/ui/Card';
+import { SegmentedControl } from '@/ui/forms/SegmentedControl';
 import { IconList } from '@/ui/IconList';
 import { Screen } from '@/ui/screen/Screen';
-import { SegmentedControl } from '@/ui/SegmentedControl';
 
 import { LockControls } from './LockControls';
 

@@ -6,7 +6,7 @@ import { formatTimer } from '@/i18n/formatDuration';
 import { useServices } from '@/services/ServicesContext';
 import { useSettings } from '@/storage/readHooks';
 import { usePatchSettings } from '@/storage/usePatchSettings';
-import { FieldError } from '@/ui/FieldError';
+import { FieldError } from '@/ui/forms/FieldError';
 import { Text } from '@/ui/Text';
 import { useAnnouncement } from '@/ui/useAnnouncement';
 

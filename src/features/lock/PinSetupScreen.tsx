@@ -6,7 +6,7 @@ import type { ScreenProps } from '@/services/routes/routeTypes';
 import { useServices } from '@/services/ServicesContext';
 import { useShowToast } from '@/services/ToastProvider';
 import { usePatchSettings } from '@/storage/usePatchSettings';
-import { FieldError } from '@/ui/FieldError';
+import { FieldError } from '@/ui/forms/FieldError';
 import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/screen/Screen';

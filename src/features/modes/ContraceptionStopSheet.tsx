@@ -6,8 +6,8 @@ import { getEarlierDate, type LocalDate } from '@/domain/dates/localDate';
 import type { Mode } from '@/domain/profile/profile';
 import { useToday } from '@/services/TodayProvider';
 import { Button } from '@/ui/Button';
+import { DateField } from '@/ui/forms/PickerFields';
 import { Notice } from '@/ui/Notice';
-import { DateField } from '@/ui/PickerFields';
 import { Sheet } from '@/ui/screen/Sheet';
 import { Text } from '@/ui/Text';
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { type Mode, MODES } from '@/domain/profile/profile';
 import { useProfile } from '@/storage/readHooks';
-import { ChoiceList } from '@/ui/ChoiceList';
+import { ChoiceList } from '@/ui/forms/ChoiceList';
 
 import { MODE_DEFINITIONS } from './modeDefinitions';
 

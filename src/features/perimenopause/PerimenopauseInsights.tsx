@@ -9,8 +9,8 @@ import { useToday } from '@/services/TodayProvider';
 import { useRecords } from '@/storage/readHooks';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
-import type { Option } from '@/ui/option';
-import { SegmentedControl } from '@/ui/SegmentedControl';
+import type { Option } from '@/ui/forms/option';
+import { SegmentedControl } from '@/ui/forms/SegmentedControl';
 
 import { PeriodGapsCard } from './PeriodGapsCard';
 import { HotFlashTrendCard, MoodTrendCard, SleepTrendCard, SymptomFrequencyCard } from './trendCards';

@@ -9,8 +9,8 @@ import { useUpdateDayLogs } from '@/storage/useUpdateDayLogs';
 import { Card } from '@/ui/Card';
 import { FlowTiles } from '@/ui/dayLog/FlowTiles';
 import { MoodTiles } from '@/ui/dayLog/MoodTiles';
+import { LabeledControl } from '@/ui/forms/LabeledControl';
 import { InlineAction } from '@/ui/InlineAction';
-import { LabeledControl } from '@/ui/LabeledControl';
 import { Text } from '@/ui/Text';
 
 import { TodayBleedingAdvice } from './TodayBleedingAdvice';

@@ -12,11 +12,11 @@ import { patchSettings, putRecord } from '@/storage/changes';
 import { useOngoingPregnancy } from '@/storage/pregnancyHooks';
 import { useSaveChanges } from '@/storage/useSaveChanges';
 import { Button } from '@/ui/Button';
-import { DateField } from '@/ui/PickerFields';
+import { DateField } from '@/ui/forms/PickerFields';
+import { SwitchRow } from '@/ui/forms/SwitchRow';
 import { PageTitle } from '@/ui/screen/PageTitle';
 import { Screen } from '@/ui/screen/Screen';
 import { UnavailableScreen } from '@/ui/screen/UnavailableScreen';
-import { SwitchRow } from '@/ui/SwitchRow';
 
 import { type Retention, RetentionChoice } from './RetentionChoice';
 import { usePregnancyDeletion } from './usePregnancyDeletion';

@@ -16,12 +16,12 @@ import { patchSettings, putRecord } from '@/storage/changes';
 import { useOngoingPregnancy } from '@/storage/pregnancyHooks';
 import { useRecord, useRecords } from '@/storage/readHooks';
 import { useSaveChanges } from '@/storage/useSaveChanges';
+import { DateField } from '@/ui/forms/PickerFields';
+import { SwitchRow } from '@/ui/forms/SwitchRow';
 import { Column } from '@/ui/layout';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
-import { DateField } from '@/ui/PickerFields';
 import { Screen } from '@/ui/screen/Screen';
-import { SwitchRow } from '@/ui/SwitchRow';
 import { Text } from '@/ui/Text';
 
 import { formatPregnancySpan } from './formatPregnancySpan';

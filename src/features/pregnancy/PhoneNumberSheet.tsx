@@ -4,8 +4,8 @@ import { type ReactElement, useState } from 'react';
 import { MAXIMUM_PHONE_NUMBER_LENGTH } from '@/domain/pregnancy/pregnancy';
 import { toDialString } from '@/domain/pregnancy/toDialString';
 import { Button } from '@/ui/Button';
+import { TextField } from '@/ui/forms/TextField';
 import { Sheet } from '@/ui/screen/Sheet';
-import { TextField } from '@/ui/TextField';
 
 type PhoneNumberSheetProps = {
   initialText: string;

@@ -6,9 +6,9 @@ import { hasPregnancyEnded } from '@/domain/pregnancy/pregnancy';
 import { useOngoingPregnancy } from '@/storage/pregnancyHooks';
 import { useRecords } from '@/storage/readHooks';
 import { EmptyState } from '@/ui/EmptyState';
+import { SwitchRow } from '@/ui/forms/SwitchRow';
 import { Screen } from '@/ui/screen/Screen';
 import { Section } from '@/ui/Section';
-import { SwitchRow } from '@/ui/SwitchRow';
 
 import { DueDatePreview } from './DueDatePreview';
 import { OngoingPregnancyRows } from './OngoingPregnancyRows';

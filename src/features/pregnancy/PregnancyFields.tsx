@@ -9,12 +9,12 @@ import { joinLabels } from '@/i18n/joinLabels';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/TodayProvider';
 import { Card } from '@/ui/Card';
-import { ChipGroup } from '@/ui/Chip';
-import { FieldError } from '@/ui/FieldError';
-import { LabeledControl } from '@/ui/LabeledControl';
-import { DateField } from '@/ui/PickerFields';
+import { ChipGroup } from '@/ui/forms/Chip';
+import { FieldError } from '@/ui/forms/FieldError';
+import { LabeledControl } from '@/ui/forms/LabeledControl';
+import { DateField } from '@/ui/forms/PickerFields';
+import { SegmentedControl } from '@/ui/forms/SegmentedControl';
 import { PageTitle } from '@/ui/screen/PageTitle';
-import { SegmentedControl } from '@/ui/SegmentedControl';
 
 import { DATING_ERROR_MESSAGES, DATING_METHOD_TEXTS } from './datingMethods';
 import { DueDatePreview } from './DueDatePreview';

@@ -4,8 +4,8 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 
-import { ChoiceList } from '@/ui/ChoiceList';
-import type { Option } from '@/ui/option';
+import { ChoiceList } from '@/ui/forms/ChoiceList';
+import type { Option } from '@/ui/forms/option';
 import { Section } from '@/ui/Section';
 
 export type Retention = 'keep' | 'hide' | 'delete';

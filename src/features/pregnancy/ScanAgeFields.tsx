@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 
 import { DAYS_PER_WEEK } from '@/domain/dates/localDate';
 import { SCAN_WEEK_LIMITS } from '@/domain/pregnancy/dating';
+import { StepperRow } from '@/ui/forms/Stepper';
 import { ListGroup } from '@/ui/ListGroup';
-import { StepperRow } from '@/ui/Stepper';
 
 type ScanAgeFieldsProps = { scanAgeDays: number; onChange: (scanAgeDays: number) => void };
 

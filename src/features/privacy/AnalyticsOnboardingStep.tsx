@@ -3,11 +3,11 @@ import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/ui/Button';
+import { SwitchRow } from '@/ui/forms/SwitchRow';
 import { PhoneScene } from '@/ui/illustrations/PhoneScene';
 import type { OnboardingStepProps } from '@/ui/screen/OnboardingStepProps';
 import { PageTitle } from '@/ui/screen/PageTitle';
 import { Screen } from '@/ui/screen/Screen';
-import { SwitchRow } from '@/ui/SwitchRow';
 import { useIsCompact } from '@/ui/useIsCompact';
 
 import { AnalyticsDetails } from './AnalyticsDetails';

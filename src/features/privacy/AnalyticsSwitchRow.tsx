@@ -3,7 +3,7 @@ import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import type { ReactElement } from 'react';
 
 import { useSettings } from '@/storage/readHooks';
-import { SwitchRow } from '@/ui/SwitchRow';
+import { SwitchRow } from '@/ui/forms/SwitchRow';
 
 import { useSaveAnalyticsConsent } from './useSaveAnalyticsConsent';
 

@@ -7,12 +7,12 @@ import { getBackupFileName } from '@/domain/privacy/backupRules';
 import { useToday } from '@/services/TodayProvider';
 import { useProfile } from '@/storage/readHooks';
 import { usePatchSettings } from '@/storage/usePatchSettings';
-import { DiscreetPreview } from '@/ui/DiscreetPreview';
+import { SwitchRow } from '@/ui/forms/SwitchRow';
 import { ListRow } from '@/ui/ListRow';
+import { DiscreetPreview } from '@/ui/reminders/DiscreetPreview';
 import { PageTitle } from '@/ui/screen/PageTitle';
 import { Screen } from '@/ui/screen/Screen';
 import { Section } from '@/ui/Section';
-import { SwitchRow } from '@/ui/SwitchRow';
 import { Text } from '@/ui/Text';
 
 export function DiscreetModeScreen(): ReactElement {

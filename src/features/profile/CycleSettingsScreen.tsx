@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 
 import { useProfile } from '@/storage/readHooks';
 import { usePatchSettings } from '@/storage/usePatchSettings';
+import { SwitchRow } from '@/ui/forms/SwitchRow';
 import { ListGroup } from '@/ui/ListGroup';
 import { Screen } from '@/ui/screen/Screen';
-import { SwitchRow } from '@/ui/SwitchRow';
 import { Text } from '@/ui/Text';
 
 import { DayCountSetting } from './DayCountSetting';

@@ -7,7 +7,7 @@ import { CYCLE_LENGTH_LIMITS, LUTEAL_LENGTH_LIMITS, PERIOD_LENGTH_LIMITS } from 
 import { getDayCountMessage } from '@/i18n/cycleLabels';
 import { useProfile } from '@/storage/readHooks';
 import { usePatchSettings } from '@/storage/usePatchSettings';
-import { StepperRow } from '@/ui/Stepper';
+import { StepperRow } from '@/ui/forms/Stepper';
 
 type DayCountField = 'usualCycleLengthDays' | 'usualPeriodLengthDays' | 'lutealLengthDays';
 

@@ -11,12 +11,12 @@ import { useProfile } from '@/storage/readHooks';
 import { usePatchSettings } from '@/storage/usePatchSettings';
 import { Button } from '@/ui/Button';
 import { useOptionPicker } from '@/ui/dialogs/useOptionPicker';
+import type { Option } from '@/ui/forms/option';
+import { SegmentedControl } from '@/ui/forms/SegmentedControl';
 import { Row } from '@/ui/layout';
 import { ListGroup, useRowStyle } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
-import type { Option } from '@/ui/option';
 import { Screen } from '@/ui/screen/Screen';
-import { SegmentedControl } from '@/ui/SegmentedControl';
 import { Text } from '@/ui/Text';
 
 function createUnitOptions(...units: (keyof typeof UNIT_SYMBOLS)[]): Option<string>[] {

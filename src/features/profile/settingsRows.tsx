@@ -13,8 +13,8 @@ import type { Profile } from '@/domain/profile/profile';
 import { useProfile } from '@/storage/readHooks';
 import { usePatchSettings } from '@/storage/usePatchSettings';
 import { useOptionPicker } from '@/ui/dialogs/useOptionPicker';
+import type { Option } from '@/ui/forms/option';
 import { ListRow } from '@/ui/ListRow';
-import type { Option } from '@/ui/option';
 
 import { useLanguagePicker } from './useLanguagePicker';
 

@@ -8,10 +8,10 @@ import { FERTILE_WINDOW_CAVEAT, FERTILE_WINDOW_HIDDEN_MESSAGES } from '@/i18n/cy
 import { useCycleAnalysis } from '@/storage/cycleHooks';
 import { useProfile, useSettings } from '@/storage/readHooks';
 import { usePatchSettings } from '@/storage/usePatchSettings';
+import { SwitchRow } from '@/ui/forms/SwitchRow';
+import { TimeRow } from '@/ui/forms/TimeRow';
 import { ListGroup } from '@/ui/ListGroup';
 import { Section } from '@/ui/Section';
-import { SwitchRow } from '@/ui/SwitchRow';
-import { TimeRow } from '@/ui/TimeRow';
 
 export function CycleReminderSection(): ReactElement {
   const { t, i18n } = useLingui();

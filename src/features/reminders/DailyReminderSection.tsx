@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 
 import { useProfile, useSettings } from '@/storage/readHooks';
 import { usePatchSettings } from '@/storage/usePatchSettings';
+import { TimedReminderRows } from '@/ui/reminders/TimedReminderRows';
 import { Section } from '@/ui/Section';
-import { TimedReminderRows } from '@/ui/TimedReminderRows';
 
 export function DailyReminderSection(): ReactElement {
   const { t } = useLingui();

@@ -7,9 +7,9 @@ import { useTimeZone } from '@/services/TodayProvider';
 import { useNow } from '@/services/useNow';
 import { useProfile } from '@/storage/readHooks';
 import { usePatchSettings } from '@/storage/usePatchSettings';
-import { DiscreetModeRow } from '@/ui/DiscreetModeRow';
-import { DiscreetPreview } from '@/ui/DiscreetPreview';
 import { Column } from '@/ui/layout';
+import { DiscreetModeRow } from '@/ui/reminders/DiscreetModeRow';
+import { DiscreetPreview } from '@/ui/reminders/DiscreetPreview';
 import { Text } from '@/ui/Text';
 
 import { useReminderPlan } from './useReminderPlan';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useCurrentCourseLog } from '@/storage/contraceptionHooks';
 import { useProfile } from '@/storage/readHooks';
-import { DoseReminderRow } from '@/ui/DoseReminderRow';
+import { DoseReminderRow } from '@/ui/reminders/DoseReminderRow';
 import { Screen } from '@/ui/screen/Screen';
 import { Section } from '@/ui/Section';
 

@@ -6,8 +6,8 @@ import { useFormats } from '@/i18n/LocaleProvider';
 import { DATE_ORDERS, type DateOrder } from '@/importers/importOptions';
 import type { AmbiguousDate } from '@/importers/ImportRefusal';
 import { Button } from '@/ui/Button';
-import { ChoiceList } from '@/ui/ChoiceList';
 import { EmptyState } from '@/ui/EmptyState';
+import { ChoiceList } from '@/ui/forms/ChoiceList';
 import { useAnnouncement } from '@/ui/useAnnouncement';
 
 import { ImportLayout } from './ImportLayout';

@@ -10,7 +10,7 @@ import { useFileExport } from '@/services/useFileExport';
 import { yieldToEventLoop } from '@/services/yieldToEventLoop';
 import { useProfile } from '@/storage/readHooks';
 import { Button } from '@/ui/Button';
-import { FieldError } from '@/ui/FieldError';
+import { FieldError } from '@/ui/forms/FieldError';
 import { useIsCompact } from '@/ui/useIsCompact';
 
 import { formatCsv } from './formatCsv';

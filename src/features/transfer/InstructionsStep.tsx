@@ -6,7 +6,7 @@ import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
-import { ChipGroup } from '@/ui/Chip';
+import { ChipGroup } from '@/ui/forms/Chip';
 import { IconList } from '@/ui/IconList';
 import { PageTitle } from '@/ui/screen/PageTitle';
 import { StepList } from '@/ui/StepList';

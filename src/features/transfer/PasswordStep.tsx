@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
-import { TextField } from '@/ui/TextField';
+import { TextField } from '@/ui/forms/TextField';
 
 import { ImportLayout } from './ImportLayout';
 

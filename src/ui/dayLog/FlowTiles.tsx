@@ -6,10 +6,10 @@ import { View } from 'react-native';
 
 import { type Flow, isBleedingFlow } from '@/domain/dayLog/dayLog';
 import { FLOW_LABELS } from '@/i18n/dayLogLabels';
+import { TileGroup, type TileOption } from '@/ui/forms/TileGroup';
 import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/layout';
 import type { ColorRole } from '@/ui/theme/palette';
-import { TileGroup, type TileOption } from '@/ui/TileGroup';
 
 const DROP_COUNTS = { none: 1, spotting: 1, light: 1, medium: 2, heavy: 3 } satisfies Partial<Record<Flow, number>>;
 

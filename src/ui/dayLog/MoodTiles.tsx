@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 
 import { type Mood, MOODS } from '@/domain/dayLog/dayLog';
 import { MOOD_LABELS } from '@/i18n/dayLogLabels';
+import { TileGroup, type TileOption } from '@/ui/forms/TileGroup';
 import { Icon } from '@/ui/Icon';
-import { TileGroup, type TileOption } from '@/ui/TileGroup';
 
 import { MOOD_ICONS } from './dayLogIcons';
 

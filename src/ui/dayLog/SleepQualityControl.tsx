@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { SLEEP_QUALITY_LABELS } from '@/i18n/dayLogLabels';
+import { TileGroup, type TileOption } from '@/ui/forms/TileGroup';
 import type { ColorRole } from '@/ui/theme/palette';
 import { useTheme } from '@/ui/theme/ThemeContext';
-import { TileGroup, type TileOption } from '@/ui/TileGroup';
 
 /** A moon that is new at a `litFraction` of 0 and full at 1. */
 function MoonGlyph({ litFraction, color }: { litFraction: number; color: ColorRole }): ReactElement {

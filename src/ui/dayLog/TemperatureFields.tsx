@@ -7,8 +7,8 @@ import { fromMillicelsius, TEMPERATURE_MILLICELSIUS_LIMITS } from '@/domain/unit
 import { UNIT_SYMBOLS } from '@/i18n/createNumberFormats';
 import { getLimitsError } from '@/i18n/getLimitsError';
 import { useFormats } from '@/i18n/LocaleProvider';
-import { SwitchRow } from '@/ui/SwitchRow';
-import { TextField } from '@/ui/TextField';
+import { SwitchRow } from '@/ui/forms/SwitchRow';
+import { TextField } from '@/ui/forms/TextField';
 import { TEXT_STYLES } from '@/ui/theme/typography';
 
 export type DraftFieldsProps = {

@@ -1,6 +1,6 @@
-import { ChoiceList } from '@/ui/ChoiceList';
+import { ChoiceList } from '@/ui/forms/ChoiceList';
+import type { Option } from '@/ui/forms/option';
 import { ListRow } from '@/ui/ListRow';
-import type { Option } from '@/ui/option';
 import { Sheet } from '@/ui/screen/Sheet';
 import { Text } from '@/ui/Text';
 

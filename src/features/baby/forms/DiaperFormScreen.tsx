@@ -7,9 +7,9 @@ import { DiaperIllustration } from '@/features/baby/DiaperIllustration';
 import { DIAPER_TYPE_LABELS } from '@/i18n/babyLabels';
 import type { ScreenProps } from '@/services/routes/routeTypes';
 import { Card } from '@/ui/Card';
+import { InstantField } from '@/ui/forms/PickerFields';
+import { SegmentedControl } from '@/ui/forms/SegmentedControl';
 import { Column } from '@/ui/layout';
-import { InstantField } from '@/ui/PickerFields';
-import { SegmentedControl } from '@/ui/SegmentedControl';
 
 import { EntryForm } from './EntryForm';
 import { useEntryDateLimits } from './useEntryDateLimits';

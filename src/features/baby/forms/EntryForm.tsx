@@ -16,13 +16,13 @@ import { useRecords } from '@/storage/readHooks';
 import type { TableRecord } from '@/storage/tables';
 import { useSaveChanges } from '@/storage/useSaveChanges';
 import { Button } from '@/ui/Button';
-import { DeleteButton } from '@/ui/DeleteButton';
 import { useDiscardGuard } from '@/ui/dialogs/useDiscardGuard';
-import { FieldError } from '@/ui/FieldError';
+import { DeleteButton } from '@/ui/forms/DeleteButton';
+import { FieldError } from '@/ui/forms/FieldError';
+import { TextField } from '@/ui/forms/TextField';
 import { Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen/Screen';
 import { Tag } from '@/ui/Tag';
-import { TextField } from '@/ui/TextField';
 import type { Tone } from '@/ui/theme/palette';
 
 import type { EntryDraft } from './useEntryDraft';

@@ -11,10 +11,10 @@ import { useDurationConfirmation } from '@/features/baby/useDurationConfirmation
 import { FEED_TYPE_LABELS } from '@/i18n/babyLabels';
 import type { ScreenProps } from '@/services/routes/routeTypes';
 import { useRecord } from '@/storage/readHooks';
+import { InstantField } from '@/ui/forms/PickerFields';
+import { SegmentedControl } from '@/ui/forms/SegmentedControl';
 import { IconEmblem } from '@/ui/illustrations/IconEmblem';
 import { Notice } from '@/ui/Notice';
-import { InstantField } from '@/ui/PickerFields';
-import { SegmentedControl } from '@/ui/SegmentedControl';
 
 import { EntryForm } from './EntryForm';
 import { BottleFields, BreastFields } from './feedFields';

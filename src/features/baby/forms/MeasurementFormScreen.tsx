@@ -7,7 +7,7 @@ import { formatBabyAge } from '@/i18n/babyLabels';
 import type { ScreenProps } from '@/services/routes/routeTypes';
 import { useToday } from '@/services/TodayProvider';
 import { useRecord } from '@/storage/readHooks';
-import { DateField } from '@/ui/PickerFields';
+import { DateField } from '@/ui/forms/PickerFields';
 import { PageTitle } from '@/ui/screen/PageTitle';
 
 import { EntryForm } from './EntryForm';

@@ -8,9 +8,9 @@ import { toPoundsAndOunces } from '@/domain/units/measures';
 import { UNIT_SYMBOLS } from '@/i18n/createNumberFormats';
 import { getLimitsError } from '@/i18n/getLimitsError';
 import { useFormats } from '@/i18n/LocaleProvider';
-import { FieldError } from '@/ui/FieldError';
+import { FieldError } from '@/ui/forms/FieldError';
+import { TextField } from '@/ui/forms/TextField';
 import { Column, Grid } from '@/ui/layout';
-import { TextField } from '@/ui/TextField';
 
 import { MAXIMUM_NUMBER_LENGTH, type QuantityProps } from './QuantityField';
 

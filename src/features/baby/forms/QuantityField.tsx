@@ -7,7 +7,7 @@ import type { Limits } from '@/domain/units/limits';
 import type { DisplayUnit } from '@/features/baby/displayUnits';
 import { getLimitsError } from '@/i18n/getLimitsError';
 import { useFormats } from '@/i18n/LocaleProvider';
-import { TextField } from '@/ui/TextField';
+import { TextField } from '@/ui/forms/TextField';
 
 export const MAXIMUM_NUMBER_LENGTH = 10;
 

@@ -10,9 +10,9 @@ import { useBabyRecords, useClockReading } from '@/features/baby/babyHooks';
 import { useDurationConfirmation } from '@/features/baby/useDurationConfirmation';
 import { formatDuration } from '@/i18n/formatDuration';
 import type { ScreenProps } from '@/services/routes/routeTypes';
+import { InstantField } from '@/ui/forms/PickerFields';
+import { SwitchRow } from '@/ui/forms/SwitchRow';
 import { IconEmblem } from '@/ui/illustrations/IconEmblem';
-import { InstantField } from '@/ui/PickerFields';
-import { SwitchRow } from '@/ui/SwitchRow';
 import { Text } from '@/ui/Text';
 
 import { EntryForm } from './EntryForm';

@@ -13,8 +13,8 @@ import { SIDE_LABELS } from '@/i18n/babyLabels';
 import { formatDuration } from '@/i18n/formatDuration';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { Card } from '@/ui/Card';
-import { ChipGroup } from '@/ui/Chip';
-import { LabeledControl } from '@/ui/LabeledControl';
+import { ChipGroup } from '@/ui/forms/Chip';
+import { LabeledControl } from '@/ui/forms/LabeledControl';
 import { Column, Grid } from '@/ui/layout';
 
 import { QuantityField } from './QuantityField';

@@ -7,9 +7,9 @@ import { BottleIllustration } from '@/features/baby/BottleIllustration';
 import { MilkTypeChips } from '@/features/baby/optionChips';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { Button } from '@/ui/Button';
+import { Stepper } from '@/ui/forms/Stepper';
 import { Column } from '@/ui/layout';
 import { Sheet } from '@/ui/screen/Sheet';
-import { Stepper } from '@/ui/Stepper';
 
 const DEFAULT_VOLUME_MILLILITERS = 60;
 const STEP_MILLILITERS = { milliliter: 10, fluidOunce: MILLILITERS_PER_FLUID_OUNCE / 2 };

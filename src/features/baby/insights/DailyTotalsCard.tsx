@@ -14,7 +14,7 @@ import { useFormats } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/TodayProvider';
 import { Card } from '@/ui/Card';
 import { Chart } from '@/ui/charts/Chart';
-import { SegmentedControl } from '@/ui/SegmentedControl';
+import { SegmentedControl } from '@/ui/forms/SegmentedControl';
 import { Text } from '@/ui/Text';
 import { TONES } from '@/ui/theme/palette';
 import { useTheme } from '@/ui/theme/ThemeContext';

@@ -12,9 +12,9 @@ import type { ScreenProps } from '@/services/routes/routeTypes';
 import { useRecord } from '@/storage/readHooks';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
+import { SegmentedControl } from '@/ui/forms/SegmentedControl';
 import { Screen } from '@/ui/screen/Screen';
 import { ScreenList } from '@/ui/screen/ScreenList';
-import { SegmentedControl } from '@/ui/SegmentedControl';
 
 import { CareDaySection } from './CareDaySection';
 

@@ -5,11 +5,11 @@ import { type Baby, MAXIMUM_BABY_NAME_LENGTH } from '@/domain/baby/baby';
 import type { LocalDate } from '@/domain/dates/localDate';
 import { SexChips } from '@/features/baby/optionChips';
 import { useToday } from '@/services/TodayProvider';
-import { FieldError } from '@/ui/FieldError';
-import { LabeledControl } from '@/ui/LabeledControl';
+import { FieldError } from '@/ui/forms/FieldError';
+import { LabeledControl } from '@/ui/forms/LabeledControl';
+import { DateField } from '@/ui/forms/PickerFields';
+import { TextField } from '@/ui/forms/TextField';
 import { Column } from '@/ui/layout';
-import { DateField } from '@/ui/PickerFields';
-import { TextField } from '@/ui/TextField';
 
 export type BabyDraft = Omit<Baby, 'birthDate'>;
 

@@ -10,11 +10,11 @@ import { useStore } from '@/storage/StoreProvider';
 import { useSaveChanges } from '@/storage/useSaveChanges';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
-import { DeleteButton } from '@/ui/DeleteButton';
 import { useDiscardGuard } from '@/ui/dialogs/useDiscardGuard';
+import { DeleteButton } from '@/ui/forms/DeleteButton';
+import { SwitchRow } from '@/ui/forms/SwitchRow';
 import { IconEmblem } from '@/ui/illustrations/IconEmblem';
 import { Screen } from '@/ui/screen/Screen';
-import { SwitchRow } from '@/ui/SwitchRow';
 
 import { type BabyDraft, BabyFields, BirthDateField } from './BabyFields';
 import { putBabies } from './putBabies';

@@ -10,10 +10,10 @@ import { useStore } from '@/storage/StoreProvider';
 import { useSaveChanges } from '@/storage/useSaveChanges';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
-import { LabeledControl } from '@/ui/LabeledControl';
+import { LabeledControl } from '@/ui/forms/LabeledControl';
+import { SegmentedControl } from '@/ui/forms/SegmentedControl';
 import { PageTitle } from '@/ui/screen/PageTitle';
 import { Screen } from '@/ui/screen/Screen';
-import { SegmentedControl } from '@/ui/SegmentedControl';
 
 import { type BabyDraft, BabyFields, BirthDateField } from './BabyFields';
 import { listEntryDeletions } from './listEntryDeletions';

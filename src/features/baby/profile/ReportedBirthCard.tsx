@@ -8,7 +8,7 @@ import { useProfile } from '@/storage/readHooks';
 import { useSaveChanges } from '@/storage/useSaveChanges';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
-import { DateField } from '@/ui/PickerFields';
+import { DateField } from '@/ui/forms/PickerFields';
 
 /** Corrects or removes the date of a birth that has no baby profile. */
 export function ReportedBirthCard(): ReactElement | null {

@@ -8,9 +8,9 @@ import { getInjectionIntervalDays } from '@/domain/contraception/doseSchedule';
 import { DAYS_PER_WEEK } from '@/domain/dates/localDate';
 import { METHOD_LABELS } from '@/i18n/contraceptionLabels';
 import { Card } from '@/ui/Card';
+import { Stepper } from '@/ui/forms/Stepper';
 import { Column, Row } from '@/ui/layout';
 import { Section } from '@/ui/Section';
-import { Stepper } from '@/ui/Stepper';
 import { Text } from '@/ui/Text';
 
 import type { CourseFieldsProps } from './CourseFieldsProps';

@@ -10,7 +10,7 @@ import { findActiveCourse } from '@/domain/contraception/findActiveCourse';
 import { addDays } from '@/domain/dates/localDate';
 import { useToday } from '@/services/TodayProvider';
 import { useRecords } from '@/storage/readHooks';
-import { DateField } from '@/ui/PickerFields';
+import { DateField } from '@/ui/forms/PickerFields';
 import { Section } from '@/ui/Section';
 
 import type { CourseFieldsProps } from './CourseFieldsProps';

@@ -2,9 +2,9 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 
 import { findLifetimeYears, getReplacementDate } from '@/domain/contraception/courseDraft';
-import { ChipGroup } from '@/ui/Chip';
+import { ChipGroup } from '@/ui/forms/Chip';
+import { DateField } from '@/ui/forms/PickerFields';
 import { InlineAction } from '@/ui/InlineAction';
-import { DateField } from '@/ui/PickerFields';
 import { Section } from '@/ui/Section';
 
 import type { CourseFieldsProps } from './CourseFieldsProps';

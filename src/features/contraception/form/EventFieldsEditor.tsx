@@ -10,9 +10,9 @@ import { addDays, getEarlierDate, getLaterDate, type LocalDate } from '@/domain/
 import { getEventLabel } from '@/i18n/contraceptionLabels';
 import { useServices } from '@/services/ServicesContext';
 import { useTimeZone, useToday } from '@/services/TodayProvider';
-import { ChipGroup } from '@/ui/Chip';
-import { FieldError } from '@/ui/FieldError';
-import { DateField, InstantField } from '@/ui/PickerFields';
+import { ChipGroup } from '@/ui/forms/Chip';
+import { FieldError } from '@/ui/forms/FieldError';
+import { DateField, InstantField } from '@/ui/forms/PickerFields';
 
 const ERROR_MESSAGES: Record<EventError, MessageDescriptor> = {
   inFuture: msg`That time hasn’t come yet. Choose an earlier one.`,

@@ -10,11 +10,11 @@ import {
 } from '@/domain/contraception/courseDraft';
 import { ACTIVE_DAY_LIMITS, BREAK_DAY_LIMITS } from '@/domain/contraception/courseLimits';
 import { getDayCountMessage } from '@/i18n/cycleLabels';
-import { ChipGroup } from '@/ui/Chip';
-import type { Option } from '@/ui/option';
+import { ChipGroup } from '@/ui/forms/Chip';
+import type { Option } from '@/ui/forms/option';
+import { SegmentedControl } from '@/ui/forms/SegmentedControl';
+import { Stepper } from '@/ui/forms/Stepper';
 import { Section } from '@/ui/Section';
-import { SegmentedControl } from '@/ui/SegmentedControl';
-import { Stepper } from '@/ui/Stepper';
 
 type PillFieldsProps = { pill: PillRegimen; onChange: (pill: PillRegimen) => void };
 

@@ -8,9 +8,9 @@ import { getDueTime, setDueTime } from '@/domain/contraception/doseTime';
 import { hasScheduledBreak } from '@/domain/contraception/packSchedule';
 import { REPEAT_DELAY_MINUTES } from '@/domain/reminders/listDoseReminders';
 import { useTimeZone, useToday } from '@/services/TodayProvider';
+import { SwitchRow } from '@/ui/forms/SwitchRow';
+import { TimeRow } from '@/ui/forms/TimeRow';
 import { ListGroup } from '@/ui/ListGroup';
-import { SwitchRow } from '@/ui/SwitchRow';
-import { TimeRow } from '@/ui/TimeRow';
 
 import type { CourseFieldsProps } from './CourseFieldsProps';
 

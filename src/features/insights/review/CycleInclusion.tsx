@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 import { type CompletedCycle, isInterruptedCycle } from '@/domain/cycle/cyclePredicates';
 import { EXCLUSION_MESSAGES } from '@/features/insights/cycleMessages';
 import { useSetCycleInclusion } from '@/features/insights/useSetCycleInclusion';
+import { SwitchRow } from '@/ui/forms/SwitchRow';
 import { Notice } from '@/ui/Notice';
-import { SwitchRow } from '@/ui/SwitchRow';
 
 /** Whether `cycle` counts toward the forecast. The user can override every reason except an interruption. */
 export function CycleInclusion({ cycle }: { cycle: CompletedCycle }): ReactElement {

@@ -11,10 +11,10 @@ import { MAXIMUM_ENERGY, MAXIMUM_PAIN } from '@/domain/dayLog/dayLog';
 import { summarizeByCycleDay } from '@/domain/insights/summarizeByCycleDay';
 import { LevelCard } from '@/features/insights/LevelCard';
 import { useCycleAnalysis } from '@/storage/cycleHooks';
+import { TileGroup, type TileOption } from '@/ui/forms/TileGroup';
 import { Icon } from '@/ui/Icon';
 import { ListRow } from '@/ui/ListRow';
 import { Section } from '@/ui/Section';
-import { TileGroup, type TileOption } from '@/ui/TileGroup';
 
 import { FrequencyCard } from './FrequencyCard';
 import { useInsightCycles } from './insightHooks';

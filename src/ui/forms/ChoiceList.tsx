@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { joinLabels } from '@/i18n/joinLabels';
+import { useCardStyle } from '@/ui/Card';
+import { Column } from '@/ui/layout';
+import { RowContent } from '@/ui/ListRow';
+import { useTheme } from '@/ui/theme/ThemeContext';
 
-import { useCardStyle } from './Card';
 import { CheckIndicator } from './CheckIndicator';
-import { Column } from './layout';
-import { RowContent } from './ListRow';
 import type { Option } from './option';
 import { Selectable } from './Selectable';
-import { useTheme } from './theme/ThemeContext';
 
 type ChoiceListProps<Value> = {
   label: string;

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Text } from '@/ui/Text';
+import { MINIMUM_TOUCH_SIZE } from '@/ui/theme/metrics';
+import { useTheme } from '@/ui/theme/ThemeContext';
+
 import type { Option } from './option';
 import { Selectable } from './Selectable';
-import { Text } from './Text';
-import { MINIMUM_TOUCH_SIZE } from './theme/metrics';
-import { useTheme } from './theme/ThemeContext';
 
 const THUMB_INSET = 3;
 

@@ -1,8 +1,8 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
-import { Button } from './Button';
-import type { PressHandler } from './Touchable';
+import { Button } from '@/ui/Button';
+import type { PressHandler } from '@/ui/Touchable';
 
 /** Ends the form of a stored record. */
 export function DeleteButton(props: { label: string; onPress: PressHandler }): ReactElement {

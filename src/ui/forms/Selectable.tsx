@@ -9,8 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { useServices } from '@/services/ServicesContext';
-
-import { type PressHandler, Touchable } from './Touchable';
+import { type PressHandler, Touchable } from '@/ui/Touchable';
 
 type SelectableProps = PropsWithChildren<{
   label: string;

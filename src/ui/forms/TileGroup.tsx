@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Column, Row } from './layout';
+import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/Text';
+import { CONTROL_RADIUS, MAXIMUM_FONT_SCALE, MINIMUM_TOUCH_SIZE } from '@/ui/theme/metrics';
+import { type ColorRole, type Tone, TONES } from '@/ui/theme/palette';
+import { useTheme } from '@/ui/theme/ThemeContext';
+import { useMeasuredWidth } from '@/ui/useMeasuredWidth';
+
 import type { Option } from './option';
 import { Selectable } from './Selectable';
 import { splitIntoRows } from './splitIntoRows';
-import { Text } from './Text';
-import { CONTROL_RADIUS, MAXIMUM_FONT_SCALE, MINIMUM_TOUCH_SIZE } from './theme/metrics';
-import { type ColorRole, type Tone, TONES } from './theme/palette';
-import { useTheme } from './theme/ThemeContext';
-import { useMeasuredWidth } from './useMeasuredWidth';
 
 const TILE_GAP = 6;
 const LABEL_FONT_SIZE = 12;

@@ -1,10 +1,9 @@
 import type { ComponentProps, ReactElement } from 'react';
 
 import type { LocalTime } from '@/domain/dates/instant';
-
-import { ListGroup } from './ListGroup';
-import { SwitchRow } from './SwitchRow';
-import { TimeRow } from './TimeRow';
+import { SwitchRow } from '@/ui/forms/SwitchRow';
+import { TimeRow } from '@/ui/forms/TimeRow';
+import { ListGroup } from '@/ui/ListGroup';
 
 type TimedReminderRowsProps = ComponentProps<typeof SwitchRow> & {
   timeTitle: string;

@@ -9,8 +9,7 @@ import { getDueTime } from '@/domain/contraception/doseTime';
 import { REPEAT_DELAY_MINUTES } from '@/domain/reminders/listDoseReminders';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useTimeZone, useToday } from '@/services/TodayProvider';
-
-import { ListRow } from './ListRow';
+import { ListRow } from '@/ui/ListRow';
 
 type DoseReminderRowProps = {
   course: ContraceptionCourse;

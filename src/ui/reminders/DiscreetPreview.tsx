@@ -12,14 +12,13 @@ import { joinLabels } from '@/i18n/joinLabels';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { getReminderText } from '@/i18n/reminderTexts';
 import { useTimeZone, useToday } from '@/services/TodayProvider';
-
-import { Card } from './Card';
-import { FontScaleLimitContext } from './FontScaleLimitContext';
-import { IconTile } from './Icon';
-import { Column, Row } from './layout';
-import { Text } from './Text';
-import { COMPACT_FONT_SCALE } from './theme/metrics';
-import { useTheme } from './theme/ThemeContext';
+import { Card } from '@/ui/Card';
+import { FontScaleLimitContext } from '@/ui/FontScaleLimitContext';
+import { IconTile } from '@/ui/Icon';
+import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/Text';
+import { COMPACT_FONT_SCALE } from '@/ui/theme/metrics';
+import { useTheme } from '@/ui/theme/ThemeContext';
 
 const EXAMPLE_DAY_COUNT = 2;
 

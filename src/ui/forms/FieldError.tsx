@@ -1,10 +1,10 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 
-import { LeadingIcon } from './Icon';
-import { Row } from './layout';
-import { Text } from './Text';
-import { useAnnouncement } from './useAnnouncement';
+import { LeadingIcon } from '@/ui/Icon';
+import { Row } from '@/ui/layout';
+import { Text } from '@/ui/Text';
+import { useAnnouncement } from '@/ui/useAnnouncement';
 
 export function FieldError({ message }: { message: string }): ReactElement {
   useAnnouncement(message);

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 
-import { Column } from './layout';
-import { Text } from './Text';
+import { Column } from '@/ui/layout';
+import { Text } from '@/ui/Text';
 
 /** Draws `label` above a group of options. It stays readable, because VoiceOver skips the label of a radio group. */
 export function LabeledControl({ label, children }: PropsWithChildren<{ label: string }>): ReactElement {

@@ -4,13 +4,13 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { IconButton } from './Button';
-import { Card } from './Card';
-import { Column, Row } from './layout';
-import { useRowStyle } from './ListGroup';
-import { RowContent } from './ListRow';
-import { Text } from './Text';
-import { useIsCompact } from './useIsCompact';
+import { IconButton } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+import { Column, Row } from '@/ui/layout';
+import { useRowStyle } from '@/ui/ListGroup';
+import { RowContent } from '@/ui/ListRow';
+import { Text } from '@/ui/Text';
+import { useIsCompact } from '@/ui/useIsCompact';
 
 // Keeps the buttons still while the number of digits changes.
 const MINIMUM_VALUE_WIDTH = 64;

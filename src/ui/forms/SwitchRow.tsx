@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { useRowStyle } from './ListGroup';
-import { RowContent, type RowContentProps } from './ListRow';
-import { useTheme } from './theme/ThemeContext';
-import { Touchable } from './Touchable';
+import { useRowStyle } from '@/ui/ListGroup';
+import { RowContent, type RowContentProps } from '@/ui/ListRow';
+import { useTheme } from '@/ui/theme/ThemeContext';
+import { Touchable } from '@/ui/Touchable';
 
 const THUMB_TRAVEL = 20;
 const OFF_THUMB_SCALE = 0.64;

@@ -7,14 +7,14 @@ import { isSameYear } from '@/domain/dates/months';
 import { joinLabels } from '@/i18n/joinLabels';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useTimeZone, useToday } from '@/services/TodayProvider';
+import { useDateTimePicker } from '@/ui/dialogs/useDateTimePicker';
+import { Column, Grid } from '@/ui/layout';
+import { Text } from '@/ui/Text';
+import { CONTROL_RADIUS } from '@/ui/theme/metrics';
+import { useTheme } from '@/ui/theme/ThemeContext';
+import { type PressHandler, Touchable } from '@/ui/Touchable';
 
-import { useDateTimePicker } from './dialogs/useDateTimePicker';
 import { FieldError } from './FieldError';
-import { Column, Grid } from './layout';
-import { Text } from './Text';
-import { CONTROL_RADIUS } from './theme/metrics';
-import { useTheme } from './theme/ThemeContext';
-import { type PressHandler, Touchable } from './Touchable';
 
 type PickerFieldProps = {
   label: string;

@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 
 import type { LocalTime } from '@/domain/dates/instant';
 import { useFormats } from '@/i18n/LocaleProvider';
-
-import { useDateTimePicker } from './dialogs/useDateTimePicker';
-import { ListRow } from './ListRow';
+import { useDateTimePicker } from '@/ui/dialogs/useDateTimePicker';
+import { ListRow } from '@/ui/ListRow';
 
 type TimeRowProps = { title: string; value: LocalTime; onChange: (time: LocalTime) => unknown };
 

@@ -1,5 +1,5 @@
-import type { IconComponent } from './Icon';
-import type { Tone } from './theme/palette';
+import type { IconComponent } from '@/ui/Icon';
+import type { Tone } from '@/ui/theme/palette';
 
 /** One choice of a chip group, segmented control, choice list or option sheet. */
 export type Option<Value> = {

@@ -1,12 +1,13 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, useWindowDimensions } from 'react-native';
 
+import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/Text';
+import { COMPACT_FONT_SCALE, CONTROL_RADIUS, MAXIMUM_FONT_SCALE } from '@/ui/theme/metrics';
+import { useTheme } from '@/ui/theme/ThemeContext';
+import { FONT_FAMILIES } from '@/ui/theme/typography';
+
 import { FieldError } from './FieldError';
-import { Column, Row } from './layout';
-import { Text } from './Text';
-import { COMPACT_FONT_SCALE, CONTROL_RADIUS, MAXIMUM_FONT_SCALE } from './theme/metrics';
-import { useTheme } from './theme/ThemeContext';
-import { FONT_FAMILIES } from './theme/typography';
 
 const MULTILINE_HEIGHT = 108;
 

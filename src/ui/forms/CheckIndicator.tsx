@@ -2,8 +2,8 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from './Icon';
-import { useTheme } from './theme/ThemeContext';
+import { Icon } from '@/ui/Icon';
+import { useTheme } from '@/ui/theme/ThemeContext';
 
 export function CheckIndicator({ isChecked }: { isChecked: boolean }): ReactElement {
   const { colors } = useTheme();

@@ -2,14 +2,15 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon, type IconComponent } from './Icon';
-import { Row } from './layout';
+import { Icon, type IconComponent } from '@/ui/Icon';
+import { Row } from '@/ui/layout';
+import { Text } from '@/ui/Text';
+import { MINIMUM_TOUCH_SIZE } from '@/ui/theme/metrics';
+import { useTheme } from '@/ui/theme/ThemeContext';
+import type { PressHandler } from '@/ui/Touchable';
+
 import type { Option } from './option';
 import { Selectable } from './Selectable';
-import { Text } from './Text';
-import { MINIMUM_TOUCH_SIZE } from './theme/metrics';
-import { useTheme } from './theme/ThemeContext';
-import type { PressHandler } from './Touchable';
 
 type ChipProps = {
   label: string;
