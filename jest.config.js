@@ -68,6 +68,8 @@ function createPlatformProject(platform) {
 module.exports = {
   testTimeout: 180_000,
   passWithNoTests: false,
+  // The default leaves one core idle, which doubles the duration on a 2-core machine.
+  maxWorkers: '100%',
   workerIdleMemoryLimit: '2GB',
   // A worker that has run screen tests needs longer than the default 500 ms to exit.
   workerGracefulExitTimeout: 15_000,
